@@ -22,7 +22,7 @@ export default defineConfig(
     globalIgnores(['**/dist/', '**/.expo/', '**/.data/', '**/*.generated.ts', 'packages/mobile/{ios,android}/', 'test-results/']),
     {
         files: ['packages/{mobile,web}/**/*.{ts,tsx}'],
-        extends: [expoConfig.filter((config) => !config.plugins?.['@typescript-eslint'])],
+        extends: [expoConfig.filter(({ plugins }) => !plugins?.import && !plugins?.['@typescript-eslint'])],
     },
     eslint.configs.recommended,
     typescriptEslint.configs.strict,

@@ -1,0 +1,20 @@
+import type { DeviceRegistration, PushGateway, PushMessage } from '../../src/gateways/pushGateway';
+
+export class FakePushGateway implements PushGateway {
+    readonly registrations: DeviceRegistration[] = [];
+    readonly messages: (PushMessage & { userId: string })[] = [];
+    readonly reminderTimes = new Map<string, Date>();
+
+    async register(token: DeviceRegistration): Promise<void> {
+        this.registrations.push(token);
+    }
+
+    async send(userId: string, payload: PushMessage): Promise<void> {
+        this.messages.push({ ...payload, userId });
+    }
+
+    async schedule(eventId: string, at: Date | null): Promise<void> {
+        if (at) this.reminderTimes.set(eventId, at);
+        else this.reminderTimes.delete(eventId);
+    }
+}

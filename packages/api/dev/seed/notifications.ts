@@ -1,0 +1,3 @@
+import type { DemoTeam } from './team';
+
+export async function seedNotifications(_demo: DemoTeam): Promise<void> {}

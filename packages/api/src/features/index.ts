@@ -1,0 +1,30 @@
+import { healthRoutes } from '../routes/health.routes';
+import { accountsFeature } from './accounts';
+import { importsFeature } from './imports';
+import { lineupsFeature } from './lineups';
+import { mediaFeature } from './media';
+import { notificationsFeature } from './notifications';
+import { rosterFeature } from './roster';
+import { scheduleFeature } from './schedule';
+import { scoringFeature } from './scoring';
+import { statsFeature } from './stats';
+import { streamingFeature } from './streaming';
+import { watchFeature } from './watch';
+import type { Feature } from './types';
+
+export const features: Feature[] = [
+    accountsFeature,
+    importsFeature,
+    lineupsFeature,
+    mediaFeature,
+    notificationsFeature,
+    rosterFeature,
+    scheduleFeature,
+    scoringFeature,
+    statsFeature,
+    streamingFeature,
+    watchFeature,
+];
+
+export const routes = [...healthRoutes, ...features.flatMap((feature) => feature.routes)];
+export const jobs = features.flatMap((feature) => feature.jobs ?? []);

@@ -1,0 +1,22 @@
+import { Logger, parseCronItems, type RunnerOptions, type Task } from 'graphile-worker';
+import type { Pool } from 'pg';
+import type { Dependencies } from '../dependencies';
+import type { Job } from './defineJob';
+
+const JOB_CONCURRENCY = 4;
+
+export function createWorkerOptions(dependencies: Dependencies, pool: Pool, jobs: Job[]): RunnerOptions {
+    const taskEntries = jobs.map((job): [string, Task] => [
+        job.name,
+        (payload, helpers) => job.run(dependencies, payload, helpers),
+    ]);
+    const cronItems = jobs.flatMap(({ name, cronPattern }) => (cronPattern ? [{ task: name, match: cronPattern }] : []));
+    return {
+        pgPool: pool,
+        concurrency: JOB_CONCURRENCY,
+        noHandleSignals: true,
+        taskList: Object.fromEntries(taskEntries),
+        parsedCronItems: parseCronItems(cronItems),
+        logger: new Logger(() => (level, message) => dependencies.logger[level === 'error' ? 'error' : 'debug'](message)),
+    };
+}

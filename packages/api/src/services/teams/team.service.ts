@@ -1,0 +1,73 @@
+import { randomInt } from 'node:crypto';
+import { isStaffRole } from '@homestand/shared/roster/roles';
+import { JOIN_CODE_LENGTH, type Team, type TeamInput } from '@homestand/shared/schemas/team';
+import { DateTime } from 'luxon';
+import type { Dependencies } from '../../dependencies';
+import { ApiError, createNotFoundError } from '../../errors';
+
+/** Omits 0, O, 1, I and L, which are confused when read aloud or typed. */
+const JOIN_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+const FIRST_SEASON_MONTHS = 6;
+
+export function generateJoinCode(): string {
+    return Array.from({ length: JOIN_CODE_LENGTH }, () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)]).join('');
+}
+
+export async function listTeams({ database }: Dependencies, userId: string): Promise<Team[]> {
+    const teams = await database
+        .selectFrom('memberships')
+        .innerJoin('teams', 'teams.id', 'memberships.teamId')
+        .innerJoin('seasons', (join) => join.onRef('seasons.teamId', '=', 'teams.id').on('seasons.isCurrent', '=', true))
+        .select(['teams.id', 'teams.name', 'ageGroup', 'timeZone', 'ownerId', 'joinCode'])
+        .select(['seasons.id as seasonId', 'seasons.name as seasonName', 'role', 'canStream', 'linkedPlayerIds'])
+        .where('userId', '=', userId)
+        .orderBy('teams.name')
+        .execute();
+    return teams.map((team) => ({ ...team, joinCode: isStaffRole(team.role) ? team.joinCode : null }));
+}
+
+export async function getTeam(dependencies: Dependencies, userId: string, teamId: string): Promise<Team> {
+    const team = (await listTeams(dependencies, userId)).find(({ id }) => id === teamId);
+    if (!team) throw createNotFoundError('teamId', teamId);
+    return team;
+}
+
+export async function createTeam(dependencies: Dependencies, userId: string, { seasonName, ...fields }: TeamInput): Promise<Team> {
+    const today = DateTime.fromJSDate(dependencies.clock.now(), { zone: fields.timeZone });
+    const startDate = today.toFormat('yyyy-MM-dd');
+    const endDate = today.plus({ months: FIRST_SEASON_MONTHS }).toFormat('yyyy-MM-dd');
+
+    const teamId = await dependencies.database.transaction().execute(async (transaction) => {
+        const { id } = await transaction
+            .insertInto('teams')
+            .values({ ...fields, ownerId: userId, joinCode: generateJoinCode() })
+            .returning('id')
+            .executeTakeFirstOrThrow();
+        await transaction.insertInto('memberships').values({ teamId: id, userId, role: 'coach' }).execute();
+        await transaction
+            .insertInto('seasons')
+            .values({ teamId: id, name: seasonName, startDate, endDate, isCurrent: true })
+            .execute();
+        return id;
+    });
+    // Sockets join their team rooms when they connect.
+    dependencies.realtime.disconnectRoom(`user:${userId}`);
+    return getTeam(dependencies, userId, teamId);
+}
+
+/** Adds the user as a parent. Joining again keeps the existing role. */
+export async function joinTeam(dependencies: Dependencies, userId: string, joinCode: string): Promise<Team> {
+    const { database, realtime } = dependencies;
+    const { id: teamId } = await database
+        .selectFrom('teams')
+        .select('id')
+        .where('joinCode', '=', joinCode)
+        .executeTakeFirstOrThrow(() => new ApiError(404, 'UNKNOWN_JOIN_CODE', 'joinCode matches no team'));
+    await database
+        .insertInto('memberships')
+        .values({ teamId, userId, role: 'parent' })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    realtime.disconnectRoom(`user:${userId}`);
+    return getTeam(dependencies, userId, teamId);
+}

@@ -1,0 +1,2 @@
+export type GameServerEvents = Record<never, never>;
+export type GameClientEvents = Record<never, never>;

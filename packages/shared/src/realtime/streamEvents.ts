@@ -1,0 +1,1 @@
+export type StreamServerEvents = Record<never, never>;

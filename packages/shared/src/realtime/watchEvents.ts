@@ -1,0 +1,1 @@
+export type WatchServerEvents = Record<never, never>;
