@@ -1,0 +1,60 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from './support/app';
+import { screenCatalog, waitForStableScreen } from './support/screenCatalog';
+
+const MINIMUM_TARGET_SIZE = 44;
+const CONTROL_SELECTOR =
+    'button, a[href], input, textarea, select, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
+
+test.describe.configure({ mode: 'parallel' });
+
+async function listSeriousViolations(page) {
+    const { violations } = await new AxeBuilder({ page })
+        .options({ resultTypes: ['violations'] })
+        .setLegacyMode()
+        .analyze();
+    return violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`));
+}
+
+function listSmallTargets(page) {
+    return page.locator(CONTROL_SELECTOR).evaluateAll(
+        (elements, minimumSize) =>
+            elements
+                .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
+                .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minimumSize)
+                .map((element) => `${element.ariaLabel ?? element.textContent}: ${element.offsetWidth}×${element.offsetHeight}`),
+        MINIMUM_TARGET_SIZE
+    );
+}
+
+function measureHorizontalOverflow(page) {
+    return page.evaluate(() => Math.max(document.documentElement.scrollWidth, document.body.scrollWidth) - window.innerWidth);
+}
+
+function collectConsoleErrors(page, screen) {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => {
+        const isExpected = screen.expectsFailedRequests && /^(Failed to load resource|WebSocket connection)/.test(message.text());
+        if (message.type() === 'error' && !isExpected) errors.push(message.text());
+    });
+    return errors;
+}
+
+for (const screen of screenCatalog) {
+    test(`${screen.name} is accessible`, async ({ page, createPage }) => {
+        const consoleErrors = collectConsoleErrors(page, screen);
+        await page.setViewportSize(screen.viewports[0]);
+        await screen.open(page, { createPage });
+        for (const colorScheme of ['light', 'dark']) {
+            await page.emulateMedia({ colorScheme });
+            await waitForStableScreen(page, screen);
+            expect.soft(await listSeriousViolations(page), `axe in ${colorScheme}`).toEqual([]);
+        }
+        expect.soft(await listSmallTargets(page), 'touch targets').toEqual([]);
+        expect.soft(await measureHorizontalOverflow(page), 'horizontal overflow').toBeLessThanOrEqual(0);
+        expect(consoleErrors).toEqual([]);
+    });
+}

@@ -1,0 +1,49 @@
+import type { ExpoConfig } from 'expo/config';
+
+const NAVY = '#0B1F3A';
+const AMBER = '#F5A623';
+const CAMERA_PERMISSION = 'Homestand uses the camera for team photos, videos and live games.';
+const MICROPHONE_PERMISSION = 'Homestand uses the microphone for the sound of team videos and live games.';
+const capturePermissions = { cameraPermission: CAMERA_PERMISSION, microphonePermission: MICROPHONE_PERMISSION };
+
+const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
+
+const config: ExpoConfig = {
+    name: 'Homestand',
+    slug: 'homestand',
+    scheme: 'homestand',
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    orientation: 'default',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    ios: { bundleIdentifier: 'app.homestand.mobile', supportsTablet: true },
+    android: {
+        package: 'app.homestand.mobile',
+        adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
+        // The cache holds children's data, so it stays out of cloud backups.
+        allowBackup: false,
+    },
+    extra: { hasMapsKey: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) } },
+    plugins: [
+        'expo-router',
+        'expo-background-task',
+        'expo-video',
+        '@react-native-community/datetimepicker',
+        ['expo-secure-store', { faceIDPermission: false }],
+        ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: NAVY }],
+        ['expo-notifications', { icon: './assets/notification-icon.png', color: AMBER }],
+        ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false }],
+        ['expo-camera', capturePermissions],
+        ['@config-plugins/react-native-webrtc', capturePermissions],
+        [
+            'expo-image-picker',
+            { ...capturePermissions, photosPermission: 'Homestand shares the photos and videos that you pick with your team.' },
+        ],
+        ['expo-location', { locationWhenInUsePermission: 'Homestand uses your location to find nearby fields and to pin yours.' }],
+        ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY }],
+    ],
+};
+
+export default config;

@@ -1,0 +1,1 @@
+export { PlayerForm as default } from '../../../../src/components/roster/PlayerForm';

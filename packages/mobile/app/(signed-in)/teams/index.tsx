@@ -1,0 +1,1 @@
+export { TeamPickerScreen as default } from '../../../src/components/teams/TeamPickerScreen';

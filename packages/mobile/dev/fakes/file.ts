@@ -1,0 +1,3 @@
+import type { FileServices } from '../../src/services/device/file';
+
+export const fakeFileServices: FileServices = {};

@@ -1,0 +1,3 @@
+import type { LocationServices } from '../../src/services/device/location';
+
+export const fakeLocationServices: LocationServices = {};

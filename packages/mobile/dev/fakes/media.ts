@@ -1,0 +1,3 @@
+import type { MediaServices } from '../../src/services/device/media';
+
+export const fakeMediaServices: MediaServices = {};

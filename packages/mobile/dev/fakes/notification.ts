@@ -1,0 +1,3 @@
+import type { NotificationServices } from '../../src/services/device/notification';
+
+export const fakeNotificationServices: NotificationServices = {};

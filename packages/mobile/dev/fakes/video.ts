@@ -1,0 +1,3 @@
+import type { VideoServices } from '../../src/services/device/video';
+
+export const fakeVideoServices: VideoServices = {};

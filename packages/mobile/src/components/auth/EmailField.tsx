@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { FormTextField } from '../forms/FormTextField';
+
+export function EmailField(): ReactNode {
+    return (
+        <FormTextField
+            name="email"
+            label="Email"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+        />
+    );
+}

@@ -1,0 +1,54 @@
+import { radius, spacing } from '@homestand/shared/theme/tokens';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppTheme } from '../../styles/theme';
+import { FieldDiagram } from './FieldDiagram';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps extends PropsWithChildren {
+    title: string;
+    message: string;
+    /** Without an icon, the field is drawn. */
+    icon?: IconName;
+}
+
+/** Says what to do next. The children are its buttons. */
+export function EmptyState({ title, message, icon, children }: EmptyStateProps): ReactNode {
+    const { colors } = useAppTheme();
+    return (
+        <View style={styles.container}>
+            {icon ? (
+                <View style={[styles.iconCircle, { backgroundColor: colors.neutralBackground }]}>
+                    <Icon name={icon} size={40} color={colors.neutralText} />
+                </View>
+            ) : (
+                <FieldDiagram width={200} />
+            )}
+            <Text variant="title" role="heading" style={[styles.centered, styles.title]}>
+                {title}
+            </Text>
+            <Text isMuted style={styles.centered}>
+                {message}
+            </Text>
+            <View style={styles.actions}>{children}</View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: {
+        flexGrow: 1,
+        width: '100%',
+        maxWidth: 400,
+        alignSelf: 'center',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: spacing.xs,
+        padding: spacing.lg,
+    },
+    iconCircle: { width: 88, height: 88, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+    title: { marginTop: spacing.md },
+    centered: { textAlign: 'center' },
+    actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.lg },
+});

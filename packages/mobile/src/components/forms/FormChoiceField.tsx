@@ -1,0 +1,18 @@
+import { useField } from 'formik';
+import type { ReactNode } from 'react';
+import { ChipGroup, type Option } from '../common/Chip';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+
+interface FormChoiceFieldProps<Value> extends Omit<FieldFrameProps, 'error'> {
+    name: string;
+    options: readonly Option<Value>[];
+}
+
+export function FormChoiceField<Value>({ name, options, ...frameProps }: FormChoiceFieldProps<Value>): ReactNode {
+    const [{ value }, meta, { setValue }] = useField<Value>(name);
+    return (
+        <FieldFrame {...frameProps} error={meta.touched ? meta.error : undefined}>
+            <ChipGroup label={frameProps.label} options={options} value={value} onChange={setValue} />
+        </FieldFrame>
+    );
+}

@@ -1,0 +1,61 @@
+import type { Schemas } from '@homestand/shared/api/types';
+import { formatCount } from '@homestand/shared/format/count';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { usePlayers } from '../../state/roster/usePlayers';
+import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
+import { Button } from '../common/Button';
+import { CardList } from '../common/CardList';
+import { EmptyState } from '../common/EmptyState';
+import { FloatingButton } from '../common/FloatingButton';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { Screen } from '../common/Screen';
+import { HeaderButton } from '../common/ScreenHeader';
+import { PlayerRow } from './PlayerRow';
+
+const openNewPlayer = (): void => router.push('/player/new');
+const openImport = (): void => router.push('/import/roster');
+
+function EmptyRoster(): ReactNode {
+    if (!useIsStaff()) return <EmptyState title="No players yet" message="The roster shows up here once a coach adds it." />;
+    return (
+        <EmptyState title="Add your first player" message="Enter players one by one, or bring in the list from your league.">
+            <Button label="Add player" icon="plus" onPress={openNewPlayer} />
+            <Button label="Import from a spreadsheet" variant="outline" onPress={openImport} />
+        </EmptyState>
+    );
+}
+
+function PlayerList({ players }: { players: Schemas['Player'][] }): ReactNode {
+    const isStaff = useIsStaff();
+    const activePlayers = players.filter(({ archived }) => !archived);
+    const archivedPlayers = isStaff ? players.filter(({ archived }) => archived) : [];
+    const hasFloatingButton = isStaff && players.length > 0;
+    return (
+        <>
+            <CardList
+                sections={[{ data: activePlayers }, { title: 'Archived', data: archivedPlayers }]}
+                hasFloatingButton={hasFloatingButton}
+                ListEmptyComponent={EmptyRoster}
+                renderRow={(player) => <PlayerRow player={player} onPress={() => router.push(`/player/${player.id}`)} />}
+            />
+            {hasFloatingButton && <FloatingButton label="Add player" onPress={openNewPlayer} />}
+        </>
+    );
+}
+
+export function RosterScreen(): ReactNode {
+    const team = useTeam();
+    const isStaff = useIsStaff();
+    const playersQuery = usePlayers();
+    const activeCount = playersQuery.data?.filter(({ archived }) => !archived).length;
+    return (
+        <Screen
+            title="Roster"
+            subtitle={activeCount ? formatCount(activeCount, 'player') : team.name}
+            headerRight={isStaff && <HeaderButton icon="file-upload-outline" label="Import players" onPress={openImport} />}
+        >
+            <QueryBoundary query={playersQuery}>{(players) => <PlayerList players={players} />}</QueryBoundary>
+        </Screen>
+    );
+}

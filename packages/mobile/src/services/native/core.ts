@@ -1,0 +1,23 @@
+import { File, Paths } from 'expo-file-system';
+import * as Print from 'expo-print';
+import * as Sharing from 'expo-sharing';
+import { Share } from 'react-native';
+import type { CoreServices } from '../device/core';
+import { getApiUrl } from './apiUrl';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeSecureStorage } from './secureStorage';
+
+export const nativeCoreServices: CoreServices = {
+    apiUrl: getApiUrl(),
+    secureStorage: nativeSecureStorage,
+    DateTimePicker: NativeDateTimePicker,
+    async shareText(text) {
+        await Share.share({ message: text });
+    },
+    async sharePdf({ html, fileName }) {
+        const { uri } = await Print.printToFileAsync({ html });
+        const namedFile = new File(Paths.cache, fileName.replace(/[^\p{L}\p{N}.]+/gu, '-'));
+        await new File(uri).move(namedFile, { overwrite: true });
+        await Sharing.shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+    },
+};

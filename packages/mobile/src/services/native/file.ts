@@ -1,0 +1,3 @@
+import type { FileServices } from '../device/file';
+
+export const nativeFileServices: FileServices = {};

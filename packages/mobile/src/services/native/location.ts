@@ -1,0 +1,3 @@
+import type { LocationServices } from '../device/location';
+
+export const nativeLocationServices: LocationServices = {};

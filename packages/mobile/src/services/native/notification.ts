@@ -1,0 +1,3 @@
+import type { NotificationServices } from '../device/notification';
+
+export const nativeNotificationServices: NotificationServices = {};

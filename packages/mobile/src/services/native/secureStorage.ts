@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+import type { SecureStorage } from '../device/core';
+
+/** Background tasks read the token while the phone is locked. It never moves to another device in a backup. */
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const nativeSecureStorage: SecureStorage = {
+    getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
+    setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
+    removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
+};

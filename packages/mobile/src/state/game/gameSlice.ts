@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const gameSlice = createSlice({ name: 'game', initialState: {}, reducers: {} });

@@ -1,0 +1,73 @@
+import { createApiClient, hasErrorCode, isUnreachableError, type ApiClient } from '@homestand/shared/api/client';
+import { createContext, useCallback, useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
+import { useDeviceServices } from '../../services/device/context';
+import { setServerReachable } from '../../services/reachability';
+import { clearQueryCache } from '../queryClient';
+import { loadSession, removeSession, saveSession, type StoredSession } from './sessionStorage';
+
+interface SessionControls {
+    /** Undefined until device storage has been read. */
+    session: StoredSession | null | undefined;
+    api: ApiClient;
+    setSession(session: StoredSession): Promise<void>;
+    /** Removes the session and the query cache from the device. Queued entries stay. */
+    clearSession(): Promise<void>;
+}
+
+export const SessionContext = createContext<SessionControls | null>(null);
+
+export function SessionProvider({ children }: PropsWithChildren): ReactNode {
+    const { apiUrl, secureStorage } = useDeviceServices();
+    const [session, setSessionState] = useState<StoredSession | null>();
+
+    useEffect(() => {
+        loadSession(secureStorage).then(setSessionState, () => setSessionState(null));
+    }, [secureStorage]);
+
+    const setSession = useCallback(
+        async (nextSession: StoredSession) => {
+            await saveSession(secureStorage, nextSession);
+            setSessionState(nextSession);
+        },
+        [secureStorage]
+    );
+
+    const clearSession = useCallback(async () => {
+        setSessionState(null);
+        await removeSession(secureStorage);
+        await clearQueryCache();
+    }, [secureStorage]);
+
+    const token = session?.token;
+    const api = useMemo(
+        () =>
+            createApiClient({
+                baseUrl: apiUrl,
+                token,
+                onSettled(error) {
+                    setServerReachable(!isUnreachableError(error));
+                    if (hasErrorCode(error, 'UNAUTHENTICATED')) void clearSession();
+                },
+            }),
+        [apiUrl, token, clearSession]
+    );
+
+    const controls = useMemo(() => ({ session, api, setSession, clearSession }), [session, api, setSession, clearSession]);
+    return <SessionContext value={controls}>{children}</SessionContext>;
+}
+
+export function useSessionControls(): SessionControls {
+    return useRequiredContext(SessionContext, 'SessionContext');
+}
+
+export function useApi(): ApiClient {
+    return useSessionControls().api;
+}
+
+/** For components below the signed-in layout. */
+export function useSession(): StoredSession {
+    const { session } = useSessionControls();
+    if (!session) throw new Error('useSession was called while signed out');
+    return session;
+}
