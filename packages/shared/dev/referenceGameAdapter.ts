@@ -89,11 +89,25 @@ function popPitch(entries: PlayEntry[]): PitchType {
     return entry.pitch;
 }
 
+/** Consecutive reference substitutions are simultaneous. The engine needs the new pitcher before the old one moves to the field. */
+function appendSubstitutionEntry(entries: PlayEntry[], entry: PlayEntry): void {
+    let index = entries.length;
+    if (entry.kind === 'changeDefense' && entry.defense.P) {
+        while (isFieldingChange(entries[index - 1])) index -= 1;
+    }
+    entries.splice(index, 0, entry);
+}
+
+function isFieldingChange(entry: PlayEntry | undefined): boolean {
+    return entry?.kind === 'substitution' || (entry?.kind === 'changeDefense' && !entry.defense.P);
+}
+
 export function convertToPlayEvents(game: ReferenceGame): PlayEvent[] {
     const battingOrders = { away: [...game.teams.away.battingOrder], home: [...game.teams.home.battingOrder] };
     const entries: PlayEntry[] = [convertStart(game)];
     for (const entry of game.entries) {
-        if (entry.kind === 'sub') entries.push(...convertSubstitution(entry, battingOrders[entry.team]));
+        if (entry.kind === 'sub')
+            convertSubstitution(entry, battingOrders[entry.team]).forEach((item) => appendSubstitutionEntry(entries, item));
         else if (entry.kind === 'result') entries.push({ ...entry, pitch: popPitch(entries) });
         else if (entry.kind === 'foulFlyError') entries.push({ kind: 'pitch', pitch: popPitch(entries), errors: entry.errors });
         else entries.push(entry);

@@ -103,8 +103,11 @@ function getResultAlternatives(state: GameState, entry: ResultEntry): ResultEntr
         createResultEntry(state, result),
         createResultEntry(state, plainResult),
     ];
+    const keptAdvances = entry.advances.filter(({ from }) => from === BATTER_BASE || findRunner(state, from));
+    // The recorded advances say nothing about a runner who is now on another base.
+    const coversEveryRunner = state.runners.every(({ base }) => keptAdvances.some(({ from }) => from === base));
     return [
-        { ...entry, advances: entry.advances.filter(({ from }) => from === BATTER_BASE || findRunner(state, from)) },
+        ...(coversEveryRunner ? [{ ...entry, advances: keptAdvances }] : []),
         { ...entry, advances: createResultEntry(state, result, outBases).advances },
         ...usualEntries.map((usualEntry) => (hitLocation ? { ...usualEntry, hitLocation } : usualEntry)),
     ];

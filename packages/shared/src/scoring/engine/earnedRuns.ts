@@ -1,7 +1,7 @@
 // Rule 9.16: the inning is rebuilt without errors and passed balls, one play at a time.
 import { getFieldingTeam } from '../gameQueries';
 import type { PendingRun } from '../gameState';
-import { BATTER_BASE, getHitBaseCount, HOME_BASE, isBaseAward, isBattedBall, isHit, OUTS_PER_HALF } from '../playTypes';
+import { BATTER_BASE, getHitBaseCount, HOME_BASE, isBaseAward, isBattedBall, isFlyBall, isHit, OUTS_PER_HALF } from '../playTypes';
 import { creditPitching, type Draft } from './draft';
 import { countOuts, findBatterAdvance, type MovementEntry, type RunnerOutcome } from './runnerOutcomes';
 
@@ -16,6 +16,8 @@ export function addPreventedOuts(draft: Draft, outCount: number): void {
 
 function isOutPrevented(entry: MovementEntry, outcome: RunnerOutcome): boolean {
     if (outcome.out) return false;
+    // Rule 9.08(b): a sacrifice is credited only if ordinary effort would not have put the runner out.
+    if (entry.kind === 'result' && entry.result === 'sacrificeBunt' && outcome.from !== BATTER_BASE) return false;
     if (outcome.isPutoutPrevented) return true;
     if (entry.kind !== 'result' || outcome.from !== BATTER_BASE) return false;
     return entry.result === 'error' || (entry.result === 'strikeout' && outcome.reason !== 'wildPitch');
@@ -48,7 +50,7 @@ function removeErrorFreeOuts(entry: MovementEntry, outcomes: readonly RunnerOutc
 function getStandardGain(entry: MovementEntry, outcomes: readonly RunnerOutcome[]): number {
     if (entry.kind === 'result' && isHit(entry.result)) return getHitBaseCount(entry.result);
     if (outcomes.some(({ reason }) => reason === 'wildPitch' || reason === 'balk')) return 1;
-    if (entry.kind !== 'result' || !isBattedBall(entry.result)) return 0;
+    if (entry.kind !== 'result' || !isBattedBall(entry.result) || entry.result === 'error') return 0;
     return Number(
         outcomes.some(({ from, to, out, isErrorAdvance }) => from !== BATTER_BASE && to > from && !out && !isErrorAdvance)
     );
@@ -62,9 +64,15 @@ function getErrorFreeGain(entry: MovementEntry, outcome: RunnerOutcome): number 
     if (from === BATTER_BASE) return isErrorAdvance || reason || entry.errors?.length ? Math.max(1, hitBaseCount) : gain;
     if (reason === 'passedBall' || reason === 'error') return 0;
     if (reason) return isErrorAdvance ? 1 : gain;
-    if (entry.kind === 'result' && isBaseAward(entry.result)) return 0;
-    if (isErrorAdvance) return Math.max(hitBaseCount, Math.min(gain - 1, Math.max(1, hitBaseCount)));
-    return Math.max(hitBaseCount, entry.errors?.length ? Math.min(gain, hitBaseCount + 1) : gain);
+    if (entry.kind !== 'result' || isBaseAward(entry.result)) return 0;
+    if (hitBaseCount > 0) {
+        const maximumGain = isErrorAdvance ? hitBaseCount : hitBaseCount + 1;
+        return Math.max(hitBaseCount, entry.errors?.length ? Math.min(gain, maximumGain) : gain);
+    }
+    if (!entry.errors?.length) return gain;
+    // Rule 9.16(f): the pitcher gets the benefit of the doubt, so only a runner from third advances on the missed out.
+    if (entry.result === 'error' || isFlyBall(entry.result)) return Number(from === 3 && !isErrorAdvance);
+    return Math.min(1, isErrorAdvance ? gain - 1 : gain);
 }
 
 /** Moves the runners from the batter forward, so that each one forces the next. Returns the lead runner's base. */
@@ -80,6 +88,22 @@ function advanceErrorFreeRunners(entry: MovementEntry, outcomes: readonly Runner
     return trailingBase;
 }
 
+/** Between pitches nobody is forced: in the rebuilt inning, a runner cannot take a base that is still occupied. */
+function advanceUnforcedRunners(
+    entry: MovementEntry,
+    outcomes: readonly RunnerOutcome[],
+    pendingRuns: readonly PendingRun[]
+): void {
+    let leadingBase = Math.min(HOME_BASE, ...pendingRuns.map((run) => run.errorFreeBase));
+    for (const outcome of outcomes) {
+        const { runner } = outcome;
+        if (outcome.out || runner.errorFreeBase === null) continue;
+        const openBase = Math.max(runner.errorFreeBase, leadingBase === HOME_BASE ? HOME_BASE : leadingBase - 1);
+        runner.errorFreeBase = Math.min(runner.errorFreeBase + getErrorFreeGain(entry, outcome), openBase);
+        leadingBase = runner.errorFreeBase;
+    }
+}
+
 function advancePendingRuns(pendingRuns: readonly PendingRun[], gain: number, leadRunnerBase: number): PendingRun[] {
     let trailingBase = leadRunnerBase;
     const advancedRuns = [...pendingRuns].reverse().map(({ pitcherId, errorFreeBase }) => {
@@ -89,7 +113,21 @@ function advancePendingRuns(pendingRuns: readonly PendingRun[], gain: number, le
     return advancedRuns.reverse();
 }
 
-/** Updates the rebuilt inning and charges earned runs. `draft.outs` must still be the count before the play. */
+/** Moves every runner of the rebuilt inning and returns the pending runs at their new bases. */
+function advanceRebuiltInning(draft: Draft, entry: MovementEntry, outcomes: readonly RunnerOutcome[]): PendingRun[] {
+    const { pendingRuns } = draft.halfInning;
+    const gain = getStandardGain(entry, outcomes);
+    if (entry.kind === 'runner') {
+        const runs = advancePendingRuns(pendingRuns, gain, BATTER_BASE);
+        advanceUnforcedRunners(entry, outcomes, runs);
+        return runs;
+    }
+    // After a dropped foul fly the batter would already be out, so the result would not have happened.
+    if (draft.plateAppearance.isProlongedByError) return [...pendingRuns];
+    return advancePendingRuns(pendingRuns, gain, advanceErrorFreeRunners(entry, outcomes));
+}
+
+/** Updates the rebuilt inning and charges earned runs. The outs and plate appearance of `draft` must not include the play yet. */
 export function chargeEarnedRuns(draft: Draft, entry: MovementEntry, outcomes: readonly RunnerOutcome[]): void {
     const team = getFieldingTeam(draft);
     const { halfInning } = draft;
@@ -104,8 +142,7 @@ export function chargeEarnedRuns(draft: Draft, entry: MovementEntry, outcomes: r
         return isUnaffected || draft.outs + preventedCount + outCountBeforeRun < OUTS_PER_HALF;
     };
 
-    const leadRunnerBase = advanceErrorFreeRunners(entry, outcomes);
-    const runs = advancePendingRuns(halfInning.pendingRuns, getStandardGain(entry, outcomes), leadRunnerBase);
+    const runs = advanceRebuiltInning(draft, entry, outcomes);
     for (const { runner, isRun, isEarned } of outcomes) {
         if (!isRun) continue;
         if (isEarned) creditPitching(team, runner.pitcherId, { er: 1 });

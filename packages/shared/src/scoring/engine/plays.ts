@@ -95,6 +95,11 @@ function moveRunners(draft: Draft, outcomes: readonly RunnerOutcome[]): void {
         .map(({ runner, ...movement }) => ({ ...movement, playerId: runner.playerId }));
 }
 
+function endPlateAppearance(draft: Draft): void {
+    advanceBatter(getBattingTeam(draft));
+    resetPlateAppearance(draft);
+}
+
 function endHalfIfDue(draft: Draft): void {
     if (draft.outs >= OUTS_PER_HALF) endHalf(draft, 'outs');
     else if (getHalfInningRuns(draft) >= (getRunCap(draft) ?? Infinity)) endHalf(draft, 'runCap');
@@ -108,8 +113,6 @@ export function applyMovement(draft: Draft, entry: MovementEntry): void {
     if (entry.kind === 'result') {
         countPitch(draft, entry.pitch);
         creditPlateAppearance(draft, entry, outcomes);
-        advanceBatter(getBattingTeam(draft));
-        resetPlateAppearance(draft);
     }
     transferRunnerCharges(entry, outcomes);
     chargeEarnedRuns(draft, entry, outcomes);
@@ -117,6 +120,7 @@ export function applyMovement(draft: Draft, entry: MovementEntry): void {
     creditErrors(draft, entry.errors);
     creditPutouts(draft, entry, outCount);
     recordOuts(draft, outCount);
+    if (entry.kind === 'result') endPlateAppearance(draft);
 
     if (canWalkOff && draft.teams.home.runs > draft.teams.away.runs && draft.outs < OUTS_PER_HALF) endGame(draft, 'walkOff');
     else endHalfIfDue(draft);
@@ -125,8 +129,7 @@ export function applyMovement(draft: Draft, entry: MovementEntry): void {
 /** The out counts for the pitcher's innings, but is no plate appearance. */
 export function applyAutomaticOut(draft: Draft): void {
     beginPlay(draft);
-    advanceBatter(getBattingTeam(draft));
-    resetPlateAppearance(draft);
+    endPlateAppearance(draft);
     recordOuts(draft, 1);
     endHalfIfDue(draft);
 }

@@ -22,7 +22,8 @@ export function findBatterAdvance<Item extends Advance>(advances: readonly Item[
 /** True for a force out, and for the batter's out before reaching first base. */
 export function isForceOut(state: GameState, entry: MovementEntry, advance: Advance): boolean {
     if (entry.kind === 'runner' || !advance.out || advance.isTagOut || advance.to !== advance.from + 1) return false;
-    if (advance.from === BATTER_BASE) return !isHit(entry.result) && !isBaseAward(entry.result);
+    if (isBaseAward(entry.result)) return false;
+    if (advance.from === BATTER_BASE) return !isHit(entry.result);
     const isBatterRetiredAtPlate =
         findBatterAdvance(entry.advances)?.out && (isFlyBall(entry.result) || entry.result === 'strikeout');
     return !isBatterRetiredAtPlate && isForced(state, advance.from);

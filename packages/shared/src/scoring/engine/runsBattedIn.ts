@@ -4,13 +4,16 @@ import type { GameState } from '../gameState';
 import { BATTER_BASE, getHitBaseCount, HOME_BASE, isBaseAward, isHit } from '../playTypes';
 import { countOuts, findBatterAdvance, isForceOut, type RunnerOutcome } from './runnerOutcomes';
 
+const LAST_INFIELD_POSITION_NUMBER = 6;
+
 function isBattedIn(state: GameState, entry: ResultEntry, run: RunnerOutcome): boolean {
     if (run.isErrorAdvance || run.reason) return false;
     if (isBaseAward(entry.result)) return run.from === 3 && isForced(state, run.from);
     if (isHit(entry.result)) {
-        // A runner who needed two more bases than the hit is taken to have scored on the error.
+        // With an error on the play, a hit is worth one extra base to a runner only if it left the infield.
+        const isInfieldHit = (entry.fielders?.[0] ?? entry.errors?.[0] ?? Infinity) <= LAST_INFIELD_POSITION_NUMBER;
         const extraBaseCount = HOME_BASE - run.from - getHitBaseCount(entry.result);
-        return !entry.errors?.length || extraBaseCount <= (run.from === BATTER_BASE ? 0 : 1);
+        return !entry.errors?.length || extraBaseCount <= (run.from === BATTER_BASE || isInfieldHit ? 0 : 1);
     }
     // Rule 9.04(a)(3): on an error, only a runner from third with fewer than two outs would have scored anyway.
     const isOutPrevented = entry.result === 'error' || entry.advances.some((advance) => advance.isPutoutPrevented);

@@ -30,6 +30,11 @@ function doesBatterFitResult({ result }: ResultEntry, batter: Advance): boolean 
     return batter.to >= getHitBaseCount(result);
 }
 
+function hasRunnerGainedBase({ from, to, out }: Advance): boolean {
+    const lastSafeBase = out ? to - 1 : to;
+    return from !== BATTER_BASE && lastSafeBase > from;
+}
+
 function validateResult(state: GameState, entry: ResultEntry): RefusalCode | null {
     const { result, advances } = entry;
     const batter = findBatterAdvance(advances);
@@ -38,13 +43,9 @@ function validateResult(state: GameState, entry: ResultEntry): RefusalCode | nul
     if (!doesPitchFitResult(state, entry)) return 'pitchMismatch';
     if (!batter || !doesBatterFitResult(entry, batter)) return 'batterAdvanceMismatch';
     if (result === 'strikeout' && !batter.out && !canRunOnThirdStrike(state)) return 'droppedThirdStrikeNotAllowed';
-    if (result === 'fieldersChoice' && state.runners.length === 0 && !batter.isPutoutPrevented) return 'runnerRequired';
+    if (result === 'fieldersChoice' && state.runners.length === 0 && !entry.errors?.length) return 'runnerRequired';
     if (result === 'sacrificeFly' && (state.outs === 2 || runCount === 0)) return 'sacrificeNotPossible';
-    if (
-        result === 'sacrificeBunt' &&
-        (state.outs === 2 || !advances.some(({ from, to, out }) => from !== BATTER_BASE && to > from && !out))
-    )
-        return 'sacrificeNotPossible';
+    if (result === 'sacrificeBunt' && (state.outs === 2 || !advances.some(hasRunnerGainedBase))) return 'sacrificeNotPossible';
     return (entry.rbi ?? 0) > runCount ? 'tooManyRbi' : null;
 }
 
