@@ -58,7 +58,6 @@ function creditPlateAppearance(draft: Draft, entry: ResultEntry, outcomes: reado
     draft.lastPlay.batterId = batterId;
     draft.lastPlay.rbi = countRunsBattedIn(draft, entry, outcomes);
     creditBatting(team, batterId, {
-        ...sharedCounts,
         pa: 1,
         ab: Number(!isBaseAward(result) && result !== 'sacrificeBunt' && result !== 'sacrificeFly'),
         doubles: Number(baseCount === 2),
@@ -67,10 +66,11 @@ function creditPlateAppearance(draft: Draft, entry: ResultEntry, outcomes: reado
         sf: Number(result === 'sacrificeFly'),
         sh: Number(result === 'sacrificeBunt'),
         rbi: draft.lastPlay.rbi,
+        ...sharedCounts,
     });
     creditPitching(getFieldingTeam(draft), findBatterAdvance(outcomes)?.runner.pitcherId ?? null, {
-        ...sharedCounts,
         battersFaced: 1,
+        ...sharedCounts,
     });
     if (hitLocation)
         updatePlayer(team, batterId, ({ battedBalls }) => ({ battedBalls: [...battedBalls, { ...hitLocation, result }] }));
@@ -92,7 +92,7 @@ function moveRunners(draft: Draft, outcomes: readonly RunnerOutcome[]): void {
     team.leftOnBase += remainingOutcomes.length - draft.runners.length;
     draft.lastPlay.movements = outcomes
         .filter(({ from, to, out, isPutoutPrevented }) => out || to !== from || isPutoutPrevented)
-        .map(({ runner, ...movement }) => ({ ...movement, playerId: runner.playerId }));
+        .map(({ runner, ...movement }) => ({ playerId: runner.playerId, ...movement }));
 }
 
 function endPlateAppearance(draft: Draft): void {

@@ -71,7 +71,7 @@ export function resolveOutcomes(state: GameState, entry: MovementEntry): RunnerO
         };
         const isRun = !advance.out && advance.to === HOME_BASE && remainingRunCount > 0;
         if (isRun) remainingRunCount -= 1;
-        return { ...advance, runner: { ...runner }, isRun };
+        return { runner: { ...runner }, isRun, ...advance };
     });
 }
 
