@@ -5,6 +5,7 @@ import { lineupsFeature } from './lineups';
 import { mediaFeature } from './media';
 import { notificationsFeature } from './notifications';
 import { rosterFeature } from './roster';
+import { rulesFeature } from './rules';
 import { scheduleFeature } from './schedule';
 import { scoringFeature } from './scoring';
 import { statsFeature } from './stats';
@@ -19,6 +20,7 @@ export const features: Feature[] = [
     mediaFeature,
     notificationsFeature,
     rosterFeature,
+    rulesFeature,
     scheduleFeature,
     scoringFeature,
     statsFeature,
