@@ -1,0 +1,30 @@
+import { computeBattingAverage, formatInningsPitched, formatRate } from './rates';
+import type { BattingLine, PitchingLine } from './statLines';
+
+export interface StatColumn<Line> {
+    label: string;
+    /** The label in full, for screen readers. */
+    name: string;
+    formatValue: (line: Line) => string | number;
+}
+
+/** The box score's columns in the app, on the spectator page and in the PDF. */
+export const BOX_BATTING_COLUMNS: StatColumn<BattingLine>[] = [
+    { label: 'AB', name: 'At bats', formatValue: ({ ab }) => ab },
+    { label: 'R', name: 'Runs', formatValue: ({ r }) => r },
+    { label: 'H', name: 'Hits', formatValue: ({ h }) => h },
+    { label: 'RBI', name: 'Runs batted in', formatValue: ({ rbi }) => rbi },
+    { label: 'BB', name: 'Walks', formatValue: ({ bb }) => bb },
+    { label: 'SO', name: 'Strikeouts', formatValue: ({ so }) => so },
+    { label: 'AVG', name: 'Batting average', formatValue: (line) => formatRate(computeBattingAverage(line)) },
+];
+
+export const BOX_PITCHING_COLUMNS: StatColumn<PitchingLine>[] = [
+    { label: 'IP', name: 'Innings pitched', formatValue: ({ outs }) => formatInningsPitched(outs) },
+    { label: 'H', name: 'Hits', formatValue: ({ h }) => h },
+    { label: 'R', name: 'Runs', formatValue: ({ r }) => r },
+    { label: 'ER', name: 'Earned runs', formatValue: ({ er }) => er },
+    { label: 'BB', name: 'Walks', formatValue: ({ bb }) => bb },
+    { label: 'SO', name: 'Strikeouts', formatValue: ({ so }) => so },
+    { label: 'P', name: 'Pitches', formatValue: ({ pitchCount }) => pitchCount },
+];
