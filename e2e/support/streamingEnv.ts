@@ -1,1 +1,10 @@
-export const STREAMING_ENV = {};
+import { API_PORT } from './addresses';
+
+export const STREAMING_ENV = {
+    MEDIAMTX_API_PORT: API_PORT + 2,
+    MEDIAMTX_SIGNALING_PORT: API_PORT + 3,
+    MEDIAMTX_RTSP_PORT: API_PORT + 4,
+    WEBRTC_PORT: API_PORT + 5,
+    WEBRTC_LISTEN_ADDRESS: '127.0.0.1',
+    WEBRTC_PUBLIC_HOST: '127.0.0.1',
+};
