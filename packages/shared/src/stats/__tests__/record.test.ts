@@ -1,0 +1,22 @@
+import { computeRecord, computeStreak, computeWinningPercentage, formatRecord } from '../record';
+
+const buildGames = (results) => [...results].map((result) => ({ result }));
+
+test.each([
+    ['WLWTW', '3–1–1'],
+    ['WL', '1–1'],
+])('formats the record of %s', (results, expectedText) => {
+    expect(formatRecord(computeRecord(buildGames(results)))).toBe(expectedText);
+});
+
+test('counts a tie as half a win', () => {
+    expect(computeWinningPercentage({ wins: 2, losses: 1, ties: 1 })).toBe(0.625);
+});
+
+test.each([
+    ['', null],
+    ['WW', { result: 'W', length: 2 }],
+    ['LWLLL', { result: 'L', length: 3 }],
+])('computes the streak of "%s"', (results, expectedStreak) => {
+    expect(computeStreak(buildGames(results))).toEqual(expectedStreak);
+});
