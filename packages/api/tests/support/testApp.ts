@@ -29,6 +29,7 @@ function setUpContext(env, start) {
             HOST: '127.0.0.1',
             PORT: '0',
             LOG_LEVEL: 'error',
+            STREAMING_MODE: 'off',
             ...env,
         });
         const options = { config, clock: new FakeClock(), logger: createLogger(config.LOG_LEVEL), mailer: new RecordingMailer() };
