@@ -16,7 +16,7 @@ import {
 import type { BattingLine, FieldingLine, PitchingLine, PositionCounts } from './statLines';
 
 export interface StatColumn<Line> {
-    abbreviation: string;
+    label: string;
     name: string;
     explanation: string;
     getValue: (line: Line) => number | null;
@@ -27,14 +27,14 @@ export interface StatColumn<Line> {
 export type WithGameCount<Line> = Line & { gameCount: number };
 export type DefenseLine = FieldingLine & { inningsByPosition: PositionCounts };
 
-type ColumnText = [abbreviation: string, name: string, explanation: string];
+type ColumnText = [label: string, name: string, explanation: string];
 
 function createColumn<Line, Value extends number | null>(
-    [abbreviation, name, explanation]: ColumnText,
+    [label, name, explanation]: ColumnText,
     getValue: (line: Line) => Value,
     format: (value: Value) => string = String
 ): StatColumn<Line> {
-    return { abbreviation, name, explanation, getValue, formatValue: (line) => format(getValue(line)) };
+    return { label, name, explanation, getValue, formatValue: (line) => format(getValue(line)) };
 }
 
 function createCountColumn<Key extends string>(key: Key, ...text: ColumnText): StatColumn<Record<Key, number>> {
