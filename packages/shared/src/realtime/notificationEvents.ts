@@ -1,1 +1,5 @@
-export type NotificationServerEvents = Record<never, never>;
+import type { NotificationPayload } from '../schemas/notification';
+
+export interface NotificationServerEvents {
+    'notification:new': (payload: NotificationPayload) => void;
+}

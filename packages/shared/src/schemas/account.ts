@@ -31,3 +31,31 @@ export type User = z.output<typeof userSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema }).meta({ id: 'Session' });
 export type Session = z.output<typeof sessionSchema>;
+
+export const profileInputSchema = z.object({ displayName: displayNameSchema }).meta({ id: 'ProfileInput' });
+
+export const VERIFICATION_CODE_LENGTH = 6;
+export const VERIFICATION_CODE_LIFETIME_MINUTES = 10;
+
+const verificationCodeSchema = z
+    .string()
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(new RegExp(`^\\d{${VERIFICATION_CODE_LENGTH}}$`), `The code has ${VERIFICATION_CODE_LENGTH} digits.`);
+
+/** As typed. The server parses it, which keeps the numbering plans out of the app's bundle. */
+const phoneSchema = createRequiredTextSchema(40, 'Enter your mobile number.');
+
+export const phoneCodeRequestSchema = z.object({ phone: phoneSchema }).meta({ id: 'PhoneCodeRequest' });
+
+/** `displayName` is required when the number has no account yet. */
+export const phoneSignInSchema = z
+    .object({ phone: phoneSchema, code: verificationCodeSchema, displayName: displayNameSchema.optional() })
+    .meta({ id: 'PhoneSignInInput' });
+export type PhoneSignInInput = z.output<typeof phoneSignInSchema>;
+
+export const passwordResetRequestSchema = z.object({ email: emailSchema }).meta({ id: 'PasswordResetRequest' });
+
+export const passwordResetSchema = z
+    .object({ email: emailSchema, code: verificationCodeSchema, password: newPasswordSchema })
+    .meta({ id: 'PasswordResetInput' });
+export type PasswordResetInput = z.output<typeof passwordResetSchema>;

@@ -21,6 +21,9 @@ export const teamInputSchema = z
     .meta({ id: 'TeamInput' });
 export type TeamInput = z.output<typeof teamInputSchema>;
 
+export const teamSettingsSchema = teamInputSchema.omit({ seasonName: true }).meta({ id: 'TeamSettings' });
+export type TeamSettings = z.output<typeof teamSettingsSchema>;
+
 export const joinTeamSchema = z
     .object({
         joinCode: z
@@ -47,3 +50,18 @@ export const teamSchema = z
     })
     .meta({ id: 'Team' });
 export type Team = z.output<typeof teamSchema>;
+
+/** `id` is the user's. Contact details and link requests reach only staff and the member. */
+export const memberSchema = z
+    .object({
+        id: z.uuid(),
+        displayName: z.string(),
+        email: z.string().nullable(),
+        phone: z.string().nullable(),
+        role: z.enum(ROLES),
+        canStream: z.boolean(),
+        linkedPlayerIds: z.array(z.uuid()),
+        requestedPlayerIds: z.array(z.uuid()),
+    })
+    .meta({ id: 'Member' });
+export type Member = z.output<typeof memberSchema>;

@@ -1,7 +1,9 @@
-import { sessionSchema, signInSchema, signUpSchema, userSchema } from '@homestand/shared/schemas/account';
+import { sessionSchema, signInSchema, signUpSchema } from '@homestand/shared/schemas/account';
+import { z } from 'zod';
 import { defineRoute } from '../../routing/defineRoute';
-import { getUser, signIn, signUp } from '../../services/accounts/account.service';
+import { signIn, signUp } from '../../services/accounts/account.service';
 import { revokeSession } from '../../services/accounts/session.service';
+import { createSignInLimiters, createSignUpLimiters } from './accountLimits';
 
 export const authRoutes = [
     defineRoute({
@@ -10,6 +12,7 @@ export const authRoutes = [
         method: 'post',
         path: '/auth/signup',
         access: 'public',
+        createMiddleware: createSignUpLimiters,
         body: signUpSchema,
         status: 201,
         response: sessionSchema,
@@ -21,6 +24,7 @@ export const authRoutes = [
         method: 'post',
         path: '/auth/login',
         access: 'public',
+        createMiddleware: createSignInLimiters,
         body: signInSchema,
         response: sessionSchema,
         handler: ({ dependencies, body }) => signIn(dependencies, body),
@@ -34,12 +38,12 @@ export const authRoutes = [
         handler: ({ dependencies, actor }) => revokeSession(dependencies, actor.sessionId),
     }),
     defineRoute({
-        operationId: 'getCurrentUser',
-        summary: 'Get the signed-in user',
+        operationId: 'getSignInMethods',
+        summary: 'Tell whether this server offers phone sign-in',
         method: 'get',
-        path: '/me',
-        access: 'user',
-        response: userSchema,
-        handler: ({ dependencies, actor }) => getUser(dependencies, actor.userId),
+        path: '/auth/methods',
+        access: 'public',
+        response: z.object({ hasPhoneSignIn: z.boolean() }).meta({ id: 'SignInMethods' }),
+        handler: async ({ dependencies }) => ({ hasPhoneSignIn: Boolean(dependencies.config.SMS_GATEWAY_DOMAIN) }),
     }),
 ];

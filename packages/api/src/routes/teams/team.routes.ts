@@ -1,7 +1,9 @@
-import { joinTeamSchema, teamInputSchema, teamSchema } from '@homestand/shared/schemas/team';
+import { joinTeamSchema, teamInputSchema, teamSchema, teamSettingsSchema } from '@homestand/shared/schemas/team';
 import { z } from 'zod';
 import { defineRoute } from '../../routing/defineRoute';
-import { createTeam, getTeam, joinTeam, listTeams } from '../../services/teams/team.service';
+import { createTeam, getTeam, joinTeam, listTeams, replaceJoinCode, updateTeam } from '../../services/teams/team.service';
+import { deleteTeam } from '../../services/teams/teamDeletion.service';
+import { createJoinLimiters } from '../accounts/accountLimits';
 
 export const teamRoutes = [
     defineRoute({
@@ -30,6 +32,7 @@ export const teamRoutes = [
         method: 'post',
         path: '/teams/join',
         access: 'user',
+        createMiddleware: createJoinLimiters,
         body: joinTeamSchema,
         response: teamSchema,
         handler: ({ dependencies, actor, body }) => joinTeam(dependencies, actor.userId, body.joinCode),
@@ -42,5 +45,31 @@ export const teamRoutes = [
         access: 'member',
         response: teamSchema,
         handler: ({ dependencies, actor }) => getTeam(dependencies, actor.userId, actor.teamId),
+    }),
+    defineRoute({
+        operationId: 'updateTeam',
+        summary: 'Change a team’s name, age group and time zone',
+        method: 'put',
+        path: '/teams/{teamId}',
+        access: 'staff',
+        body: teamSettingsSchema,
+        handler: ({ dependencies, actor, body }) => updateTeam(dependencies, actor.teamId, body),
+    }),
+    defineRoute({
+        operationId: 'replaceJoinCode',
+        summary: 'Replace the invite code',
+        method: 'post',
+        path: '/teams/{teamId}/join-code',
+        access: 'staff',
+        handler: ({ dependencies, actor }) => replaceJoinCode(dependencies, actor.teamId),
+    }),
+    defineRoute({
+        operationId: 'deleteTeam',
+        summary: 'Delete a team with all its data and media',
+        method: 'delete',
+        path: '/teams/{teamId}',
+        access: 'coach',
+        emitsTeamChange: false,
+        handler: ({ dependencies, actor }) => deleteTeam(dependencies, actor.teamId),
     }),
 ];

@@ -5,12 +5,16 @@ import { ApiError, createNotFoundError } from '../../errors';
 import { createSession } from './session.service';
 
 const BCRYPT_COST = 11;
-const USER_COLUMNS = ['id', 'displayName', 'email', 'phone'] as const;
+export const USER_COLUMNS = ['id', 'displayName', 'email', 'phone'] as const;
+
+export function hashPassword(password: string): Promise<string> {
+    return bcrypt.hash(password, BCRYPT_COST);
+}
 
 export async function signUp({ database }: Dependencies, { email, password, displayName }: SignUpInput): Promise<Session> {
     const user = await database
         .insertInto('users')
-        .values({ email, displayName, passwordHash: await bcrypt.hash(password, BCRYPT_COST) })
+        .values({ email, displayName, passwordHash: await hashPassword(password) })
         .onConflict((conflict) => conflict.column('email').doNothing())
         .returning(USER_COLUMNS)
         .executeTakeFirstOrThrow(() => new ApiError(409, 'DUPLICATE_EMAIL', 'email already belongs to an account'));
@@ -35,5 +39,14 @@ export function getUser({ database }: Dependencies, userId: string): Promise<Use
         .selectFrom('users')
         .select(USER_COLUMNS)
         .where('id', '=', userId)
+        .executeTakeFirstOrThrow(() => createNotFoundError('userId', userId));
+}
+
+export function renameUser({ database }: Dependencies, userId: string, displayName: string): Promise<User> {
+    return database
+        .updateTable('users')
+        .set({ displayName })
+        .where('id', '=', userId)
+        .returning(USER_COLUMNS)
         .executeTakeFirstOrThrow(() => createNotFoundError('userId', userId));
 }

@@ -1,16 +1,23 @@
 import { randomInt } from 'node:crypto';
 import { isStaffRole } from '@homestand/shared/roster/roles';
-import { JOIN_CODE_LENGTH, type Team, type TeamInput } from '@homestand/shared/schemas/team';
+import { JOIN_CODE_LENGTH, type Team, type TeamInput, type TeamSettings } from '@homestand/shared/schemas/team';
 import { DateTime } from 'luxon';
+import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
+import { getUser } from '../accounts/account.service';
+import { notifyStaff } from '../notifications/notifyTeam';
 
 /** Omits 0, O, 1, I and L, which are confused when read aloud or typed. */
 const JOIN_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const FIRST_SEASON_MONTHS = 6;
 
-export function generateJoinCode(): string {
-    return Array.from({ length: JOIN_CODE_LENGTH }, () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)]).join('');
+async function generateUnusedJoinCode(database: Database): Promise<string> {
+    const joinCode = Array.from({ length: JOIN_CODE_LENGTH }, () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)]).join(
+        ''
+    );
+    const holder = await database.selectFrom('teams').select('id').where('joinCode', '=', joinCode).executeTakeFirst();
+    return holder ? generateUnusedJoinCode(database) : joinCode;
 }
 
 export async function listTeams({ database }: Dependencies, userId: string): Promise<Team[]> {
@@ -40,7 +47,7 @@ export async function createTeam(dependencies: Dependencies, userId: string, { s
     const teamId = await dependencies.database.transaction().execute(async (transaction) => {
         const { id } = await transaction
             .insertInto('teams')
-            .values({ ...fields, ownerId: userId, joinCode: generateJoinCode() })
+            .values({ ...fields, ownerId: userId, joinCode: await generateUnusedJoinCode(transaction) })
             .returning('id')
             .executeTakeFirstOrThrow();
         await transaction.insertInto('memberships').values({ teamId: id, userId, role: 'coach' }).execute();
@@ -63,11 +70,27 @@ export async function joinTeam(dependencies: Dependencies, userId: string, joinC
         .select('id')
         .where('joinCode', '=', joinCode)
         .executeTakeFirstOrThrow(() => new ApiError(404, 'UNKNOWN_JOIN_CODE', 'joinCode matches no team'));
-    await database
+    const newMembership = await database
         .insertInto('memberships')
         .values({ teamId, userId, role: 'parent' })
         .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    realtime.disconnectRoom(`user:${userId}`);
+        .returning('userId')
+        .executeTakeFirst();
+    if (newMembership) {
+        realtime.disconnectRoom(`user:${userId}`);
+        realtime.emit(`team:${teamId}`, 'team:changed', { teamId });
+        const { displayName } = await getUser(dependencies, userId);
+        const text = { title: `${displayName} joined the team`, body: 'Link them to their player or change their role.' };
+        await notifyStaff(dependencies, { ...text, teamId, category: 'team', path: `/members/${userId}` }, userId);
+    }
     return getTeam(dependencies, userId, teamId);
+}
+
+export async function updateTeam({ database }: Dependencies, teamId: string, settings: TeamSettings): Promise<void> {
+    await database.updateTable('teams').set(settings).where('id', '=', teamId).execute();
+}
+
+export async function replaceJoinCode({ database }: Dependencies, teamId: string): Promise<void> {
+    const joinCode = await generateUnusedJoinCode(database);
+    await database.updateTable('teams').set({ joinCode }).where('id', '=', teamId).execute();
 }
