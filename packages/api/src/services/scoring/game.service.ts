@@ -1,0 +1,16 @@
+import type { Game } from '@homestand/shared/schemas/game';
+import type { Database } from '../../database/connection';
+
+/** Lists one season's started games by start. The default is the current season. */
+export function listGames(database: Database, teamId: string, { seasonId }: { seasonId?: string } = {}): Promise<Game[]> {
+    const currentSeasonId = database.selectFrom('seasons').select('id').where('teamId', '=', teamId).where('isCurrent', '=', true);
+    return database
+        .selectFrom('games')
+        .innerJoin('events', 'events.id', 'games.gameId')
+        .select(['gameId', 'lastSeq', 'updatedAt', 'ourScore', 'theirScore', 'result', 'summary'])
+        .where('games.teamId', '=', teamId)
+        .where('events.seasonId', '=', seasonId ?? currentSeasonId)
+        .orderBy('events.start')
+        .$castTo<Game>()
+        .execute();
+}

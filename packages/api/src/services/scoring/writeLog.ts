@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import type { PlayEvent } from '@homestand/shared/schemas/playEvent';
+import { appendPlayEvents, type GameLog } from '@homestand/shared/scoring/gameLog';
+import { countCommonEvents } from '@homestand/shared/sync/logComparison';
+import { summarizeGame } from '@homestand/shared/sync/summarizeGame';
+import { sql, type Selectable } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { Games } from '../../database/schema.generated';
+import { ApiError } from '../../errors';
+import { createLockColumns, type Scorer } from './scorerLock.service';
+import { replaceStatLines } from './statLines';
+import { getStoredGame, logsByRevision, type StoredGame } from './storedGames';
+
+export interface LogWrite {
+    /** The game as it was before the write. */
+    game: Pick<StoredGame, 'teamId' | 'gameId' | 'revision' | 'log'>;
+    nextLog: GameLog;
+    scorer: Scorer;
+    now: Date;
+}
+
+type GameColumns = Omit<Selectable<Games>, 'gameId' | 'teamId'>;
+
+/** Returns `log` with `events`, or throws 422 if the engine refuses one of them. */
+export function extendLog(log: GameLog, events: readonly PlayEvent[]): GameLog {
+    const result = appendPlayEvents(log, events);
+    if (result.ok) return result.log;
+    const { seq, code: refusalCode } = result;
+    throw new ApiError(422, 'PLAY_REFUSED', `seq ${seq} was refused with refusalCode=${refusalCode}`, { seq, refusalCode });
+}
+
+/** The end of a game releases the lock, so that any coach can make corrections at once. */
+function createGameColumns({ game, nextLog, scorer, now }: LogWrite): GameColumns {
+    const { status, rules } = nextLog.state;
+    if (status === 'notStarted') throw new Error(`nextLog of gameId=${game.gameId} has no start`);
+    const { lastSeq, updatedAt, ourScore, theirScore, result, summary } = summarizeGame(game.gameId, nextLog, now.toISOString());
+    return {
+        revision: randomUUID(),
+        lastSeq,
+        updatedAt,
+        status,
+        ourScore,
+        theirScore,
+        result,
+        innings: rules.innings,
+        summary: JSON.stringify(summary),
+        ...createLockColumns(status === 'live' ? scorer : null, now),
+    };
+}
+
+/** Inserts `events` under the `game_id` of each row of `source`. */
+function buildEventInsert(source: string, events: readonly PlayEvent[]): ReturnType<typeof sql> {
+    return sql`SELECT game_id, (event ->> 'seq')::integer, event
+        FROM ${sql.table(source)}, jsonb_array_elements(${JSON.stringify(events)}::jsonb) AS event`;
+}
+
+function cacheLog({ game, nextLog }: LogWrite, revision: string): void {
+    if (game.revision) logsByRevision.delete(game.revision);
+    logsByRevision.set(revision, nextLog);
+}
+
+/**
+ * Appends to a game that is and stays live, in one statement and so in one round trip. Returns the new revision, or
+ * null without a change if the log or the lock's holder is no longer what `write` assumes.
+ */
+export async function appendToLiveLog(database: Database, write: LogWrite): Promise<string | null> {
+    const { game, nextLog, scorer } = write;
+    const columns = createGameColumns(write);
+    const { numInsertedOrUpdatedRows } = await database
+        .with('updatedGame', (query) =>
+            query
+                .updateTable('games')
+                .set(columns)
+                .where('gameId', '=', game.gameId)
+                .where('teamId', '=', game.teamId)
+                .where('revision', '=', game.revision)
+                .where('lockDeviceId', '=', scorer.deviceId)
+                .returning('gameId')
+        )
+        .insertInto('playEvents')
+        .columns(['gameId', 'seq', 'event'])
+        .expression(buildEventInsert('updatedGame', nextLog.events.slice(game.log.events.length)))
+        .executeTakeFirstOrThrow();
+    if (!numInsertedOrUpdatedRows) return null;
+    cacheLog(write, columns.revision);
+    return columns.revision;
+}
+
+/** Stores `nextLog` and all that derives from it, inside `changeStoredGame`. A cancelled event stays cancelled. */
+export async function writeLog(transaction: Database, write: LogWrite): Promise<StoredGame> {
+    const { game, nextLog } = write;
+    const { teamId, gameId } = game;
+    const columns = createGameColumns(write);
+    const commonCount = countCommonEvents(game.log.events, nextLog.events);
+
+    await transaction.deleteFrom('playEvents').where('gameId', '=', gameId).where('seq', '>', commonCount).execute();
+    await transaction
+        .with('savedGame', (query) =>
+            query
+                .insertInto('games')
+                .values({ ...columns, teamId, gameId })
+                .onConflict((conflict) => conflict.column('gameId').doUpdateSet(columns))
+                .returning('gameId')
+        )
+        .insertInto('playEvents')
+        .columns(['gameId', 'seq', 'event'])
+        .expression(buildEventInsert('savedGame', nextLog.events.slice(commonCount)))
+        .execute();
+    await replaceStatLines(transaction, teamId, gameId, nextLog.state);
+    await transaction
+        .updateTable('events')
+        .set({ status: columns.status === 'final' ? 'final' : 'live' })
+        .where('id', '=', gameId)
+        .where('status', '!=', 'cancelled')
+        .execute();
+    cacheLog(write, columns.revision);
+    return getStoredGame(transaction, teamId, gameId);
+}
