@@ -25,6 +25,8 @@ CREATE INDEX ON games (team_id);
 CREATE TABLE play_events (
     game_id uuid NOT NULL REFERENCES games ON DELETE CASCADE,
     seq integer NOT NULL,
+    kind text NOT NULL,
+    ts timestamptz NOT NULL,
     event jsonb NOT NULL,
     PRIMARY KEY (game_id, seq)
 );

@@ -46,8 +46,15 @@ function isInFourthInning({ inning, half, outs, balls, runners }: GameState): bo
 async function seedCompetition({ dependencies, team }: DemoTeam, seasonId: string, name: DemoGame[2]): Promise<string | null> {
     if (!name) return null;
     const values = { teamId: team.id, seasonId, name, kind: COMPETITION_KINDS[name] };
-    const existing = await dependencies.database.selectFrom('competitions').select('id').where((eb) => eb.and(values)).executeTakeFirst();
-    return (existing ?? (await dependencies.database.insertInto('competitions').values(values).returning('id').executeTakeFirstOrThrow())).id;
+    const existing = await dependencies.database
+        .selectFrom('competitions')
+        .select('id')
+        .where((eb) => eb.and(values))
+        .executeTakeFirst();
+    return (
+        existing ??
+        (await dependencies.database.insertInto('competitions').values(values).returning('id').executeTakeFirstOrThrow())
+    ).id;
 }
 
 async function seedGame(demo: DemoTeam, seasonId: string, game: DemoGame, start: DateTime): Promise<void> {
@@ -84,10 +91,20 @@ async function seedGame(demo: DemoTeam, seasonId: string, game: DemoGame, start:
 /** Dates the current season around today, and returns the id of a new season before it. */
 async function seedSeasons({ dependencies: { database }, team, today }: DemoTeam): Promise<string> {
     const getDate = (days: number): string => today.plus({ days }).toFormat('yyyy-MM-dd');
-    await database.updateTable('seasons').set({ startDate: getDate(-60), endDate: getDate(120) }).where('id', '=', team.seasonId).execute();
+    await database
+        .updateTable('seasons')
+        .set({ startDate: getDate(-60), endDate: getDate(120) })
+        .where('id', '=', team.seasonId)
+        .execute();
     const { id } = await database
         .insertInto('seasons')
-        .values({ teamId: team.id, name: `Fall ${today.year - 1}`, startDate: getDate(-160), endDate: getDate(-110), isCurrent: false })
+        .values({
+            teamId: team.id,
+            name: `Fall ${today.year - 1}`,
+            startDate: getDate(-160),
+            endDate: getDate(-110),
+            isCurrent: false,
+        })
         .returning('id')
         .executeTakeFirstOrThrow();
     return id;

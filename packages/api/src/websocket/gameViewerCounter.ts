@@ -32,7 +32,9 @@ export function startViewerCounter({ database, clock, realtime, logger }: Depend
             .insertInto('gameViewerCounts')
             .values(rows)
             .onConflict((conflict) =>
-                conflict.columns(['gameId', 'processId']).doUpdateSet(({ ref }) => ({ viewerCount: ref('excluded.viewerCount'), expiresAt }))
+                conflict
+                    .columns(['gameId', 'processId'])
+                    .doUpdateSet(({ ref }) => ({ viewerCount: ref('excluded.viewerCount'), expiresAt }))
             )
             .execute();
         await database.deleteFrom('gameViewerCounts').where('expiresAt', '<', now.toISOString()).execute();

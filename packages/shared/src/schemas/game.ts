@@ -4,6 +4,8 @@ import { playEventSchema } from './playEvent';
 import { scoreboardSummarySchema } from './scoreboardSummary';
 
 const deviceId = z.uuid().lowercase();
+/** PostgreSQL has no year 0. */
+const newEvents = z.array(playEventSchema).min(1).refine((events) => events.every(({ ts }) => !ts.startsWith('0000')));
 
 export const gameSchema = z
     .object({
@@ -23,7 +25,9 @@ export const playBatchSchema = z
         deviceId,
         /** The id of the event before the batch, or null for a batch that opens the log. */
         previousId: z.uuid().nullable(),
-        events: z.array(playEventSchema).min(1).max(MAX_BATCH_EVENT_COUNT),
+        events: newEvents.max(MAX_BATCH_EVENT_COUNT),
+        /** The device's clock at sending. It lets the server align `ts` with its own recordings. */
+        sentAt: z.iso.datetime().optional(),
     })
     .meta({ id: 'PlayBatch' });
 
@@ -33,7 +37,7 @@ export const logSuffixSchema = z.object({ afterSeq: z.int(), events: z.array(pla
 export const deviceInputSchema = z.object({ deviceId }).meta({ id: 'ScorerDevice' });
 
 export const versionInputSchema = z
-    .object({ events: z.array(playEventSchema).min(1).max(MAX_VERSION_EVENT_COUNT) })
+    .object({ events: newEvents.max(MAX_VERSION_EVENT_COUNT) })
     .meta({ id: 'GameVersionInput' });
 
 export const logReplacementSchema = versionInputSchema.extend({ deviceId }).meta({ id: 'LogReplacement' });

@@ -50,7 +50,12 @@ export async function takeOverScorerLock(
 }
 
 /** Does nothing unless `deviceId` holds the lock. */
-export async function releaseScorerLock(dependencies: Dependencies, teamId: string, gameId: string, deviceId: string): Promise<void> {
+export async function releaseScorerLock(
+    dependencies: Dependencies,
+    teamId: string,
+    gameId: string,
+    deviceId: string
+): Promise<void> {
     const releasedGame = await changeStoredGame(dependencies.database, teamId, gameId, async (transaction, game) => {
         if (game.lock?.deviceId !== deviceId) return null;
         const lockColumns = createLockColumns(null, dependencies.clock.now());

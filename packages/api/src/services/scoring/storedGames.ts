@@ -57,8 +57,20 @@ export function changeStoredGame<Result>(
     return database.transaction().execute(async (transaction) => {
         // The event's row serializes writers before the game's row exists. The game's row excludes single-statement appends.
         const isOfTeam = ['teamId', '=', teamId] as const;
-        await transaction.selectFrom('events').select('id').where('id', '=', gameId).where(...isOfTeam).forNoKeyUpdate().execute();
-        await transaction.selectFrom('games').select('gameId').where('gameId', '=', gameId).where(...isOfTeam).forNoKeyUpdate().execute();
+        await transaction
+            .selectFrom('events')
+            .select('id')
+            .where('id', '=', gameId)
+            .where(...isOfTeam)
+            .forNoKeyUpdate()
+            .execute();
+        await transaction
+            .selectFrom('games')
+            .select('gameId')
+            .where('gameId', '=', gameId)
+            .where(...isOfTeam)
+            .forNoKeyUpdate()
+            .execute();
         return change(transaction, await getStoredGame(transaction, teamId, gameId));
     });
 }

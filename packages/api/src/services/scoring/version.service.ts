@@ -65,7 +65,11 @@ export async function replaceLog(
     const cursor = getLogCursor(events);
     const change = await changeStoredGame(dependencies.database, teamId, gameId, async (transaction, game) => {
         assertStarted(game);
-        await transaction.deleteFrom('gameVersions').where('gameId', '=', gameId).where('lastEventId', '=', cursor.previousId).execute();
+        await transaction
+            .deleteFrom('gameVersions')
+            .where('gameId', '=', gameId)
+            .where('lastEventId', '=', cursor.previousId)
+            .execute();
         if (containsCursor(game.log.events, cursor)) return null;
 
         const write = { game, nextLog, scorer: { userId, deviceId }, now: dependencies.clock.now() };

@@ -11,6 +11,8 @@ import { createLockColumns, type Scorer } from './scorerLock.service';
 import { replaceStatLines } from './statLines';
 import { getStoredGame, logsByRevision, type StoredGame } from './storedGames';
 
+const EVENT_COLUMNS = ['gameId', 'seq', 'kind', 'ts', 'event'] as const;
+
 export interface LogWrite {
     /** The game as it was before the write. */
     game: Pick<StoredGame, 'teamId' | 'gameId' | 'revision' | 'log'>;
@@ -48,9 +50,9 @@ function createGameColumns({ game, nextLog, scorer, now }: LogWrite): GameColumn
     };
 }
 
-/** Inserts `events` under the `game_id` of each row of `source`. */
-function buildEventInsert(source: string, events: readonly PlayEvent[]): ReturnType<typeof sql> {
-    return sql`SELECT game_id, (event ->> 'seq')::integer, event
+/** Selects `EVENT_COLUMNS` for `events`. It selects nothing if the query named `source` returned no game. */
+function selectEventRows(source: string, events: readonly PlayEvent[]): ReturnType<typeof sql> {
+    return sql`SELECT game_id, (event ->> 'seq')::integer, event ->> 'kind', (event ->> 'ts')::timestamptz, event
         FROM ${sql.table(source)}, jsonb_array_elements(${JSON.stringify(events)}::jsonb) AS event`;
 }
 
@@ -78,8 +80,8 @@ export async function appendToLiveLog(database: Database, write: LogWrite): Prom
                 .returning('gameId')
         )
         .insertInto('playEvents')
-        .columns(['gameId', 'seq', 'event'])
-        .expression(buildEventInsert('updatedGame', nextLog.events.slice(game.log.events.length)))
+        .columns(EVENT_COLUMNS)
+        .expression(selectEventRows('updatedGame', nextLog.events.slice(game.log.events.length)))
         .executeTakeFirstOrThrow();
     if (!numInsertedOrUpdatedRows) return null;
     cacheLog(write, columns.revision);
@@ -103,8 +105,8 @@ export async function writeLog(transaction: Database, write: LogWrite): Promise<
                 .returning('gameId')
         )
         .insertInto('playEvents')
-        .columns(['gameId', 'seq', 'event'])
-        .expression(buildEventInsert('savedGame', nextLog.events.slice(commonCount)))
+        .columns(EVENT_COLUMNS)
+        .expression(selectEventRows('savedGame', nextLog.events.slice(commonCount)))
         .execute();
     await replaceStatLines(transaction, teamId, gameId, nextLog.state);
     await transaction

@@ -1,0 +1,67 @@
+import type { ApiClient } from '@homestand/shared/api/client';
+import { PlayQueue } from '@homestand/shared/sync/PlayQueue';
+import { createPlayStorage } from '@homestand/shared/sync/playStorage';
+import { createPlayTransport } from '@homestand/shared/sync/playTransport';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import type { AppStore } from '../store';
+import { gameActions } from './gameSlice';
+
+const DEVICE_ID_KEY = 'deviceId';
+const INITIAL_RETRY_DELAY_MS = 1_000;
+const MAXIMUM_RETRY_DELAY_MS = 15_000;
+const LOAD_RETRY_DELAY_MS = 5_000;
+
+let activeQueue: PlayQueue | null = null;
+
+/** Returns the signed-in user's queue. Call it only once `loadStatus` is `ready`. */
+export function getPlayQueue(): PlayQueue {
+    if (!activeQueue) throw new Error('getPlayQueue was called before loadStatus=ready');
+    return activeQueue;
+}
+
+/** The scorer lock belongs to this id, which outlives a sign-out. */
+async function loadDeviceId(): Promise<string> {
+    const storedId = await AsyncStorage.getItem(DEVICE_ID_KEY);
+    if (storedId) return storedId;
+    const deviceId = randomUUID();
+    await AsyncStorage.setItem(DEVICE_ID_KEY, deviceId);
+    return deviceId;
+}
+
+/** Loads the user's games into `store` and starts sending their queues. Returns the function that ends the session. */
+export function startPlaySession(store: AppStore, api: ApiClient, userId: string): () => void {
+    let isEnded = false;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+    async function loadQueue(): Promise<void> {
+        const storage = createPlayStorage(AsyncStorage, userId);
+        const [deviceId, games] = await Promise.all([loadDeviceId(), storage.loadGames()]);
+        if (isEnded) return;
+        activeQueue = new PlayQueue({
+            store: { getGames: () => store.getState().game.games, setGame: (game) => store.dispatch(gameActions.setGame(game)) },
+            storage,
+            transport: createPlayTransport(api, deviceId),
+            createId: randomUUID,
+            getRetryDelayMs: (failureCount) => Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAXIMUM_RETRY_DELAY_MS),
+        });
+        store.dispatch(gameActions.completeLoad(games));
+    }
+
+    /** Scoring stays unavailable after a failed read, because a new log could overwrite queued events. */
+    function loadWithRetry(): void {
+        loadQueue().catch(() => {
+            if (isEnded) return;
+            store.dispatch(gameActions.failLoad());
+            retryTimer = setTimeout(loadWithRetry, LOAD_RETRY_DELAY_MS);
+        });
+    }
+    loadWithRetry();
+
+    return () => {
+        isEnded = true;
+        clearTimeout(retryTimer);
+        activeQueue?.stop();
+        store.dispatch(gameActions.resetGames());
+    };
+}
