@@ -1,7 +1,7 @@
 CREATE TYPE game_status AS ENUM ('live', 'suspended', 'final');
 CREATE TYPE game_result AS ENUM ('W', 'L', 'T');
 
--- Everything here except the lock derives from play_events. Most pitches update the row, so no changing column is indexed.
+-- Everything here except the lock derives from play_events. No indexed column changes with a pitch, which keeps updates cheap.
 CREATE TABLE games (
     game_id uuid PRIMARY KEY,
     team_id uuid NOT NULL,
@@ -21,6 +21,7 @@ CREATE TABLE games (
     FOREIGN KEY (team_id, game_id) REFERENCES events (team_id, id) ON DELETE CASCADE
 ) WITH (fillfactor = 70);
 CREATE INDEX ON games (team_id);
+CREATE INDEX ON games (lock_user_id);
 
 CREATE TABLE play_events (
     game_id uuid NOT NULL REFERENCES games ON DELETE CASCADE,

@@ -5,7 +5,10 @@ import { scoreboardSummarySchema } from './scoreboardSummary';
 
 const deviceId = z.uuid().lowercase();
 /** PostgreSQL has no year 0. */
-const newEvents = z.array(playEventSchema).min(1).refine((events) => events.every(({ ts }) => !ts.startsWith('0000')));
+const newEvents = z
+    .array(playEventSchema)
+    .min(1)
+    .refine((events) => events.every(({ ts }) => !ts.startsWith('0000')));
 
 export const gameSchema = z
     .object({
@@ -36,9 +39,7 @@ export const logSuffixSchema = z.object({ afterSeq: z.int(), events: z.array(pla
 
 export const deviceInputSchema = z.object({ deviceId }).meta({ id: 'ScorerDevice' });
 
-export const versionInputSchema = z
-    .object({ events: newEvents.max(MAX_VERSION_EVENT_COUNT) })
-    .meta({ id: 'GameVersionInput' });
+export const versionInputSchema = z.object({ events: newEvents.max(MAX_VERSION_EVENT_COUNT) }).meta({ id: 'GameVersionInput' });
 
 export const logReplacementSchema = versionInputSchema.extend({ deviceId }).meta({ id: 'LogReplacement' });
 

@@ -39,7 +39,9 @@ export class PlayQueue {
         const entry = createEntry(log.state, log);
         if (!entry) return null;
         // The server parses with the same schema, and an event that it cannot parse would block the queue.
-        const event = playEventSchema.parse(createPlayEvent(log, entry, { id: this.options.createId(), ts: new Date().toISOString() }));
+        const event = playEventSchema.parse(
+            createPlayEvent(log, entry, { id: this.options.createId(), ts: new Date().toISOString() })
+        );
         const result = appendPlayEvents(log, [event]);
         if (!result.ok) return result;
 
@@ -58,7 +60,8 @@ export class PlayQueue {
 
     receiveLock(key: GameKey, lock: ScorerLock | null): void {
         const isOtherDevice = lock && lock.deviceId !== this.options.transport.deviceId && lock.remainingMs > 0;
-        if (isOtherDevice) return this.updateGame(key, { otherScorer: { name: lock.scorerName, expiresAtMs: Date.now() + lock.remainingMs } });
+        if (isOtherDevice)
+            return this.updateGame(key, { otherScorer: { name: lock.scorerName, expiresAtMs: Date.now() + lock.remainingMs } });
         if (!this.getGame(key).otherScorer) return;
         this.updateGame(key, { otherScorer: null });
         void this.sendQueue(key);
@@ -121,6 +124,12 @@ export class PlayQueue {
     stop(): void {
         this.isStopped = true;
         this.retries.forEach(({ timer }) => clearTimeout(timer));
+    }
+
+    /** Stops, and removes the games that the server has in full. */
+    clearCache(): Promise<void> {
+        this.stop();
+        return this.options.storage.clearCache();
     }
 
     private updateGame(key: GameKey, changes: Partial<LocalGame>): void {
@@ -190,7 +199,8 @@ export class PlayQueue {
         const suffix = await this.options.transport.listEvents(key, getLogCursor(log.events, acknowledgedSeq));
         const serverEvents = applyLogSuffix(log.events, suffix);
         const game = this.getGame(key);
-        const hasServerLostEvents = serverEvents.length < acknowledgedSeq && containsCursor(game.log.events, getLogCursor(serverEvents));
+        const hasServerLostEvents =
+            serverEvents.length < acknowledgedSeq && containsCursor(game.log.events, getLogCursor(serverEvents));
         if (hasServerLostEvents) await this.saveGame({ ...game, acknowledgedSeq: serverEvents.length });
         else this.receiveEvents(key, serverEvents);
     }

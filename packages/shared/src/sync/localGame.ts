@@ -22,8 +22,21 @@ export interface LocalGame extends GameKey {
     hasStorageError: boolean;
 }
 
-export function createLocalGame({ teamId, gameId }: GameKey, log: GameLog = EMPTY_GAME_LOG, acknowledgedSeq: number = 0): LocalGame {
-    return { teamId, gameId, log, acknowledgedSeq, divergedLog: null, otherScorer: null, failureCode: null, hasStorageError: false };
+export function createLocalGame(
+    { teamId, gameId }: GameKey,
+    log: GameLog = EMPTY_GAME_LOG,
+    acknowledgedSeq: number = 0
+): LocalGame {
+    return {
+        teamId,
+        gameId,
+        log,
+        acknowledgedSeq,
+        divergedLog: null,
+        otherScorer: null,
+        failureCode: null,
+        hasStorageError: false,
+    };
 }
 
 export function countUnsentEvents({ log, acknowledgedSeq }: Pick<LocalGame, 'log' | 'acknowledgedSeq'>): number {

@@ -23,10 +23,11 @@ interface StoredEvent {
 }
 
 export interface PlayStorage {
-    /** Returns the user's games. It also removes other users' games that have no queued events. */
     loadGames(): Promise<LocalGame[]>;
     /** Writes only what differs from the last successful save. Saves run in order. */
     saveGame(game: LocalGame): Promise<void>;
+    /** Removes every game that has no queued events. */
+    clearCache(): Promise<void>;
 }
 
 function parseStoredGame(gamePrefix: string, storedEvents: StoredEvent[]): LocalGame {
@@ -55,9 +56,9 @@ export function createPlayStorage(storage: KeyValueStorage, userId: string): Pla
         if (keys.length > 0) await storage.multiRemove(keys.reverse());
     }
 
-    async function evictCachedGames(): Promise<void> {
+    async function evictCachedGames(keptCount: number): Promise<void> {
         const cachedGames = [...savedGames.values()].filter((game) => countUnsentEvents(game) === 0);
-        for (const game of cachedGames.slice(0, -MAX_CACHED_GAME_COUNT)) {
+        for (const game of cachedGames.reverse().slice(keptCount)) {
             await removeEventsAfter(game, 0);
             savedGames.delete(game.gameId);
         }
@@ -82,11 +83,11 @@ export function createPlayStorage(storage: KeyValueStorage, userId: string): Pla
 
         savedGames.delete(game.gameId);
         if (game.log.events.length > 0) savedGames.set(game.gameId, game);
-        await evictCachedGames();
+        await evictCachedGames(MAX_CACHED_GAME_COUNT);
     }
 
     async function loadGames(): Promise<LocalGame[]> {
-        const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(`${KEY_PREFIX}/`));
+        const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(userPrefix));
         const eventsByGamePrefix = new Map<string, StoredEvent[]>();
         for (const [key, value] of await storage.multiGet(keys)) {
             const gamePrefix = key.slice(0, key.lastIndexOf('/'));
@@ -94,25 +95,22 @@ export function createPlayStorage(storage: KeyValueStorage, userId: string): Pla
             if (value) eventsByGamePrefix.get(gamePrefix)?.push(JSON.parse(value));
         }
 
-        const games: LocalGame[] = [];
-        for (const [gamePrefix, storedEvents] of eventsByGamePrefix) {
-            if (gamePrefix.startsWith(userPrefix)) games.push(parseStoredGame(gamePrefix, storedEvents));
-            else if (!storedEvents.some(({ isQueued }) => isQueued)) {
-                await storage.multiRemove(storedEvents.map((_, index) => `${gamePrefix}/${storedEvents.length - index}`));
-            }
-        }
+        const games = [...eventsByGamePrefix].map(([gamePrefix, storedEvents]) => parseStoredGame(gamePrefix, storedEvents));
         games.sort((first, second) => getLastEventTime(first) - getLastEventTime(second));
         games.forEach((game) => savedGames.set(game.gameId, game));
         return games;
     }
 
+    function queueWrite(write: () => Promise<void>): Promise<void> {
+        const result = lastWrite.then(write);
+        // The caller handles a failure. The next save then includes this one's changes.
+        lastWrite = result.catch(() => undefined);
+        return result;
+    }
+
     return {
         loadGames,
-        saveGame(game) {
-            const write = lastWrite.then(() => writeChanges(game));
-            // The caller handles a failure. The next save then includes this one's changes.
-            lastWrite = write.catch(() => undefined);
-            return write;
-        },
+        saveGame: (game) => queueWrite(() => writeChanges(game)),
+        clearCache: () => queueWrite(() => evictCachedGames(0)),
     };
 }

@@ -6,6 +6,7 @@ import { LRUCache } from 'lru-cache';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import type { MemberActor } from '../actors';
+import { enqueueClipSync } from '../streaming/clipQueue';
 import { broadcastLogWrite } from './broadcastLog';
 import { broadcastScorerLock, getScorerLock } from './scorerLock.service';
 import { changeStoredGame, logsByRevision, type StoredGame } from './storedGames';
@@ -80,5 +81,10 @@ export async function appendPlays(
         (await appendWithoutRead(dependencies, actor, gameId, batch)) ??
         (await appendInTransaction(dependencies, actor, gameId, batch));
     broadcastLogWrite(dependencies, write);
+
+    const clockOffsetMs = batch.sentAt ? write.now.getTime() - Date.parse(batch.sentAt) : 0;
+    enqueueClipSync(dependencies.database, { gameId, playEvents: batch.events, clockOffsetMs }).catch((error) =>
+        dependencies.logger.warn({ err: error, gameId }, 'clip sync was not enqueued')
+    );
     return { lastSeq: write.nextLog.events.length };
 }

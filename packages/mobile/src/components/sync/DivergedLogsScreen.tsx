@@ -25,7 +25,8 @@ export function DivergedLogsScreen({ gameId }: { gameId: string }): ReactNode {
     const showToast = useToast();
     const game = useAppSelector((state) => selectLocalGame(state, gameId));
     const choice = useMutation({
-        mutationFn: (source: Source) => (source === 'device' ? getPlayQueue().keepDeviceLog(key) : getPlayQueue().keepServerLog(key)),
+        mutationFn: (source: Source) =>
+            source === 'device' ? getPlayQueue().keepDeviceLog(key) : getPlayQueue().keepServerLog(key),
         onSuccess: () => showToast('Done. The other version is saved with this game.'),
         onError: useErrorToast(),
     });
@@ -45,8 +46,8 @@ export function DivergedLogsScreen({ gameId }: { gameId: string }): ReactNode {
         <Screen title="Two versions" hasBackButton>
             <ScrollContent isRefreshable={false}>
                 <Text isMuted>
-                    Two phones scored this game at the same time. Choose the one that counts. The other stays saved, so you can switch
-                    later.
+                    Two phones scored this game at the same time. Choose the one that counts. The other stays saved, so you can
+                    switch later.
                 </Text>
                 {versions.map(({ source, title, buttonLabel, log }) => (
                     <VersionCard
@@ -54,7 +55,10 @@ export function DivergedLogsScreen({ gameId }: { gameId: string }): ReactNode {
                         title={title}
                         summary={getScoreboardSummary(log.state)}
                         playCount={countPlays(log)}
-                        detail={log.state.lastPlay && `Last play, ${formatTime(log.state.lastPlay.ts, timeZone)}: ${describeLastPlay(log.state)}`}
+                        detail={
+                            log.state.lastPlay &&
+                            `Last play, ${formatTime(log.state.lastPlay.ts, timeZone)}: ${describeLastPlay(log.state)}`
+                        }
                     >
                         <Button
                             label={buttonLabel}

@@ -45,13 +45,20 @@ export function OtherScorerScreen({ gameId }: { gameId: string }): ReactNode {
                 <Card style={styles.scoreboard}>
                     <Scoreboard summary={getScoreboardSummary(game.log.state)} />
                 </Card>
-                {unsentCount > 0 && <Notice message={`${formatCount(unsentCount, 'play')} from this phone will be sent if you take over.`} />}
+                {unsentCount > 0 && (
+                    <Notice message={`${formatCount(unsentCount, 'play')} from this phone will be sent if you take over.`} />
+                )}
                 <EmptyState
                     icon="account-edit-outline"
                     title={`${game.otherScorer?.name ?? 'Another coach'} is scoring`}
                     message="One phone scores at a time. If you take over, you carry on from the last pitch and the other phone stops."
                 >
-                    <Button variant="accent" label="Take over scoring" isLoading={takeover.isPending} onPress={() => takeover.mutate()} />
+                    <Button
+                        variant="accent"
+                        label="Take over scoring"
+                        isLoading={takeover.isPending}
+                        onPress={() => takeover.mutate()}
+                    />
                     <Button variant="outline" label="Follow the game" onPress={() => router.dismissTo(`/game/${gameId}`)} />
                 </EmptyState>
             </ScrollContent>

@@ -39,7 +39,12 @@ export function StoredVersions({ gameId }: { gameId: string }): ReactNode {
             playCount={playCount}
             detail={`Set aside ${formatDateTime(createdAt, timeZone)}. It doesn’t count in the stats.`}
         >
-            <Button variant="outline" label="Use this version" isLoading={restoration.isPending} onPress={() => restoreVersion(id)} />
+            <Button
+                variant="outline"
+                label="Use this version"
+                isLoading={restoration.isPending}
+                onPress={() => restoreVersion(id)}
+            />
         </VersionCard>
     ));
 }

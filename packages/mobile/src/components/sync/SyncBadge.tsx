@@ -16,7 +16,8 @@ function describeQueue(game: LocalGame | undefined, isServerReachable: boolean):
     const unsentCount = game ? countUnsentEvents(game) : 0;
     if (!game || unsentCount === 0) return { label: 'Saved', icon: 'cloud-check-outline', color: palette.mutedOnNavy };
     if (game.hasStorageError) return { label: `${unsentCount} not saved`, icon: 'alert', color: palette.strikeLight };
-    if (game.failureCode || !isServerReachable) return { label: `${unsentCount} waiting`, icon: 'cloud-off-outline', color: palette.outLight };
+    if (game.failureCode || !isServerReachable)
+        return { label: `${unsentCount} waiting`, icon: 'cloud-off-outline', color: palette.outLight };
     return { label: 'Sending', icon: 'cloud-upload-outline', color: palette.mutedOnNavy };
 }
 
@@ -24,7 +25,10 @@ function describeQueue(game: LocalGame | undefined, isServerReachable: boolean):
 export function SyncBadge({ gameId }: { gameId: string }): ReactNode {
     const isServerReachable = useIsServerReachable();
     const isConnected = useRealtime().status === 'connected' && isServerReachable;
-    const { label, icon, color } = useAppSelector((state) => describeQueue(selectLocalGame(state, gameId), isServerReachable), shallowEqual);
+    const { label, icon, color } = useAppSelector(
+        (state) => describeQueue(selectLocalGame(state, gameId), isServerReachable),
+        shallowEqual
+    );
     const otherViewerCount = useAppSelector((state) => (state.game.subscriptions[gameId]?.viewerCount ?? 0) - 1);
 
     return (

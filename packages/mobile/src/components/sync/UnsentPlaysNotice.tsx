@@ -32,18 +32,35 @@ function GameNotice({ game }: { game: LocalGame }): ReactNode {
 
     async function discardQueue(): Promise<void> {
         const message = `${plays} will be gone for good. No other phone has a copy.`;
-        const isConfirmed = await confirm({ title: 'Delete unsent plays?', message, confirmLabel: 'Delete plays', isDestructive: true });
+        const isConfirmed = await confirm({
+            title: 'Delete unsent plays?',
+            message,
+            confirmLabel: 'Delete plays',
+            isDestructive: true,
+        });
         if (isConfirmed) await getPlayQueue().discardQueue(game);
     }
 
     if (refusalReason) {
-        return <Notice tone="danger" message={`${plays} can’t be sent. ${refusalReason}`} action={{ label: 'Delete', onPress: discardQueue }} />;
+        return (
+            <Notice
+                tone="danger"
+                message={`${plays} can’t be sent. ${refusalReason}`}
+                action={{ label: 'Delete', onPress: discardQueue }}
+            />
+        );
     }
     if (game.divergedLog || game.otherScorer) {
         const action = isSelectedTeam ? { label: 'Review', onPress: () => router.push(`/game/${game.gameId}/score`) } : undefined;
         return <Notice message={`${plays} can’t be sent yet, because another phone also scored this game.`} action={action} />;
     }
-    return <Notice tone="neutral" icon="cloud-upload-outline" message={`Saved on this phone: ${plays}. Open Homestand with a signal to send.`} />;
+    return (
+        <Notice
+            tone="neutral"
+            icon="cloud-upload-outline"
+            message={`Saved on this phone: ${plays}. Open Homestand with a signal to send.`}
+        />
+    );
 }
 
 /** One notice for each game, of any team, whose queue is not getting through. */

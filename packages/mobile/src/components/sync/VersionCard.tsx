@@ -42,6 +42,17 @@ export function VersionCard({ title, summary, playCount, detail, children }: Ver
 
 const styles = StyleSheet.create({
     card: { padding: spacing.md, gap: spacing.sm },
-    header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: spacing.sm },
-    scoreboard: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radius.control, backgroundColor: palette.scoreboardPanel },
+    header: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        justifyContent: 'space-between',
+        columnGap: spacing.sm,
+    },
+    scoreboard: {
+        paddingHorizontal: spacing.md,
+        paddingVertical: spacing.sm,
+        borderRadius: radius.control,
+        backgroundColor: palette.scoreboardPanel,
+    },
 });

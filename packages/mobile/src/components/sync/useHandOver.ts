@@ -19,7 +19,8 @@ export function useHandOver(gameId: string): () => Promise<void> {
         });
         if (!isConfirmed) return;
         try {
-            if (!(await getPlayQueue().handOver(key))) return showToast('Some plays haven’t been sent yet. Find a signal, then hand over.');
+            if (!(await getPlayQueue().handOver(key)))
+                return showToast('Some plays haven’t been sent yet. Find a signal, then hand over.');
             showToast('Handed over. Another coach can score now.');
             navigateBack();
         } catch (error) {

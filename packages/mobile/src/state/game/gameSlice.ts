@@ -40,7 +40,7 @@ export const gameSlice = createSlice({
             state.subscriptions[gameId] = Object.assign(state.subscriptions[gameId] ?? {}, changes);
         },
         removeSubscription(state, { payload: gameId }: PayloadAction<string>) {
-            delete state.subscriptions[gameId];
+            state.subscriptions[gameId] = undefined;
         },
     },
     selectors: {

@@ -12,13 +12,19 @@ interface GameSources {
     localGames: Readonly<Record<string, LocalGame>>;
 }
 
-function selectNewestGame(fetchedGame: Game | undefined, scoreUpdate: Game | undefined, localGame: LocalGame | undefined): Game | undefined {
+function selectNewestGame(
+    fetchedGame: Game | undefined,
+    scoreUpdate: Game | undefined,
+    localGame: LocalGame | undefined
+): Game | undefined {
     const serverGame = scoreUpdate && scoreUpdate.updatedAt >= (fetchedGame?.updatedAt ?? '') ? scoreUpdate : fetchedGame;
     const lastEvent = localGame?.log.events[localGame.log.events.length - 1];
     if (!localGame || !lastEvent) return serverGame;
     // A longer log alone proves nothing, because the server's may have been replaced by a shorter one since.
     const isLocalNewer = !serverGame || (lastEvent.seq > serverGame.lastSeq && lastEvent.ts > serverGame.updatedAt);
-    return isLocalNewer || countUnsentEvents(localGame) > 0 ? summarizeGame(localGame.gameId, localGame.log, lastEvent.ts) : serverGame;
+    return isLocalNewer || countUnsentEvents(localGame) > 0
+        ? summarizeGame(localGame.gameId, localGame.log, lastEvent.ts)
+        : serverGame;
 }
 
 /** Returns the newest known row of each started game. Unsent plays always show. */

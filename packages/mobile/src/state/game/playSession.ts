@@ -20,6 +20,11 @@ export function getPlayQueue(): PlayQueue {
     return activeQueue;
 }
 
+/** For sign-out. Games with unsent events stay on the device until their user signs in again. */
+export async function clearCachedGames(): Promise<void> {
+    await activeQueue?.clearCache();
+}
+
 /** The scorer lock belongs to this id, which outlives a sign-out. */
 async function loadDeviceId(): Promise<string> {
     const storedId = await AsyncStorage.getItem(DEVICE_ID_KEY);

@@ -17,7 +17,8 @@ export function useGames(requestedSeasonId?: string): UseQueryResult<Game[]> {
     const scoreUpdates = useAppSelector((state) => state.game.scoreUpdates);
     const localGames = useAppSelector((state) => state.game.games);
     const select = useCallback(
-        (fetchedGames: Game[]) => mergeGames({ eventIds: events?.map(({ id }) => id) ?? [], fetchedGames, scoreUpdates, localGames }),
+        (fetchedGames: Game[]) =>
+            mergeGames({ eventIds: events?.map(({ id }) => id) ?? [], fetchedGames, scoreUpdates, localGames }),
         [events, scoreUpdates, localGames]
     );
     return useTeamQuery(
