@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { radius, spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
+import { TextInput } from 'react-native';
 import type { CoreServices, DateTimePickerProps } from '../../src/services/device/core';
 import { fonts, useAppTheme } from '../../src/styles/theme';
 
@@ -40,6 +41,7 @@ export const fakeCoreServices: CoreServices = {
     apiUrl: window.HOMESTAND_API_URL ?? `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 4000}`,
     secureStorage: AsyncStorage,
     DateTimePicker: BrowserDateTimePicker,
+    SheetTextInput: TextInput,
     shareText: (text) => navigator.clipboard.writeText(text),
     async sharePdf({ html }) {
         window.open(URL.createObjectURL(new Blob([html], { type: 'text/html;charset=utf-8' })));

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { palette, radius, spacing } from '@homestand/shared/theme/tokens';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAXIMUM_CONTENT_WIDTH, useAppTheme } from '../../styles/theme';
@@ -24,6 +24,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     const insets = useSafeAreaInsets();
 
     useEffect(() => {
+        if (Platform.OS !== 'android') return;
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
             onClose();
             return true;

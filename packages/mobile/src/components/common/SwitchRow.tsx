@@ -1,7 +1,7 @@
-import { palette } from '@homestand/shared/theme/tokens';
+import { palette, radius } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
+import { useAppTheme } from '../../styles/theme';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
 
@@ -13,11 +13,12 @@ interface SwitchRowProps {
     onChange: (value: boolean) => void;
 }
 
-/** The whole row is the control, because the switch alone is smaller than a touch target. */
+/** The whole row is the control, because the system switch is smaller than a touch target. */
 export function SwitchRow({ title, subtitle, value, disabled, onChange }: SwitchRowProps): ReactNode {
+    const { colors } = useAppTheme();
     const indicator = (
-        <View aria-hidden style={styles.indicator}>
-            <Switch value={value} color={palette.ball} />
+        <View style={[styles.track, value ? styles.checkedTrack : { backgroundColor: colors.inputBorder }]}>
+            <View style={styles.thumb} />
         </View>
     );
     return (
@@ -28,5 +29,7 @@ export function SwitchRow({ title, subtitle, value, disabled, onChange }: Switch
 }
 
 const styles = StyleSheet.create({
-    indicator: { pointerEvents: 'none' },
+    track: { width: 50, padding: 3, borderRadius: radius.round },
+    checkedTrack: { alignItems: 'flex-end', backgroundColor: palette.ball },
+    thumb: { width: 24, height: 24, borderRadius: radius.round, backgroundColor: palette.white },
 });

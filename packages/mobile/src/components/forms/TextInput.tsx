@@ -1,7 +1,7 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { radius, spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { TextInput as NativeTextInput, StyleSheet, type TextInputProps as NativeTextInputProps } from 'react-native';
+import { useDeviceServices } from '../../services/device/context';
 import { fonts, useAppTheme } from '../../styles/theme';
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -13,7 +13,8 @@ export interface TextInputProps extends NativeTextInputProps {
 
 export function TextInput({ label, isInvalid, isInSheet, style, ...props }: TextInputProps): ReactNode {
     const { colors, isDark } = useAppTheme();
-    const Input = isInSheet ? BottomSheetTextInput : NativeTextInput;
+    const { SheetTextInput } = useDeviceServices();
+    const Input = isInSheet ? SheetTextInput : NativeTextInput;
     const inputColors = {
         color: colors.text,
         backgroundColor: colors.card,

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { TextInputProps } from 'react-native';
 
 export interface SecureStorage {
     getItem(key: string): Promise<string | null>;
@@ -18,6 +19,8 @@ export interface CoreServices {
     apiUrl: string;
     secureStorage: SecureStorage;
     DateTimePicker: ComponentType<DateTimePickerProps>;
+    /** A text input that lifts its bottom sheet above the keyboard. */
+    SheetTextInput: ComponentType<TextInputProps>;
     shareText(text: string): Promise<void>;
     /** Renders `html` as a US Letter PDF and opens the share sheet. */
     sharePdf(document: { html: string; fileName: string }): Promise<void>;

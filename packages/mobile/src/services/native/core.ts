@@ -1,3 +1,4 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
@@ -11,6 +12,7 @@ export const nativeCoreServices: CoreServices = {
     apiUrl: getApiUrl(),
     secureStorage: nativeSecureStorage,
     DateTimePicker: NativeDateTimePicker,
+    SheetTextInput: BottomSheetTextInput,
     async shareText(text) {
         await Share.share({ message: text });
     },
