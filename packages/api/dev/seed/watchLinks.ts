@@ -1,3 +1,6 @@
+import { createWatchLink } from '../../src/services/watch/watchLink.service';
 import type { DemoTeam } from './team';
 
-export async function seedWatchLinks(_demo: DemoTeam): Promise<void> {}
+export async function seedWatchLinks({ dependencies, team, today }: DemoTeam): Promise<void> {
+    await createWatchLink(dependencies, team.id, { gameId: null, expiresAt: today.plus({ days: 90 }).toISO() });
+}

@@ -1,10 +1,9 @@
 import type { GameClientEvents, GameServerEvents } from './gameEvents';
 import type { NotificationServerEvents } from './notificationEvents';
 import type { StreamServerEvents } from './streamEvents';
-import type { WatchServerEvents } from './watchEvents';
 
 /** Socket.IO events that the server emits. Each has one payload. */
-export interface ServerEvents extends GameServerEvents, NotificationServerEvents, StreamServerEvents, WatchServerEvents {
+export interface ServerEvents extends GameServerEvents, NotificationServerEvents, StreamServerEvents {
     /** A member changed the team's data, so cached queries of that team are stale. */
     'team:changed': (payload: { teamId: string }) => void;
 }

@@ -1,3 +1,4 @@
+import type { BoxScore, TeamBoxScore } from './boxScore';
 import { computeBattingAverage, formatInningsPitched, formatRate } from './rates';
 import type { BattingLine, PitchingLine } from './statLines';
 
@@ -28,3 +29,20 @@ export const BOX_PITCHING_COLUMNS: StatColumn<PitchingLine>[] = [
     { label: 'SO', name: 'Strikeouts', formatValue: ({ so }) => so },
     { label: 'P', name: 'Pitches', formatValue: ({ pitchCount }) => pitchCount },
 ];
+
+/** One column for each inning, then runs, hits and errors. A game entered as a final score has only runs. */
+export function listLineScoreColumns({ inningCount, hasPlays, status }: BoxScore): StatColumn<TeamBoxScore>[] {
+    const runsColumn: StatColumn<TeamBoxScore> = { label: 'R', name: 'Runs', formatValue: ({ runs }) => runs };
+    if (status === 'final' && !hasPlays) return [runsColumn];
+    const inningColumns = Array.from({ length: inningCount }, (_, index) => ({
+        label: String(index + 1),
+        name: `Inning ${index + 1}`,
+        formatValue: ({ lineScore }: TeamBoxScore) => lineScore[index] ?? '',
+    }));
+    return [
+        ...inningColumns,
+        runsColumn,
+        { label: 'H', name: 'Hits', formatValue: ({ hits }) => hits },
+        { label: 'E', name: 'Errors', formatValue: ({ errors }) => errors },
+    ];
+}

@@ -1,1 +1,0 @@
-export type WatchServerEvents = Record<never, never>;
