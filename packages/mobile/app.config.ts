@@ -41,7 +41,15 @@ const config: ExpoConfig = {
             'expo-image-picker',
             { ...capturePermissions, photosPermission: 'Homestand shares the photos and videos that you pick with your team.' },
         ],
-        ['expo-location', { locationWhenInUsePermission: 'Homestand uses your location to find nearby fields and to pin yours.' }],
+        [
+            'expo-location',
+            {
+                locationWhenInUsePermission: 'Homestand uses your location to find nearby fields and to pin yours.',
+                locationAlwaysAndWhenInUsePermission: false,
+                locationAlwaysPermission: false,
+                motionUsagePermission: false,
+            },
+        ],
         ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY }],
     ],
 };

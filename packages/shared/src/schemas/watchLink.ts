@@ -26,7 +26,6 @@ export type WatchLink = z.output<typeof watchLinkSchema>;
 export const spectatorViewSchema = z
     .object({
         teamName: z.string(),
-        timeZone: z.string(),
         game: z
             .object({
                 id: z.uuid(),

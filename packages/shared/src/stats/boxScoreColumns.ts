@@ -1,38 +1,24 @@
 import type { BoxScore, TeamBoxScore } from './boxScore';
-import { computeBattingAverage, formatInningsPitched, formatRate } from './rates';
+import { BATTING_COLUMNS, PITCHING_COLUMNS } from './statColumns';
 import type { BattingLine, PitchingLine } from './statLines';
 
-export interface StatColumn<Line> {
+export interface BoxColumn<Line> {
     label: string;
     /** The label in full, for screen readers. */
     name: string;
     formatValue: (line: Line) => string | number;
 }
 
-/** The box score's columns in the app, on the spectator page and in the PDF. */
-export const BOX_BATTING_COLUMNS: StatColumn<BattingLine>[] = [
-    { label: 'AB', name: 'At bats', formatValue: ({ ab }) => ab },
-    { label: 'R', name: 'Runs', formatValue: ({ r }) => r },
-    { label: 'H', name: 'Hits', formatValue: ({ h }) => h },
-    { label: 'RBI', name: 'Runs batted in', formatValue: ({ rbi }) => rbi },
-    { label: 'BB', name: 'Walks', formatValue: ({ bb }) => bb },
-    { label: 'SO', name: 'Strikeouts', formatValue: ({ so }) => so },
-    { label: 'AVG', name: 'Batting average', formatValue: (line) => formatRate(computeBattingAverage(line)) },
-];
+const BATTING_KEYS = ['ab', 'r', 'h', 'rbi', 'bb', 'so', 'avg'] as const;
+const PITCHING_KEYS = ['ip', 'h', 'r', 'er', 'bb', 'so', 'pitchCount'] as const;
 
-export const BOX_PITCHING_COLUMNS: StatColumn<PitchingLine>[] = [
-    { label: 'IP', name: 'Innings pitched', formatValue: ({ outs }) => formatInningsPitched(outs) },
-    { label: 'H', name: 'Hits', formatValue: ({ h }) => h },
-    { label: 'R', name: 'Runs', formatValue: ({ r }) => r },
-    { label: 'ER', name: 'Earned runs', formatValue: ({ er }) => er },
-    { label: 'BB', name: 'Walks', formatValue: ({ bb }) => bb },
-    { label: 'SO', name: 'Strikeouts', formatValue: ({ so }) => so },
-    { label: 'P', name: 'Pitches', formatValue: ({ pitchCount }) => pitchCount },
-];
+/** The box score's columns in the app, on the spectator page and in the PDF. */
+export const BOX_BATTING_COLUMNS: BoxColumn<BattingLine>[] = BATTING_KEYS.map((key) => BATTING_COLUMNS[key]);
+export const BOX_PITCHING_COLUMNS: BoxColumn<PitchingLine>[] = PITCHING_KEYS.map((key) => PITCHING_COLUMNS[key]);
 
 /** One column for each inning, then runs, hits and errors. A game entered as a final score has only runs. */
-export function listLineScoreColumns({ inningCount, hasPlays, status }: BoxScore): StatColumn<TeamBoxScore>[] {
-    const runsColumn: StatColumn<TeamBoxScore> = { label: 'R', name: 'Runs', formatValue: ({ runs }) => runs };
+export function listLineScoreColumns({ inningCount, hasPlays, status }: BoxScore): BoxColumn<TeamBoxScore>[] {
+    const runsColumn: BoxColumn<TeamBoxScore> = { label: 'R', name: 'Runs', formatValue: ({ runs }) => runs };
     if (status === 'final' && !hasPlays) return [runsColumn];
     const inningColumns = Array.from({ length: inningCount }, (_, index) => ({
         label: String(index + 1),

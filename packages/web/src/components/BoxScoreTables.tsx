@@ -4,7 +4,12 @@ import type { Participant } from '@homestand/shared/schemas/playEvent';
 import type { GameState } from '@homestand/shared/scoring/gameState';
 import { SIDES } from '@homestand/shared/scoring/playTypes';
 import { computeBoxScore, type BoxScore } from '@homestand/shared/stats/boxScore';
-import { BOX_BATTING_COLUMNS, BOX_PITCHING_COLUMNS, listLineScoreColumns, type StatColumn } from '@homestand/shared/stats/boxScoreColumns';
+import {
+    BOX_BATTING_COLUMNS,
+    BOX_PITCHING_COLUMNS,
+    listLineScoreColumns,
+    type BoxColumn,
+} from '@homestand/shared/stats/boxScoreColumns';
 import { darkColors, radius, spacing } from '@homestand/shared/theme/tokens';
 import { mdiTable } from '@mdi/js';
 import { Fragment, type ReactNode } from 'react';
@@ -14,7 +19,7 @@ import { StatusPanel } from './StatusPanel';
 interface StatTableProps<Line> {
     label: string;
     heading: string;
-    columns: StatColumn<Line>[];
+    columns: BoxColumn<Line>[];
     lines: Line[];
     getName: (line: Line) => string;
 }
@@ -58,20 +63,39 @@ function TeamTables({ boxScore }: { boxScore: BoxScore }): ReactNode {
         return (
             <Fragment key={side}>
                 <TeamHeading>{name}</TeamHeading>
-                <StatTable label={`${name} batting`} heading="Batting" columns={BOX_BATTING_COLUMNS} lines={batting} getName={getPlayerName} />
-                <StatTable label={`${name} pitching`} heading="Pitching" columns={BOX_PITCHING_COLUMNS} lines={pitching} getName={getPlayerName} />
+                <StatTable
+                    label={`${name} batting`}
+                    heading="Batting"
+                    columns={BOX_BATTING_COLUMNS}
+                    lines={batting}
+                    getName={getPlayerName}
+                />
+                <StatTable
+                    label={`${name} pitching`}
+                    heading="Pitching"
+                    columns={BOX_PITCHING_COLUMNS}
+                    lines={pitching}
+                    getName={getPlayerName}
+                />
             </Fragment>
         );
     });
 }
 
 export function BoxScoreTables({ state }: { state: GameState }): ReactNode {
-    if (state.status === 'notStarted') return <StatusPanel iconPath={mdiTable} title="No box score yet" message="It fills in as the game is played." />;
+    if (state.status === 'notStarted')
+        return <StatusPanel iconPath={mdiTable} title="No box score yet" message="It fills in as the game is played." />;
     const boxScore = computeBoxScore(state);
     const teams = SIDES.map((side) => boxScore[side]);
     return (
         <>
-            <StatTable label="Line score" heading="Team" columns={listLineScoreColumns(boxScore)} lines={teams} getName={({ name }) => name} />
+            <StatTable
+                label="Line score"
+                heading="Team"
+                columns={listLineScoreColumns(boxScore)}
+                lines={teams}
+                getName={({ name }) => name}
+            />
             {(boxScore.hasPlays || boxScore.status !== 'final') && <TeamTables boxScore={boxScore} />}
         </>
     );

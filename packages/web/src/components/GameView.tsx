@@ -34,7 +34,11 @@ export function GameView({ token, teamName, game, socket, connectionStatus, retr
     const clips = useClips({ token, socket, gameId: game.id });
 
     const hasStarted = log !== null && log.state.status !== 'notStarted';
-    const scoreboard = hasStarted ? <Scoreboard summary={getScoreboardSummary(log.state)} /> : <Matchup teamName={teamName} {...game} />;
+    const scoreboard = hasStarted ? (
+        <Scoreboard summary={getScoreboardSummary(log.state)} />
+    ) : (
+        <Matchup teamName={teamName} {...game} />
+    );
     return (
         <PageFrame viewerCount={connectionStatus === 'connected' ? viewerCount : 0}>
             <title>{`${teamName} ${game.isHome ? 'vs' : 'at'} ${game.opponent} · Homestand`}</title>
@@ -47,13 +51,22 @@ export function GameView({ token, teamName, game, socket, connectionStatus, retr
                         connectionStatus={connectionStatus}
                         scoreboard={scoreboard}
                         onDelayChange={setVideoDelayMs}
-                        placeholder={<VideoPlaceholder game={game} gameStatus={log?.state.status} connectionStatus={connectionStatus} retry={retry} />}
+                        placeholder={
+                            <VideoPlaceholder
+                                game={game}
+                                gameStatus={log?.state.status}
+                                connectionStatus={connectionStatus}
+                                retry={retry}
+                            />
+                        }
                     />
                     {scoreboard}
                 </Stage>
                 <Details>
                     <TabList names={TAB_NAMES} selectedName={tabName} onSelect={setTabName} />
-                    {log && tabName === 'Plays' && <PlayList log={log} renderAccessory={({ id }) => <PlayClipButton clips={clips} playId={id} />} />}
+                    {log && tabName === 'Plays' && (
+                        <PlayList log={log} renderAccessory={({ id }) => <PlayClipButton clips={clips} playId={id} />} />
+                    )}
                     {log && tabName === 'Box score' && <BoxScoreTables state={log.state} />}
                     {tabName === 'Clips' && <ClipList clips={clips} />}
                 </Details>
@@ -69,4 +82,10 @@ const Columns = styled.div({
     [WIDE_WINDOW]: { gridTemplateColumns: 'minmax(0, 1fr) 400px', gap: spacing.xl },
 });
 const Stage = styled.div({ [WIDE_WINDOW]: { position: 'sticky', top: spacing.lg, overflow: 'hidden', borderRadius: radius.card } });
-const Details = styled.div({ display: 'grid', gridTemplateColumns: '100%', gap: spacing.lg, padding: spacing.lg, [WIDE_WINDOW]: { padding: 0 } });
+const Details = styled.div({
+    display: 'grid',
+    gridTemplateColumns: '100%',
+    gap: spacing.lg,
+    padding: spacing.lg,
+    [WIDE_WINDOW]: { padding: 0 },
+});

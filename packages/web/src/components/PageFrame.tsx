@@ -5,7 +5,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { displayText, WIDE_WINDOW } from '../styles/theme';
 import { Icon } from './Icon';
 
-const LOGO_PATH = 'M12 2 22 11.500V22H2V11.500Z';
+const LOGO_PATH = 'M12 2 22 11.5V22H2V11.5Z';
 
 export function PageFrame({ viewerCount, children }: PropsWithChildren<{ viewerCount?: number }>): ReactNode {
     return (
@@ -51,5 +51,11 @@ const Brand = styled.h1({
     letterSpacing: '0.04em',
     svg: { color: palette.amber },
 });
-const ViewerCount = styled.p({ display: 'flex', alignItems: 'center', gap: spacing.xs, color: darkColors.muted, fontSize: '0.875rem' });
+const ViewerCount = styled.p({
+    display: 'flex',
+    alignItems: 'center',
+    gap: spacing.xs,
+    color: darkColors.muted,
+    fontSize: '0.875rem',
+});
 const Main = styled.main({ flex: 1, display: 'flex', flexDirection: 'column' });

@@ -17,7 +17,8 @@ interface PlayListProps {
 /** Newest play first. */
 export function PlayList({ log, renderAccessory }: PlayListProps): ReactNode {
     const halves = buildPlayByPlay(log).reverse();
-    if (halves.length === 0) return <StatusPanel iconPath={mdiBaseball} title="No plays yet" message="Plays appear here from the first pitch." />;
+    if (halves.length === 0)
+        return <StatusPanel iconPath={mdiBaseball} title="No plays yet" message="Plays appear here from the first pitch." />;
     return halves.map(({ title, items }) => (
         <Half key={title}>
             <h2>{title}</h2>

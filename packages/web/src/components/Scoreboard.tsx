@@ -35,7 +35,14 @@ function Situation({ half, inning, runners, balls, strikes, outs }: ScoreboardSu
             <svg width={48} height={38} style={{ flexShrink: 0 }}>
                 {BASE_PATHS.map((path, index) => {
                     const isOccupied = runners.some(({ base }) => base === index + 1);
-                    return <path key={path} d={path} fill={isOccupied ? palette.amber : 'none'} stroke={isOccupied ? palette.amber : palette.mutedOnNavy} />;
+                    return (
+                        <path
+                            key={path}
+                            d={path}
+                            fill={isOccupied ? palette.amber : 'none'}
+                            stroke={isOccupied ? palette.amber : palette.mutedOnNavy}
+                        />
+                    );
                 })}
             </svg>
             <div>
@@ -87,7 +94,13 @@ export function Matchup({ teamName, opponent, isHome }: { teamName: string; oppo
     );
 }
 
-const ScorePanel = styled.div({ display: 'grid', gridTemplateColumns: '100%', gap: spacing.xs, padding: `${spacing.md}px ${spacing.lg}px`, background: palette.scoreboardPanel });
+const ScorePanel = styled.div({
+    display: 'grid',
+    gridTemplateColumns: '100%',
+    gap: spacing.xs,
+    padding: `${spacing.md}px ${spacing.lg}px`,
+    background: palette.scoreboardPanel,
+});
 const Board = styled.div({ display: 'flex', alignItems: 'center', gap: 'clamp(12px, 3vw, 40px)' });
 const Teams = styled.div({ flex: 1, minWidth: 0 });
 const Team = styled.div({ display: 'flex', alignItems: 'center', gap: 6 });

@@ -12,7 +12,10 @@ export function SpectatorPage({ token }: { token: string }): ReactNode {
     if (view?.game && !isExpired) return <GameView key={view.game.id} {...view} {...connection} game={view.game} token={token} />;
 
     function renderStatus(): ReactNode {
-        if (isExpired) return <StatusPanel iconPath={mdiLinkOff} title="Link expired" message="Ask the team for a new link to keep watching." />;
+        if (isExpired)
+            return (
+                <StatusPanel iconPath={mdiLinkOff} title="Link expired" message="Ask the team for a new link to keep watching." />
+            );
         if (isInterrupted(connection.connectionStatus)) return <ConnectionPanel {...connection} />;
         if (!view) return <StatusPanel iconPath={mdiBaseball} title="Heading to the field" message="Loading the game…" />;
         const message = `Keep this link. It will show the next ${view.teamName} game.`;

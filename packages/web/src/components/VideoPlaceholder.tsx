@@ -8,7 +8,14 @@ import type { ReactNode } from 'react';
 import { ConnectionPanel, isInterrupted, type ConnectionProps } from './ConnectionPanel';
 import { StatusPanel } from './StatusPanel';
 
-const START_FORMAT = { weekday: 'long', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit', timeZoneName: 'short' } as const;
+const START_FORMAT = {
+    weekday: 'long',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+} as const;
 
 interface VideoPlaceholderProps extends ConnectionProps {
     game: NonNullable<Schemas['SpectatorView']['game']>;
@@ -17,8 +24,10 @@ interface VideoPlaceholderProps extends ConnectionProps {
 
 function renderStatus({ game, gameStatus, ...connection }: VideoPlaceholderProps): ReactNode {
     if (isInterrupted(connection.connectionStatus)) return <ConnectionPanel {...connection} />;
-    if (game.isCancelled) return <StatusPanel iconPath={mdiCalendarRemove} title="Game cancelled" message="Check with the team for a new date." />;
-    if (gameStatus === 'final') return <StatusPanel iconPath={mdiFlagCheckered} title="That’s the game" message="Thanks for cheering them on." />;
+    if (game.isCancelled)
+        return <StatusPanel iconPath={mdiCalendarRemove} title="Game cancelled" message="Check with the team for a new date." />;
+    if (gameStatus === 'final')
+        return <StatusPanel iconPath={mdiFlagCheckered} title="That’s the game" message="Thanks for cheering them on." />;
 
     // Relatives often watch from another time zone, so the start is shown in theirs.
     const start = formatInstant(game.start, Intl.DateTimeFormat().resolvedOptions().timeZone, START_FORMAT);

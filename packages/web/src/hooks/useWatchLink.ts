@@ -1,6 +1,12 @@
 import { hasErrorCode, readData } from '@homestand/shared/api/client';
 import type { Schemas } from '@homestand/shared/api/types';
-import { createClientSocket, openConnection, type ClientSocket, type Connection, type ConnectionStatus } from '@homestand/shared/realtime/connection';
+import {
+    createClientSocket,
+    openConnection,
+    type ClientSocket,
+    type Connection,
+    type ConnectionStatus,
+} from '@homestand/shared/realtime/connection';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { api } from '../api';
 

@@ -31,10 +31,10 @@ export async function getSpectatorView({ database }: Dependencies, { teamId, gam
     const row = await database
         .selectFrom('teams')
         .leftJoin('events', (join) => join.on('events.id', '=', gameId))
-        .select(['teams.name as teamName', 'timeZone', 'events.id', 'opponent', 'homeAway', 'start', 'status'])
+        .select(['teams.name as teamName', 'events.id', 'opponent', 'homeAway', 'start', 'status'])
         .where('teams.id', '=', teamId)
         .executeTakeFirstOrThrow();
-    const { teamName, timeZone, id, opponent, homeAway, start, status } = row;
-    if (!id || !start || !opponent) return { teamName, timeZone, game: null };
-    return { teamName, timeZone, game: { id, opponent, start, isHome: homeAway !== 'away', isCancelled: status === 'cancelled' } };
+    const { teamName, id, opponent, homeAway, start, status } = row;
+    if (!id || !start || !opponent) return { teamName, game: null };
+    return { teamName, game: { id, opponent, start, isHome: homeAway !== 'away', isCancelled: status === 'cancelled' } };
 }

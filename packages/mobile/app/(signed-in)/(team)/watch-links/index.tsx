@@ -1,0 +1,1 @@
+export { WatchLinksScreen as default } from '../../../../src/components/watch/WatchLinksScreen';

@@ -1,0 +1,1 @@
+export { NewWatchLinkScreen as default } from '../../../../src/components/watch/NewWatchLinkScreen';
