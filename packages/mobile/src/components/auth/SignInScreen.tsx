@@ -1,37 +1,41 @@
 import { readData } from '@homestand/shared/api/client';
 import { signInSchema } from '@homestand/shared/schemas/account';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useSessionControls } from '../../state/session/SessionProvider';
+import { useApi } from '../../state/session/SessionProvider';
+import { useStartSession } from '../../state/session/useStartSession';
 import { Button } from '../common/Button';
 import { Form } from '../forms/Form';
-import { FormTextField } from '../forms/FormTextField';
 import { SubmitButton } from '../forms/SubmitButton';
 import { AuthScreen } from './AuthScreen';
 import { EmailField } from './EmailField';
+import { PasswordField } from './PasswordField';
 
 export function SignInScreen(): ReactNode {
-    const { api, setSession } = useSessionControls();
+    const api = useApi();
+    const startSession = useStartSession();
+    const { data: methods } = useQuery({ queryKey: ['signInMethods'], queryFn: () => readData(api.GET('/auth/methods')) });
     return (
         <AuthScreen title="Sign in">
             <Form
                 initialValues={{ email: '', password: '' }}
                 schema={signInSchema}
-                errorMessages={{ INVALID_CREDENTIALS: 'That email and password don’t match. Try again.' }}
-                onSubmit={async (body) => setSession({ ...(await readData(api.POST('/auth/login', { body }))), teamId: null })}
+                errorMessages={{
+                    INVALID_CREDENTIALS: 'That email and password don’t match. Try again.',
+                    RATE_LIMITED: 'Too many tries. Wait 15 minutes, or reset your password.',
+                }}
+                onSubmit={(body) => startSession(api.POST('/auth/login', { body }))}
             >
                 <EmailField />
-                <FormTextField
-                    name="password"
-                    label="Password"
-                    secureTextEntry
-                    autoCapitalize="none"
-                    autoComplete="current-password"
-                    isLast
-                />
+                <PasswordField />
                 <SubmitButton label="Sign in" />
             </Form>
             <Button variant="outline" label="Create an account" onPress={() => router.push('/sign-up')} />
+            {methods?.hasPhoneSignIn && (
+                <Button variant="outline" icon="cellphone" label="Use my phone number" onPress={() => router.push('/phone')} />
+            )}
+            <Button variant="text" label="Forgot your password?" onPress={() => router.push('/reset-password')} />
         </AuthScreen>
     );
 }

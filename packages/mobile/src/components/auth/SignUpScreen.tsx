@@ -1,17 +1,19 @@
-import { readData } from '@homestand/shared/api/client';
 import { signUpSchema } from '@homestand/shared/schemas/account';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useSessionControls } from '../../state/session/SessionProvider';
+import { useApi } from '../../state/session/SessionProvider';
+import { useStartSession } from '../../state/session/useStartSession';
 import { Button } from '../common/Button';
 import { Form } from '../forms/Form';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitButton } from '../forms/SubmitButton';
 import { AuthScreen } from './AuthScreen';
 import { EmailField } from './EmailField';
+import { PasswordField } from './PasswordField';
 
 export function SignUpScreen(): ReactNode {
-    const { api, setSession } = useSessionControls();
+    const api = useApi();
+    const startSession = useStartSession();
     return (
         <AuthScreen title="Create your account">
             <Form
@@ -19,19 +21,11 @@ export function SignUpScreen(): ReactNode {
                 schema={signUpSchema}
                 errorMessages={{ DUPLICATE_EMAIL: 'This email already has an account. Sign in instead.' }}
                 errorFields={{ DUPLICATE_EMAIL: 'email' }}
-                onSubmit={async (body) => setSession({ ...(await readData(api.POST('/auth/signup', { body }))), teamId: null })}
+                onSubmit={(body) => startSession(api.POST('/auth/signup', { body }))}
             >
                 <FormTextField name="displayName" label="Your name" autoComplete="name" autoCapitalize="words" />
                 <EmailField />
-                <FormTextField
-                    name="password"
-                    label="Password"
-                    hint="At least 8 characters."
-                    secureTextEntry
-                    autoCapitalize="none"
-                    autoComplete="new-password"
-                    isLast
-                />
+                <PasswordField isNew />
                 <SubmitButton label="Create account" />
             </Form>
             <Button variant="text" label="I already have an account" onPress={() => router.dismissTo('/sign-in')} />

@@ -1,15 +1,13 @@
 import { readData } from '@homestand/shared/api/client';
-import { AGE_GROUPS } from '@homestand/shared/roster/ageGroups';
 import { teamInputSchema } from '@homestand/shared/schemas/team';
 import type { ReactNode } from 'react';
 import { useApi } from '../../state/session/SessionProvider';
 import { useOpenTeam } from '../../state/teams/useTeams';
 import { Form } from '../forms/Form';
-import { FormChoiceField } from '../forms/FormChoiceField';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
+import { TeamFields } from './TeamFields';
 
-const AGE_GROUP_OPTIONS = AGE_GROUPS.map((value) => ({ value, label: value }));
 const FIRST_FALL_MONTH_INDEX = 6;
 
 function suggestSeasonName(today: Date): string {
@@ -27,13 +25,7 @@ export function NewTeamScreen(): ReactNode {
             onSubmit={async (body) => openTeam(await readData(api.POST('/teams', { body })))}
         >
             <FormScreen title="New team" submitLabel="Create team">
-                <FormTextField name="name" label="Team name" autoCapitalize="words" />
-                <FormChoiceField
-                    name="ageGroup"
-                    label="Age group"
-                    hint="Sets the usual game rules and pitch limits."
-                    options={AGE_GROUP_OPTIONS}
-                />
+                <TeamFields />
                 <FormTextField name="seasonName" label="Season" autoCapitalize="words" isLast />
             </FormScreen>
         </Form>

@@ -10,12 +10,13 @@ import { JerseyBadge } from '../common/JerseyBadge';
 import { ListRow } from '../common/ListRow';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
+import { HeaderButton } from '../common/ScreenHeader';
 import { ScrollContent } from '../common/ScrollContent';
 
 function TeamActions(): ReactNode {
     return (
         <>
-            <Button label="Create team" icon="plus" onPress={() => router.push('/teams/new')} />
+            <Button label="Create team" variant="accent" icon="plus" onPress={() => router.push('/teams/new')} />
             <Button label="Join with code" variant="outline" onPress={() => router.push('/teams/join')} />
         </>
     );
@@ -25,7 +26,12 @@ export function TeamPickerScreen(): ReactNode {
     const { user } = useSession();
     const openTeam = useOpenTeam();
     return (
-        <Screen title="Your teams" subtitle={user.displayName} hasBackButton={router.canGoBack()}>
+        <Screen
+            title="Your teams"
+            subtitle={user.displayName}
+            hasBackButton={router.canGoBack()}
+            headerRight={<HeaderButton icon="account-circle-outline" label="Account" onPress={() => router.push('/account')} />}
+        >
             <QueryBoundary query={useTeams()}>
                 {(teams) => (
                     <ScrollContent>

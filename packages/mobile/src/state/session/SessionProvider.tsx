@@ -3,6 +3,7 @@ import { createContext, useCallback, useEffect, useMemo, useState, type PropsWit
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { useDeviceServices } from '../../services/device/context';
 import { setServerReachable } from '../../services/reachability';
+import { clearDeviceNotifications } from '../notifications/deviceNotifications';
 import { clearQueryCache } from '../queryClient';
 import { loadSession, removeSession, saveSession, type StoredSession } from './sessionStorage';
 
@@ -11,14 +12,29 @@ interface SessionControls {
     session: StoredSession | null | undefined;
     api: ApiClient;
     setSession(session: StoredSession): Promise<void>;
-    /** Removes the session and the query cache from the device. Queued entries stay. */
+    /** Removes the session, the query cache and the reminders from the device. Queued entries stay. */
     clearSession(): Promise<void>;
 }
 
 export const SessionContext = createContext<SessionControls | null>(null);
 
+/** Calls `onRevoked` once, so that a late refusal of this token does not end the next session. */
+function createSessionClient(baseUrl: string, token: string | undefined, onRevoked: () => Promise<void>): ApiClient {
+    let isRevoked = false;
+    return createApiClient({
+        baseUrl,
+        token,
+        onSettled(error) {
+            setServerReachable(!isUnreachableError(error));
+            if (isRevoked || !hasErrorCode(error, 'UNAUTHENTICATED')) return;
+            isRevoked = true;
+            void onRevoked();
+        },
+    });
+}
+
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
-    const { apiUrl, secureStorage } = useDeviceServices();
+    const { apiUrl, secureStorage, notifier } = useDeviceServices();
     const [session, setSessionState] = useState<StoredSession | null>();
 
     useEffect(() => {
@@ -35,23 +51,11 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
     const clearSession = useCallback(async () => {
         setSessionState(null);
-        await removeSession(secureStorage);
-        await clearQueryCache();
-    }, [secureStorage]);
+        await Promise.all([clearQueryCache(), removeSession(secureStorage), clearDeviceNotifications(notifier)]);
+    }, [secureStorage, notifier]);
 
     const token = session?.token;
-    const api = useMemo(
-        () =>
-            createApiClient({
-                baseUrl: apiUrl,
-                token,
-                onSettled(error) {
-                    setServerReachable(!isUnreachableError(error));
-                    if (hasErrorCode(error, 'UNAUTHENTICATED')) void clearSession();
-                },
-            }),
-        [apiUrl, token, clearSession]
-    );
+    const api = useMemo(() => createSessionClient(apiUrl, token, clearSession), [apiUrl, token, clearSession]);
 
     const controls = useMemo(() => ({ session, api, setSession, clearSession }), [session, api, setSession, clearSession]);
     return <SessionContext value={controls}>{children}</SessionContext>;

@@ -1,0 +1,1 @@
+export { DeleteTeamScreen as default } from '../../../../src/components/teams/DeleteTeamScreen';

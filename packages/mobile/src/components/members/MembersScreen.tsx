@@ -1,0 +1,85 @@
+import type { Schemas } from '@homestand/shared/api/types';
+import { formatCount } from '@homestand/shared/format/count';
+import { formatPlayerName } from '@homestand/shared/format/playerName';
+import { isStaffRole, ROLE_NAMES } from '@homestand/shared/roster/roles';
+import { spacing } from '@homestand/shared/theme/tokens';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMembers } from '../../state/members/useMembers';
+import { usePlayers } from '../../state/roster/usePlayers';
+import { useSession } from '../../state/session/SessionProvider';
+import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
+import { CardList } from '../common/CardList';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { Pill } from '../common/Pill';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { Screen } from '../common/Screen';
+import { Avatar } from './Avatar';
+import { InviteCard } from './InviteCard';
+
+function MemberRow({ member, players }: { member: Schemas['Member']; players: Schemas['Player'][] }): ReactNode {
+    const { user } = useSession();
+    const { ownerId } = useTeam();
+    const isStaff = useIsStaff();
+    const playerNames = players.filter(({ id }) => member.linkedPlayerIds.includes(id)).map(formatPlayerName);
+    const details = [
+        ROLE_NAMES[member.role],
+        member.id === ownerId && 'Owner',
+        playerNames.join(', '),
+        member.role === 'parent' && member.canStream && 'Can go live',
+    ];
+    return (
+        <ListRow
+            leading={<Avatar displayName={member.displayName} />}
+            title={member.id === user.id ? `${member.displayName} (you)` : member.displayName}
+            subtitle={details.filter(Boolean).join(' · ')}
+            trailing={isStaff && member.requestedPlayerIds.length > 0 ? <Pill tone="warning" label="Link request" /> : undefined}
+            onPress={isStaff ? () => router.push(`/members/${member.id}`) : undefined}
+        />
+    );
+}
+
+export function MembersScreen(): ReactNode {
+    const membersQuery = useMembers();
+    const players = usePlayers().data ?? [];
+    const isStaff = useIsStaff();
+    const header = (
+        <View style={styles.header}>
+            {isStaff ? (
+                <InviteCard />
+            ) : (
+                <Notice tone="neutral" message="To add a family member, ask a coach for the invite code." />
+            )}
+        </View>
+    );
+    return (
+        <Screen title="Members" subtitle={membersQuery.data && formatCount(membersQuery.data.length, 'member')} hasBackButton>
+            <QueryBoundary query={membersQuery}>
+                {(members) => (
+                    <CardList
+                        sections={[
+                            { title: 'Coaches', data: members.filter(({ role }) => isStaffRole(role)) },
+                            { title: 'Parents and family', data: members.filter(({ role }) => !isStaffRole(role)) },
+                        ]}
+                        renderRow={(member) => <MemberRow member={member} players={players} />}
+                        ListHeaderComponent={header}
+                        ListFooterComponent={
+                            members.length === 1 ? (
+                                <Notice
+                                    tone="neutral"
+                                    message="Share the code with your families. They join as parents, and you can make any of them a coach."
+                                />
+                            ) : null
+                        }
+                    />
+                )}
+            </QueryBoundary>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { marginBottom: spacing.md },
+});
