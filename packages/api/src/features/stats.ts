@@ -1,4 +1,5 @@
 import { seasonRoutes } from '../routes/seasons/season.routes';
+import { statsRoutes } from '../routes/stats/stats.routes';
 import type { Feature } from './types';
 
-export const statsFeature: Feature = { routes: [...seasonRoutes] };
+export const statsFeature: Feature = { routes: [...seasonRoutes, ...statsRoutes] };

@@ -1,4 +1,6 @@
+import type { CountedGame } from '../schemas/stats';
 import type { GameResult } from '../scoring/gameQueries';
+import { groupBy } from './groupBy';
 
 export interface TeamRecord {
     wins: number;
@@ -35,4 +37,27 @@ export function computeStreak(games: FinalGames): Streak | null {
 /** Returns "9–3–1", or "9–3" without ties. */
 export function formatRecord({ wins, losses, ties }: TeamRecord): string {
     return ties > 0 ? `${wins}–${losses}–${ties}` : `${wins}–${losses}`;
+}
+
+export interface RecordRow {
+    id: string;
+    label: string;
+    line: TeamRecord;
+    isTotal?: boolean;
+}
+
+/** Returns each season's competitions and then its total, latest season first. Several seasons also get a grand total. */
+export function groupRecords(games: readonly CountedGame[]): RecordRow[] {
+    const seasons = [...groupBy(games, ({ seasonId }) => seasonId)].reverse();
+    const rows = seasons.flatMap(([seasonId, seasonGames]): RecordRow[] => {
+        const competitions = [...groupBy(seasonGames, ({ competitionId }) => competitionId)];
+        const competitionRows = competitions.map(([competitionId, competitionGames]) => ({
+            id: `${seasonId}:${competitionId}`,
+            label: competitionGames[0].competitionName ?? 'Other games',
+            line: computeRecord(competitionGames),
+        }));
+        const total = { id: seasonId, label: seasonGames[0].seasonName, line: computeRecord(seasonGames), isTotal: true };
+        return seasonGames.some(({ competitionId }) => competitionId) ? [...competitionRows, total] : [total];
+    });
+    return seasons.length > 1 ? [...rows, { id: 'all', label: 'All seasons', line: computeRecord(games), isTotal: true }] : rows;
 }

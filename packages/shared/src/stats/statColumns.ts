@@ -1,5 +1,6 @@
 // The columns of every stats table, CSV export and PDF. Names and explanations are text that users see.
 import { FIELD_POSITIONS, POSITION_NAMES } from '../roster/positions';
+import type { DefenseLine } from './playerTotals';
 import {
     computeBattingAverage,
     computeEra,
@@ -13,7 +14,8 @@ import {
     formatPitchingRate,
     formatRate,
 } from './rates';
-import type { BattingLine, FieldingLine, PitchingLine, PositionCounts } from './statLines';
+import { computeWinningPercentage, type TeamRecord } from './record';
+import type { BattingLine, PitchingLine } from './statLines';
 
 export interface StatColumn<Line> {
     label: string;
@@ -22,10 +24,8 @@ export interface StatColumn<Line> {
     getValue: (line: Line) => number | null;
     formatValue: (line: Line) => string;
     isLowerBetter?: boolean;
+    isHiddenWhenZero?: boolean;
 }
-
-export type WithGameCount<Line> = Line & { gameCount: number };
-export type DefenseLine = FieldingLine & { inningsByPosition: PositionCounts };
 
 type ColumnText = [label: string, name: string, explanation: string];
 
@@ -42,6 +42,8 @@ function createCountColumn<Key extends string>(key: Key, ...text: ColumnText): S
 }
 
 export const GAME_COUNT_COLUMN = createCountColumn('gameCount', 'G', 'Games', 'Games the player took part in.');
+
+export const GAMES_PITCHED_COLUMN = createCountColumn('gameCount', 'G', 'Games pitched', 'Games in which the player pitched.');
 
 export const BATTING_COLUMNS = {
     pa: createCountColumn('pa', 'PA', 'Plate appearances', 'Every finished turn at bat, however it ended.'),
@@ -111,7 +113,7 @@ export function createEraColumn(inningsPerGame: number): StatColumn<PitchingLine
     return { ...createColumn(['ERA', 'Earned run average', explanation], getEra, formatPitchingRate), isLowerBetter: true };
 }
 
-const WHIP_COLUMN: StatColumn<PitchingLine> = {
+export const WHIP_COLUMN: StatColumn<PitchingLine> = {
     ...createColumn(
         ['WHIP', 'Walks and hits per inning', 'How many batters get on by a walk or a hit each inning. Lower is better.'],
         computeWhip,
@@ -120,27 +122,26 @@ const WHIP_COLUMN: StatColumn<PitchingLine> = {
     isLowerBetter: true,
 };
 
-export const SEASON_BATTING_COLUMNS: StatColumn<WithGameCount<BattingLine>>[] = [
-    GAME_COUNT_COLUMN,
-    ...Object.values(BATTING_COLUMNS),
-];
-
-export function createSeasonPitchingColumns(inningsPerGame: number): StatColumn<WithGameCount<PitchingLine>>[] {
-    return [
-        createCountColumn('gameCount', 'G', 'Games pitched', 'Games in which the player pitched.'),
-        ...Object.values(PITCHING_COLUMNS),
-        createEraColumn(inningsPerGame),
-        WHIP_COLUMN,
-    ];
-}
-
 export const FIELDING_COLUMNS: StatColumn<DefenseLine>[] = [
     createCountColumn('po', 'PO', 'Putouts', 'Outs the fielder finished, by a catch, a tag or stepping on a base.'),
     createCountColumn('a', 'A', 'Assists', 'Throws that helped a teammate make an out.'),
     createCountColumn('e', 'E', 'Errors', 'Plays that got away and let a batter or runner move up.'),
-    ...FIELD_POSITIONS.map((position) => {
-        const name = `Innings at ${POSITION_NAMES[position].toLowerCase()}`;
-        const getInningCount = ({ inningsByPosition }: DefenseLine): number => inningsByPosition[position] ?? 0;
-        return createColumn([position, name, 'An inning counts once the player is there for one pitch.'], getInningCount);
-    }),
+];
+
+export const POSITION_COLUMNS: StatColumn<DefenseLine>[] = FIELD_POSITIONS.map((position) => {
+    const name = `Innings at ${POSITION_NAMES[position].toLowerCase()}`;
+    const getInningCount = ({ inningsByPosition }: DefenseLine): number => inningsByPosition[position] ?? 0;
+    const column = createColumn([position, name, 'An inning counts once the player is there for one pitch.'], getInningCount);
+    return { ...column, isHiddenWhenZero: true };
+});
+
+export const RECORD_COLUMNS: StatColumn<TeamRecord>[] = [
+    createCountColumn('wins', 'W', 'Wins', 'Finished games the team won. Scrimmages don’t count.'),
+    createCountColumn('losses', 'L', 'Losses', 'Finished games the team lost. Scrimmages don’t count.'),
+    createCountColumn('ties', 'T', 'Ties', 'Finished games that ended even.'),
+    createColumn(
+        ['PCT', 'Winning percentage', 'The share of games won. A tie counts as half a win.'],
+        computeWinningPercentage,
+        formatRate
+    ),
 ];

@@ -1,4 +1,4 @@
-import { computeRecord, computeStreak, computeWinningPercentage, formatRecord } from '../record';
+import { computeRecord, computeStreak, computeWinningPercentage, formatRecord, groupRecords } from '../record';
 
 const buildGames = (results) => [...results].map((result) => ({ result }));
 
@@ -19,4 +19,26 @@ test.each([
     ['LWLLL', { result: 'L', length: 3 }],
 ])('computes the streak of "%s"', (results, expectedStreak) => {
     expect(computeStreak(buildGames(results))).toEqual(expectedStreak);
+});
+
+test('groups the record by season and competition', () => {
+    const games = [
+        ['Fall', null, 'L'],
+        ['Spring', 'League', 'W'],
+        ['Spring', null, 'T'],
+        ['Spring', 'League', 'W'],
+    ].map(([season, competition, result]) => ({
+        seasonId: season,
+        seasonName: season,
+        competitionId: competition,
+        competitionName: competition,
+        result,
+    }));
+    expect(groupRecords(games).map(({ label, line }) => `${label} ${formatRecord(line)}`)).toEqual([
+        'League 2–0',
+        'Other games 0–0–1',
+        'Spring 2–0–1',
+        'Fall 0–1',
+        'All seasons 2–1–1',
+    ]);
 });
