@@ -29,6 +29,23 @@ CREATE TABLE stream_segments (
 );
 CREATE INDEX ON stream_segments (game_id, started_at);
 
+-- media_id is null before the cut, if nothing was recorded, and after someone deleted the video. The row prevents a second cut.
+CREATE TABLE clips (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    team_id uuid NOT NULL,
+    game_id uuid NOT NULL,
+    -- An automatic clip has a play and a player. One from the Clip button has a creator.
+    play_id uuid,
+    player_id uuid REFERENCES players ON DELETE SET NULL,
+    creator_id uuid REFERENCES users ON DELETE SET NULL,
+    caption text NOT NULL,
+    started_at timestamptz NOT NULL,
+    ended_at timestamptz NOT NULL,
+    media_id uuid UNIQUE REFERENCES media ON DELETE SET NULL,
+    UNIQUE (game_id, play_id),
+    FOREIGN KEY (team_id, game_id) REFERENCES events (team_id, id) ON DELETE CASCADE
+);
+
 CREATE TABLE clip_opt_outs (
     player_id uuid PRIMARY KEY REFERENCES players ON DELETE CASCADE
 );

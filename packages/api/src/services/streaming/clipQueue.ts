@@ -19,6 +19,14 @@ export async function enqueueClipSync(
 ): Promise<void> {
     if (!playEvents.some(({ kind }) => CLIP_CHANGING_KINDS.includes(kind))) return;
     const { gameId } = clipSync;
-    const stream = await database.selectFrom('streams').select('gameId').where('gameId', '=', gameId).executeTakeFirst();
-    if (stream) await enqueueJob(database, SYNC_CLIPS_JOB, clipSync, { jobKey: `syncClips:${gameId}` });
+    // Clips outlive the stream's row, and an undo still has to remove them.
+    const streamedGame = await database
+        .selectFrom('streams')
+        .select('gameId')
+        .where('gameId', '=', gameId)
+        .unionAll(database.selectFrom('clips').select('gameId').where('gameId', '=', gameId))
+        .limit(1)
+        .executeTakeFirst();
+    const jobOptions = { jobKey: `${SYNC_CLIPS_JOB.name}:${gameId}`, queueName: SYNC_CLIPS_JOB.name };
+    if (streamedGame) await enqueueJob(database, SYNC_CLIPS_JOB, clipSync, jobOptions);
 }
