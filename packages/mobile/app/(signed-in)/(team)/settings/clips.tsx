@@ -1,0 +1,1 @@
+export { ClipSettingsScreen as default } from '../../../../src/components/streaming/ClipSettingsScreen';

@@ -1,3 +1,0 @@
-import type { VideoServices } from '../../src/services/device/video';
-
-export const fakeVideoServices: VideoServices = {};

@@ -1,0 +1,88 @@
+import type { Schemas } from '@homestand/shared/api/types';
+import { formatPlayerName } from '@homestand/shared/format/playerName';
+import type { ReactNode } from 'react';
+import { useErrorToast } from '../../hooks/useToast';
+import { useClipPreferences, useSetClipPreference } from '../../state/streaming/useClips';
+import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
+import { RowCard } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { Pill } from '../common/Pill';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { Screen } from '../common/Screen';
+import { ScrollContent } from '../common/ScrollContent';
+import { SectionHeader } from '../common/SectionHeader';
+import { SwitchRow } from '../common/SwitchRow';
+import { Text } from '../common/Text';
+
+type ClipPreference = Schemas['ClipPreference'];
+
+function PreferenceSwitch({ preference }: { preference: ClipPreference }): ReactNode {
+    const { mutate, isPending, variables } = useSetClipPreference(preference.playerId);
+    const onError = useErrorToast();
+    const isEnabled = isPending ? variables : preference.isEnabled;
+    return (
+        <SwitchRow
+            title={formatPlayerName(preference)}
+            subtitle={isEnabled ? 'Hits and strikeouts become clips' : 'No new automatic clips'}
+            value={isEnabled}
+            onChange={(nextValue) => mutate(nextValue, { onError })}
+        />
+    );
+}
+
+function PreferenceList({ preferences }: { preferences: ClipPreference[] }): ReactNode {
+    const { linkedPlayerIds } = useTeam();
+    const isStaff = useIsStaff();
+    const linkedPlayers = preferences.filter(({ playerId }) => linkedPlayerIds.includes(playerId));
+    const otherPlayers = preferences.filter((preference) => !linkedPlayers.includes(preference));
+    const unlinkedMessage = isStaff
+        ? 'Each family decides for its own player. Link parents to players on the Members screen.'
+        : 'Ask a coach to link you to your player. Then you can turn their clips on or off here.';
+    return (
+        <ScrollContent>
+            <Text isMuted>
+                When a streamed game is scored, every hit and every strikeout by our pitcher becomes a clip. The team sees it in
+                Highlights, and so does anyone with that game’s watch link.
+            </Text>
+            {linkedPlayers.length === 0 ? (
+                <Notice tone="neutral" message={unlinkedMessage} />
+            ) : (
+                <>
+                    <SectionHeader title="Your players" />
+                    <RowCard>
+                        {linkedPlayers.map((preference) => (
+                            <PreferenceSwitch key={preference.playerId} preference={preference} />
+                        ))}
+                    </RowCard>
+                    <Text variant="caption" isMuted>
+                        Your player can still be seen in the live video and in other clips. A coach can delete earlier clips.
+                    </Text>
+                </>
+            )}
+            {otherPlayers.length > 0 && (
+                <>
+                    <SectionHeader title="Set by each family" />
+                    <RowCard>
+                        {otherPlayers.map(({ playerId, isEnabled, ...name }) => (
+                            <ListRow
+                                key={playerId}
+                                title={formatPlayerName(name)}
+                                trailing={<Pill label={isEnabled ? 'Clips on' : 'Clips off'} tone={isEnabled ? 'success' : 'neutral'} />}
+                            />
+                        ))}
+                    </RowCard>
+                </>
+            )}
+        </ScrollContent>
+    );
+}
+
+export function ClipSettingsScreen(): ReactNode {
+    const preferencesQuery = useClipPreferences();
+    return (
+        <Screen title="Highlight clips" hasBackButton>
+            <QueryBoundary query={preferencesQuery}>{(preferences) => <PreferenceList preferences={preferences} />}</QueryBoundary>
+        </Screen>
+    );
+}

@@ -1,3 +1,0 @@
-import type { VideoServices } from '../device/video';
-
-export const nativeVideoServices: VideoServices = {};
