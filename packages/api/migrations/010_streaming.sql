@@ -14,6 +14,7 @@ CREATE TABLE streams (
 );
 CREATE INDEX streams_active ON streams (game_id) WHERE status <> 'ended';
 CREATE INDEX ON streams (broadcaster_session_id);
+CREATE INDEX ON streams (team_id);
 
 -- The index of a game's recording: one row for each MPEG-TS file of about two seconds.
 CREATE TABLE stream_segments (
@@ -45,6 +46,8 @@ CREATE TABLE clips (
     UNIQUE (game_id, play_id),
     FOREIGN KEY (team_id, game_id) REFERENCES events (team_id, id) ON DELETE CASCADE
 );
+CREATE INDEX ON clips (player_id);
+CREATE INDEX ON clips (creator_id);
 
 CREATE TABLE clip_opt_outs (
     player_id uuid PRIMARY KEY REFERENCES players ON DELETE CASCADE

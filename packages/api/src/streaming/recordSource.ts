@@ -40,7 +40,12 @@ export async function recordSource(dependencies: Dependencies, gameId: string, s
         originMs = Math.min(originMs, clock.now().getTime() - endMs);
         const startedAt = new Date(originMs + startMs).toISOString();
         try {
-            await insertSegment(database, gameId, { fileName, startedAt, durationMs: Math.round(endMs - startMs), isDiscontinuous });
+            await insertSegment(database, gameId, {
+                fileName,
+                startedAt,
+                durationMs: Math.round(endMs - startMs),
+                isDiscontinuous,
+            });
             isDiscontinuous = false;
         } catch (error) {
             logger.warn({ err: error, gameId }, 'segment was not indexed');

@@ -38,9 +38,9 @@ export function connectPeer({ peer, sendOffer, prepare, onConnected, onFailure }
 
     async function negotiateSession(): Promise<void> {
         await prepare();
-        const offer = await peer.createOffer();
-        await peer.setLocalDescription(offer);
-        const answer = await sendOffer(offer.sdp ?? '');
+        const { sdp: offer = '' } = await peer.createOffer();
+        await peer.setLocalDescription({ type: 'offer', sdp: offer });
+        const answer = await sendOffer(offer);
         if (!isClosed) await peer.setRemoteDescription({ type: 'answer', sdp: answer });
     }
 

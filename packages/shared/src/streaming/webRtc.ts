@@ -24,8 +24,8 @@ interface Transceiver {
 }
 
 interface SessionDescription {
-    type: string;
-    sdp?: string;
+    type: 'offer' | 'answer';
+    sdp: string;
 }
 
 export interface StatsEntry {
@@ -42,7 +42,7 @@ export interface PeerConnection {
     onconnectionstatechange: unknown;
     ontrack: unknown;
     addTransceiver(source: MediaTrack | string, init: { direction: 'sendonly' | 'recvonly' }): Transceiver;
-    createOffer(): Promise<SessionDescription>;
+    createOffer(): Promise<{ sdp?: string }>;
     setLocalDescription(description: SessionDescription): Promise<void>;
     setRemoteDescription(description: SessionDescription): Promise<void>;
     getStats(): Promise<{ forEach(callback: (entry: StatsEntry) => void): void }>;

@@ -33,7 +33,10 @@ export const spectatorVideoRoutes = [
         access: 'watchLink',
         async handler({ dependencies, actor, body, response }) {
             const game = { teamId: actor.teamId, gameId: getGameId(actor) };
-            sendSdp(response, await connectViewer(dependencies, game, { kind: 'spectator', credentialId: actor.watchLinkId }, body));
+            sendSdp(
+                response,
+                await connectViewer(dependencies, game, { kind: 'spectator', credentialId: actor.watchLinkId }, body)
+            );
         },
     }),
     defineRoute({

@@ -35,7 +35,12 @@ export async function listClipPreferences(database: Database, actor: MemberActor
 }
 
 /** Only a member linked to the player decides, so staff cannot overrule a family. */
-export async function setClipPreference(database: Database, actor: MemberActor, playerId: string, isEnabled: boolean): Promise<void> {
+export async function setClipPreference(
+    database: Database,
+    actor: MemberActor,
+    playerId: string,
+    isEnabled: boolean
+): Promise<void> {
     await database
         .selectFrom('players')
         .select('id')

@@ -31,7 +31,11 @@ export function getSegmentEndMs({ startedAt, durationMs }: Segment): number {
     return Date.parse(startedAt) + durationMs;
 }
 
-export async function insertSegment(database: Database, gameId: string, { isDiscontinuous, ...segment }: NewSegment): Promise<void> {
+export async function insertSegment(
+    database: Database,
+    gameId: string,
+    { isDiscontinuous, ...segment }: NewSegment
+): Promise<void> {
     const previousSegment = database.selectFrom('streamSegments').where('gameId', '=', gameId).orderBy('sequence', 'desc').limit(1);
     const sequence = sql<number>`coalesce(${previousSegment.select('sequence')} + 1, 0)`;
     const discontinuitySequence = sql<number>`coalesce(
@@ -57,7 +61,12 @@ export async function listSegments(database: Database, gameId: string, startMs =
 }
 
 /** Throws a 404 unless the game has this segment and it started after `earliestStartMs`. */
-export async function assertSegmentExists(database: Database, gameId: string, fileName: string, earliestStartMs = 0): Promise<void> {
+export async function assertSegmentExists(
+    database: Database,
+    gameId: string,
+    fileName: string,
+    earliestStartMs = 0
+): Promise<void> {
     await database
         .selectFrom('streamSegments')
         .select('sequence')

@@ -33,7 +33,9 @@ interface BroadcastBadgesProps {
 export function BroadcastBadges({ status, quality, viewerCount }: BroadcastBadgesProps): ReactNode {
     const elapsedTime = useElapsedTime();
     if (status !== 'live') {
-        return <OverlayBadge icon="sync" iconColor={palette.amber} label={status === 'connecting' ? 'Connecting' : 'Reconnecting'} />;
+        return (
+            <OverlayBadge icon="sync" iconColor={palette.amber} label={status === 'connecting' ? 'Connecting' : 'Reconnecting'} />
+        );
     }
     const qualityBadge = QUALITY_BADGES[quality];
     return (

@@ -45,7 +45,9 @@ export function BroadcastCameraScreen({ stream }: { stream: Schemas['StreamDetai
     if (phase === 'broadcasting') {
         return <LiveBroadcast gameId={gameId} frame={frame} facing={facing} viewerCount={viewerCount} onEnded={setPhase} />;
     }
-    return <BroadcastPreview stream={stream} frame={frame} facing={facing} reason={phase} onStarted={() => setPhase('broadcasting')} />;
+    return (
+        <BroadcastPreview stream={stream} frame={frame} facing={facing} reason={phase} onStarted={() => setPhase('broadcasting')} />
+    );
 }
 
 const styles = StyleSheet.create({

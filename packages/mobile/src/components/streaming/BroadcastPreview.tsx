@@ -26,8 +26,10 @@ function formatInUseMessage(broadcasterName: unknown): string {
 
 function PreviewNotice({ stream, reason }: Pick<BroadcastPreviewProps, 'stream' | 'reason'>): ReactNode {
     const retention = `The team can replay the game for ${formatCount(stream.retentionDays, 'day')}.`;
-    if (stream.otherBroadcasterName) return <Notice icon="account-voice" message={formatInUseMessage(stream.otherBroadcasterName)} />;
-    if (reason === 'notStarted') return <Notice tone="neutral" message={`Your team and anyone with the link can watch. ${retention}`} />;
+    if (stream.otherBroadcasterName)
+        return <Notice icon="account-voice" message={formatInUseMessage(stream.otherBroadcasterName)} />;
+    if (reason === 'notStarted')
+        return <Notice tone="neutral" message={`Your team and anyone with the link can watch. ${retention}`} />;
     if (reason === 'stopped') return <Notice tone="success" message={`Stream ended. ${retention}`} />;
     return <Notice tone="danger" message={FAILURE_MESSAGES[reason]} />;
 }

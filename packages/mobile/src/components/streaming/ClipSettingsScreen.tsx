@@ -68,7 +68,9 @@ function PreferenceList({ preferences }: { preferences: ClipPreference[] }): Rea
                             <ListRow
                                 key={playerId}
                                 title={formatPlayerName(name)}
-                                trailing={<Pill label={isEnabled ? 'Clips on' : 'Clips off'} tone={isEnabled ? 'success' : 'neutral'} />}
+                                trailing={
+                                    <Pill label={isEnabled ? 'Clips on' : 'Clips off'} tone={isEnabled ? 'success' : 'neutral'} />
+                                }
                             />
                         ))}
                     </RowCard>

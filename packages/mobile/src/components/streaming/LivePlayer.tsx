@@ -14,13 +14,13 @@ export interface LivePlayerProps {
     gameId: string;
     playbackPath: string;
     /** Shown over the picture in full screen. */
-    scoreboard: ReactNode;
+    scoreboard?: ReactNode;
     isMuted: boolean;
     isFullScreen: boolean;
     onToggleMute(): void;
     onToggleFullScreen(): void;
     /** Reports how far the picture is behind the game. */
-    onDelayChange(delayMs: number): void;
+    onDelayChange?(delayMs: number): void;
 }
 
 export function LivePlayer(props: LivePlayerProps): ReactNode {
@@ -31,7 +31,7 @@ export function LivePlayer(props: LivePlayerProps): ReactNode {
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
     useEffect(() => {
-        if (playback.mode !== 'hls') return;
+        if (playback.mode !== 'hls' || !onDelayChange) return;
         onDelayChange(TYPICAL_HLS_DELAY_MS);
         return () => onDelayChange(0);
     }, [playback.mode, onDelayChange]);
@@ -51,7 +51,7 @@ export function LivePlayer(props: LivePlayerProps): ReactNode {
                     />
                 </View>
                 <View style={[styles.row, styles.bottomRow]}>
-                    <View style={isFullScreen && styles.scoreboard}>{isFullScreen && scoreboard}</View>
+                    {isFullScreen && scoreboard ? <View style={styles.scoreboard}>{scoreboard}</View> : <View />}
                     {isMuted ? (
                         <OverlayButton icon="volume-off" label="Tap for sound" onPress={onToggleMute} />
                     ) : (
@@ -74,5 +74,11 @@ const styles = StyleSheet.create({
     overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, justifyContent: 'space-between', padding: spacing.sm },
     row: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: spacing.sm },
     bottomRow: { alignItems: 'flex-end', flexWrap: 'wrap' },
-    scoreboard: { width: 340, maxWidth: '100%', overflow: 'hidden', borderRadius: radius.card, backgroundColor: palette.scoreboard },
+    scoreboard: {
+        width: 340,
+        maxWidth: '100%',
+        padding: spacing.md,
+        borderRadius: radius.card,
+        backgroundColor: palette.scoreboard,
+    },
 });

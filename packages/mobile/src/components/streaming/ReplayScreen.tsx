@@ -94,7 +94,12 @@ function ReplayContent({ stream }: { stream: Schemas['StreamDetails'] }): ReactN
                         <SectionHeader title="Clips" />
                         <RowCard>
                             {[...clips].reverse().map(({ mediaId, caption }) => (
-                                <ListRow key={mediaId} icon="play-circle" title={caption} onPress={() => router.push(`/media/${mediaId}`)} />
+                                <ListRow
+                                    key={mediaId}
+                                    icon="play-circle"
+                                    title={caption}
+                                    onPress={() => router.push(`/media/${mediaId}`)}
+                                />
                             ))}
                         </RowCard>
                     </>
