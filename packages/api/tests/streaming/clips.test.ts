@@ -5,10 +5,10 @@ import { appendPlayEvents, createPlayEvent, createUndoEntry, EMPTY_GAME_LOG } fr
 import { createSampleSetup } from '../../../shared/dev/sampleSetup';
 import { enqueueClipSync } from '../../src/services/streaming/clipQueue';
 import { createTestMember, createTestRoster } from '../support/factories';
-import { postPlayEvents } from '../support/games';
 import { createLiveGame, recordSegment, setUpFakeMediaMtx } from '../support/streams';
 import { setUpTestApp } from '../support/testApp';
 
+const DEVICE_ID = randomUUID();
 const HOUR_MS = 3_600_000;
 
 const context = setUpTestApp();
@@ -28,11 +28,13 @@ beforeEach(async () => {
     await recordSegment(context, game.gameId, -4800);
 });
 
-/** Posts the entry as a scorer whose clock is `clockOffsetMs` behind, and enqueues the clip job without racing the route. */
+/** Posts the entry as a scorer whose clock is `clockOffsetMs` behind. */
 async function postEntry(entry, clockOffsetMs = 0) {
     const ts = new Date(context.clock.now().getTime() - clockOffsetMs).toISOString();
     const playEvent = createPlayEvent(log, entry, { id: randomUUID(), ts });
-    await postPlayEvents(game.team, game.gameId, [playEvent], log.events.at(-1)?.id);
+    const batch = { deviceId: DEVICE_ID, previousId: log.events.at(-1)?.id ?? null, events: [playEvent], sentAt: ts };
+    await game.team.coach.post(`${game.gamePath}/plays`, batch).expect(201);
+    // The route does not wait for its own call, which enqueues the same job.
     await enqueueClipSync(context.database, { gameId: game.gameId, playEvents: [playEvent], clockOffsetMs });
     log = appendPlayEvents(log, [playEvent]).log;
     return playEvent;

@@ -4,6 +4,7 @@ import { useSocketEvent } from '../realtime/RealtimeProvider';
 import { useTeam } from '../teams/TeamContext';
 import { getTeamQueryKey, useTeamMutation, useTeamQuery } from '../teams/teamQuery';
 
+const TRANSITION_POLL_INTERVAL_MS = 5_000;
 const STREAM_PATH = '/teams/{teamId}/games/{gameId}/stream';
 
 /** Follows `stream:status`, which arrives while the screen also uses `useGameLog`. It holds a credential, so it is not stored. */
@@ -17,6 +18,8 @@ export function useStream(gameId: string): UseQueryResult<Schemas['StreamDetails
     return useTeamQuery(key, (api, teamId) => api.GET(STREAM_PATH, { params: { path: { teamId, gameId } } }), {
         meta: { isPersisted: false },
         staleTime: 0,
+        // Covers a change that happens before the socket has joined the game's room.
+        refetchInterval: ({ state }) => (state.data?.status.endsWith('connecting') ? TRANSITION_POLL_INTERVAL_MS : false),
     });
 }
 
