@@ -1,7 +1,7 @@
 import { canBroadcast } from '@homestand/shared/roster/roles';
 import type { Dependencies } from '../../dependencies';
 import type { Peer } from '../../streaming/mediaMtxClient';
-import { findSpectator } from '../watch/spectator.service';
+import { listSpectators } from '../watch/spectator.service';
 
 type Grant = Omit<Peer, 'id'>;
 
@@ -27,11 +27,8 @@ async function listMemberGrants({ database }: Dependencies, sessionIds: string[]
 
 async function listSpectatorGrants(dependencies: Dependencies, watchLinkIds: string[]): Promise<Grant[]> {
     if (watchLinkIds.length === 0) return [];
-    const links = await dependencies.database.selectFrom('watchLinks').select('token').where('id', 'in', watchLinkIds).execute();
-    const spectators = await Promise.all(links.map(({ token }) => findSpectator(dependencies, token)));
-    return spectators.flatMap((spectator): Grant[] =>
-        spectator?.gameId ? [{ kind: 'spectator', credentialId: spectator.watchLinkId, gameId: spectator.gameId }] : []
-    );
+    const spectators = await listSpectators(dependencies, watchLinkIds);
+    return spectators.flatMap(({ watchLinkId, gameId }): Grant[] => (gameId ? [{ kind: 'spectator', credentialId: watchLinkId, gameId }] : []));
 }
 
 /** Returns the peers whose link, session, membership, permission or stream has ended since they connected. */

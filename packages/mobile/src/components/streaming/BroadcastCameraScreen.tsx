@@ -43,7 +43,9 @@ export function BroadcastCameraScreen({ stream }: { stream: Schemas['StreamDetai
         onShare: () => shareWatchLink(),
     };
     if (phase === 'broadcasting') {
-        return <LiveBroadcast gameId={gameId} frame={frame} facing={facing} viewerCount={viewerCount} onEnded={setPhase} />;
+        // The room's count includes this phone.
+        const otherViewerCount = Math.max(viewerCount - 1, 0);
+        return <LiveBroadcast gameId={gameId} frame={frame} facing={facing} viewerCount={otherViewerCount} onEnded={setPhase} />;
     }
     return (
         <BroadcastPreview stream={stream} frame={frame} facing={facing} reason={phase} onStarted={() => setPhase('broadcasting')} />
