@@ -56,8 +56,14 @@ describe('offers', () => {
     });
 
     test("MediaMTX receives neither the link's token nor the client's candidates", async () => {
-        await postOffer(game.anonymous, `${game.watchPath}/stream/whep`, `${SDP_OFFER}a=candidate:1 1 tcp 1 127.0.0.1 9 typ host\r\n`);
-        expect(forwardedOffers).toEqual([{ url: `/${game.gameId}/whep?kind=spectator&credentialId=${game.link.id}`, sdp: SDP_OFFER }]);
+        await postOffer(
+            game.anonymous,
+            `${game.watchPath}/stream/whep`,
+            `${SDP_OFFER}a=candidate:1 1 tcp 1 127.0.0.1 9 typ host\r\n`
+        );
+        expect(forwardedOffers).toEqual([
+            { url: `/${game.gameId}/whep?kind=spectator&credentialId=${game.link.id}`, sdp: SDP_OFFER },
+        ]);
     });
 
     test('a body that is not SDP gets 400', async () => {

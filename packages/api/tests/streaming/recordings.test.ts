@@ -22,7 +22,10 @@ async function getStream() {
 }
 
 async function getPlaylistLines(fileName) {
-    const { text } = await game.anonymous.get(`${(await getStream()).playbackPath}/${fileName}`).buffer(true).expect(200);
+    const { text } = await game.anonymous
+        .get(`${(await getStream()).playbackPath}/${fileName}`)
+        .buffer(true)
+        .expect(200);
     return text.split('\n').filter((line) => /^segments|DISCONTINUITY|ENDLIST/.test(line));
 }
 

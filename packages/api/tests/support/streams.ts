@@ -56,7 +56,17 @@ export async function recordSegment(context, gameId, offsetMs, isDiscontinuous =
     const samplePath = path.join(context.config.MEDIA_DIRECTORY, 'sample.ts');
     if (!existsSync(samplePath)) {
         const inputs = '-f lavfi -i testsrc=size=160x90:rate=10 -f lavfi -i sine'.split(' ');
-        const output = ['-t', String(SEGMENT_DURATION_MS / 1000), '-c:v', 'libx264', '-pix_fmt', 'yuv420p', '-c:a', 'aac', samplePath];
+        const output = [
+            '-t',
+            String(SEGMENT_DURATION_MS / 1000),
+            '-c:v',
+            'libx264',
+            '-pix_fmt',
+            'yuv420p',
+            '-c:a',
+            'aac',
+            samplePath,
+        ];
         execFileSync(context.config.FFMPEG_PATH, ['-v', 'error', ...inputs, ...output]);
     }
     const directory = getRecordingDirectory(context.dependencies, gameId);

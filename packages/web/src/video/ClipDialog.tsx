@@ -24,9 +24,20 @@ export function ClipDialog({ clip, onClose }: { clip: SpectatorClip; onClose: ()
                 </button>
             </TitleRow>
             {hasFailed ? (
-                <StatusPanel iconPath={mdiVideoOff} title="Clip unavailable" message="It was removed, or your connection dropped." />
+                <StatusPanel
+                    iconPath={mdiVideoOff}
+                    title="Clip unavailable"
+                    message="It was removed, or your connection dropped."
+                />
             ) : (
-                <Video src={clip.videoUrl} poster={clip.thumbnailUrl} autoPlay controls playsInline onError={() => setHasFailed(true)} />
+                <Video
+                    src={clip.videoUrl}
+                    poster={clip.thumbnailUrl}
+                    autoPlay
+                    controls
+                    playsInline
+                    onError={() => setHasFailed(true)}
+                />
             )}
         </Dialog>
     );
@@ -52,4 +63,10 @@ const TitleRow = styled.form({
     button: { display: 'grid', placeItems: 'center', width: MINIMUM_TOUCH_SIZE, height: MINIMUM_TOUCH_SIZE },
 });
 
-const Video = styled.video({ display: 'block', width: '100%', maxHeight: '70vh', aspectRatio: '16 / 9', background: palette.black });
+const Video = styled.video({
+    display: 'block',
+    width: '100%',
+    maxHeight: '70vh',
+    aspectRatio: '16 / 9',
+    background: palette.black,
+});

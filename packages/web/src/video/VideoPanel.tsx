@@ -36,7 +36,13 @@ export function VideoPanel(props: VideoPanelProps): ReactNode {
     return (
         <VideoStage scoreboard={scoreboard}>
             {stream.status === 'live' ? (
-                <LiveVideo key={stream.sourceId} token={token} isMuted={isMuted} onMutedChange={setIsMuted} onDelayChange={onDelayChange} />
+                <LiveVideo
+                    key={stream.sourceId}
+                    token={token}
+                    isMuted={isMuted}
+                    onMutedChange={setIsMuted}
+                    onDelayChange={onDelayChange}
+                />
             ) : (
                 <StatusOverlay>
                     <StatusPanel {...WAITING_STATES[stream.status]} />

@@ -28,7 +28,9 @@ async function listMemberGrants({ database }: Dependencies, sessionIds: string[]
 async function listSpectatorGrants(dependencies: Dependencies, watchLinkIds: string[]): Promise<Grant[]> {
     if (watchLinkIds.length === 0) return [];
     const spectators = await listSpectators(dependencies, watchLinkIds);
-    return spectators.flatMap(({ watchLinkId, gameId }): Grant[] => (gameId ? [{ kind: 'spectator', credentialId: watchLinkId, gameId }] : []));
+    return spectators.flatMap(({ watchLinkId, gameId }): Grant[] =>
+        gameId ? [{ kind: 'spectator', credentialId: watchLinkId, gameId }] : []
+    );
 }
 
 /** Returns the peers whose link, session, membership, permission or stream has ended since they connected. */
