@@ -84,7 +84,7 @@ export async function kickPeer(config: Config, peerId: string): Promise<void> {
 export async function exchangeSdp(config: Config, gameId: string, identity: PeerIdentity, offer: string): Promise<string> {
     const path = `/${gameId}/${identity.kind === 'broadcaster' ? 'whip' : 'whep'}?${new URLSearchParams(identity)}`;
     // Clients connect to the server. Without their candidates, MediaMTX sends nothing to an address that a client names.
-    const body = offer.replace(/^\s*a=candidate.*\r?\n?/gim, '');
+    const body = offer.replace(/a=candidate.*\r?\n?/gi, '');
     const init = { method: 'POST', headers: { 'Content-Type': 'application/sdp' }, body };
     const response = await sendRequest(config, config.MEDIAMTX_SIGNALING_PORT, path, init).catch(() => {
         throw createUnavailableError(config);
