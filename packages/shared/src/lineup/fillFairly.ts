@@ -1,0 +1,68 @@
+import type { Defense, FieldPosition } from '../roster/positions';
+import { resizeDefense } from './editDefense';
+import { optimizeRotation, type RotationRow } from './optimizeRotation';
+import { getFieldPositions } from './positionGroups';
+import { countAssignments, listAssignments, type Rotation } from './rotation';
+import { countPitchLimitViolations } from './rotationCost';
+
+interface Slot {
+    inningIndex: number;
+    position: FieldPosition;
+}
+
+/** Deals each inning's open positions in scorekeeping order, so a short-handed team leaves the last outfield slots empty. */
+function createRows(rotation: Rotation, defense: readonly Defense[], closedSlots: readonly Slot[]): RotationRow[] {
+    const seasonTotals = [...new Set(rotation.players.map((player) => player.seasonBenchInnings))].sort((a, b) => a - b);
+    const openPositions = defense.map((inningDefense, inningIndex) =>
+        getFieldPositions(rotation.fielderCount).filter(
+            (position) =>
+                !inningDefense[position] && !closedSlots.some((slot) => slot.inningIndex === inningIndex && slot.position === position)
+        )
+    );
+    return rotation.players.map((player) => {
+        const setAssignments = listAssignments(defense, player.id);
+        return {
+            player: { ...player, seasonBenchRank: seasonTotals.indexOf(player.seasonBenchInnings) },
+            isLocked: setAssignments.map((assignment) => assignment !== 'bench'),
+            assignments: setAssignments.map((assignment, inningIndex) =>
+                assignment === 'bench' ? (openPositions[inningIndex]?.shift() ?? 'bench') : assignment
+            ),
+        };
+    });
+}
+
+/** Benches the player wherever that removes a violation of the pitch limits, and returns those slots. */
+function removeBarredAssignments({ player, assignments, isLocked }: RotationRow, isCoachPitch: boolean): Slot[] {
+    const countViolations = (): number => countPitchLimitViolations(countAssignments(player, assignments, isCoachPitch));
+    const slots: Slot[] = [];
+    for (const [inningIndex, position] of [...assignments.entries()].reverse()) {
+        if (position === 'bench' || isLocked[inningIndex]) continue;
+        const violationCount = countViolations();
+        assignments[inningIndex] = 'bench';
+        if (countViolations() < violationCount) slots.push({ inningIndex, position });
+        else assignments[inningIndex] = position;
+    }
+    return slots;
+}
+
+function solveRotation(rotation: Rotation, defense: readonly Defense[], closedSlots: readonly Slot[]): RotationRow[] {
+    const rows = createRows(rotation, defense, closedSlots);
+    optimizeRotation(rows, rotation.inningCount, rotation.isCoachPitch);
+    // A slot that nobody may take stays empty. That adds a bench inning, so the rest is solved again.
+    const barredSlots = rows.flatMap((row) => removeBarredAssignments(row, rotation.isCoachPitch));
+    return barredSlots.length === 0 ? rows : solveRotation(rotation, defense, [...closedSlots, ...barredSlots]);
+}
+
+/** Completes `setDefense` and keeps every slot that it has. `findRotationWarnings` reports the rules that remain unmet. */
+export function fillFairly(rotation: Rotation, setDefense: readonly Defense[]): Defense[] {
+    const defense = resizeDefense(setDefense, rotation);
+    const rows = solveRotation(rotation, defense, []);
+    return defense.map((inningDefense, inningIndex) => {
+        const filledDefense = { ...inningDefense };
+        for (const { player, assignments } of rows) {
+            const assignment = assignments[inningIndex];
+            if (assignment && assignment !== 'bench') filledDefense[assignment] = player.id;
+        }
+        return filledDefense;
+    });
+}

@@ -1,0 +1,70 @@
+import type { Assignment } from './rotation';
+import { computePlayerCost, COSTS, type RankedPlayer } from './rotationCost';
+
+const STEP_COUNT = 16_000;
+const START_TEMPERATURE = COSTS.benchBalance;
+const END_TEMPERATURE = COSTS.secondaryPosition / 2;
+const COOLING_FACTOR = (END_TEMPERATURE / START_TEMPERATURE) ** (1 / STEP_COUNT);
+
+/** One player's game. The innings that the coach has set are locked. */
+export interface RotationRow {
+    player: RankedPlayer;
+    assignments: Assignment[];
+    isLocked: boolean[];
+}
+
+/** A linear congruential generator with a fixed seed, so that the same lineup always gets the same fill. */
+function createRandomSource(): () => number {
+    let state = 1;
+    return () => (state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0) / 2 ** 32;
+}
+
+/** Lists the sets of innings that two players may trade: any one, any two, and any longer consecutive run. */
+function listInningSets(inningCount: number): number[][] {
+    const indexes = Array.from({ length: inningCount }, (_, index) => index);
+    return indexes.flatMap((start) => [
+        ...indexes.slice(start).map((end) => indexes.slice(start, end + 1)),
+        ...indexes.slice(start + 2).map((end) => [start, end]),
+    ]);
+}
+
+/** Calling it twice with the same arguments restores both rows. */
+function swapAssignments(first: RotationRow, second: RotationRow, inningIndexes: readonly number[]): void {
+    for (const index of inningIndexes) {
+        const firstAssignment = first.assignments[index];
+        const secondAssignment = second.assignments[index];
+        if (!firstAssignment || !secondAssignment || first.isLocked[index] || second.isLocked[index]) continue;
+        first.assignments[index] = secondAssignment;
+        second.assignments[index] = firstAssignment;
+    }
+}
+
+/**
+ * Lowers the total cost of `rows` in place by simulated annealing. Each step lets two players trade some innings. A trade that
+ * raises the cost is kept with a probability that falls with the temperature, so the rules settle in order of priority.
+ */
+export function optimizeRotation(rows: readonly RotationRow[], inningCount: number, isCoachPitch: boolean): void {
+    const getRandomNumber = createRandomSource();
+    const pickItem = <Item>(items: readonly Item[]): Item | undefined => items[Math.floor(getRandomNumber() * items.length)];
+    const computeRowCost = (row: RotationRow): number => computePlayerCost(row.player, row.assignments, isCoachPitch);
+    const scoredRows = rows.map((row) => ({ row, cost: computeRowCost(row) }));
+    const inningSets = listInningSets(inningCount);
+
+    for (let temperature = START_TEMPERATURE; temperature > END_TEMPERATURE; temperature *= COOLING_FACTOR) {
+        const first = pickItem(scoredRows);
+        const second = pickItem(scoredRows);
+        const inningIndexes = pickItem(inningSets);
+        if (!first || !second || !inningIndexes || first === second) continue;
+
+        swapAssignments(first.row, second.row, inningIndexes);
+        const firstCost = computeRowCost(first.row);
+        const secondCost = computeRowCost(second.row);
+        const costIncrease = firstCost + secondCost - first.cost - second.cost;
+        if (getRandomNumber() < Math.exp(-costIncrease / temperature)) {
+            first.cost = firstCost;
+            second.cost = secondCost;
+        } else {
+            swapAssignments(first.row, second.row, inningIndexes);
+        }
+    }
+}
