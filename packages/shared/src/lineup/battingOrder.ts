@@ -1,4 +1,5 @@
 import type { Defense } from '../roster/positions';
+import type { TeamEvent } from '../schemas/event';
 import type { Lineup } from '../schemas/lineup';
 import { MAX_BATTER_COUNT } from '../scoring/playTypes';
 
@@ -43,4 +44,9 @@ export function movePlayer(lineup: Lineup, playerId: string, group: PlayerGroup,
     const playerIds = [...remainder[group].slice(0, index), playerId, ...remainder[group].slice(index)];
     if (group === 'battingOrder' && playerIds.length > MAX_BATTER_COUNT) return lineup;
     return { ...remainder, [group]: playerIds, defense: group === 'absent' ? remainder.defense : lineup.defense };
+}
+
+/** Roster changes apply only to the lineups of games that have neither started nor passed. */
+export function isUpcomingGame({ status, end }: Pick<TeamEvent, 'status' | 'end'>, now: Date): boolean {
+    return status !== 'live' && status !== 'final' && Date.parse(end) > now.getTime();
 }

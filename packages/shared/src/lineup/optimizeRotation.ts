@@ -33,7 +33,7 @@ function swapAssignments(first: RotationRow, second: RotationRow, inningIndexes:
     for (const index of inningIndexes) {
         const firstAssignment = first.assignments[index];
         const secondAssignment = second.assignments[index];
-        if (!firstAssignment || !secondAssignment || first.isLocked[index] || second.isLocked[index]) continue;
+        if (!firstAssignment || !secondAssignment) continue;
         first.assignments[index] = secondAssignment;
         second.assignments[index] = firstAssignment;
     }
@@ -48,13 +48,20 @@ export function optimizeRotation(rows: readonly RotationRow[], inningCount: numb
     const pickItem = <Item>(items: readonly Item[]): Item | undefined => items[Math.floor(getRandomNumber() * items.length)];
     const computeRowCost = (row: RotationRow): number => computePlayerCost(row.player, row.assignments, isCoachPitch);
     const scoredRows = rows.map((row) => ({ row, cost: computeRowCost(row) }));
-    const inningSets = listInningSets(inningCount);
+    const trades = listInningSets(inningCount)
+        .map((inningIndexes) => ({
+            inningIndexes,
+            candidates: scoredRows.filter(({ row }) => inningIndexes.every((index) => !row.isLocked[index])),
+        }))
+        .filter(({ candidates }) => candidates.length > 1);
 
     for (let temperature = START_TEMPERATURE; temperature > END_TEMPERATURE; temperature *= COOLING_FACTOR) {
-        const first = pickItem(scoredRows);
-        const second = pickItem(scoredRows);
-        const inningIndexes = pickItem(inningSets);
-        if (!first || !second || !inningIndexes || first === second) continue;
+        const trade = pickItem(trades);
+        if (!trade) return;
+        const { inningIndexes, candidates } = trade;
+        const first = pickItem(candidates);
+        const second = pickItem(candidates);
+        if (!first || !second || first === second) continue;
 
         swapAssignments(first.row, second.row, inningIndexes);
         const firstCost = computeRowCost(first.row);

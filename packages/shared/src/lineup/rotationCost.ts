@@ -7,7 +7,7 @@ export const COSTS = {
     pitchLimit: 200_000,
     longPitchingStint: 50_000,
     /** Multiplies the square of a player's bench innings, whose sum is lowest when they are even. */
-    benchBalance: 8_000,
+    benchBalance: 6_000,
     repeatedBench: 5_000,
     noInfield: 2_000,
     unfamiliarBattery: 400,

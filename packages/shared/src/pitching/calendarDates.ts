@@ -5,6 +5,9 @@ import { formatInstant } from '../format/dateTime';
 
 const DAY_MS = 86_400_000;
 
+/** The server sends the outings within this many days of a date. */
+export const HISTORY_DAY_COUNT = 30;
+
 export function getCalendarDate(instant: string, timeZone: string): string {
     return DateTime.fromISO(instant, { zone: timeZone }).toFormat('yyyy-MM-dd', { locale: 'en-US' });
 }

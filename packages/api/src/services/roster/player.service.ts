@@ -5,6 +5,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
 import type { MemberActor } from '../actors';
+import { removePlayerFromUpcomingLineups } from '../lineups/storedLineups';
 
 /** Lists active and archived players by jersey number. Notes and birth year reach only staff. */
 export async function listPlayers({ database }: Dependencies, { teamId, role }: MemberActor): Promise<Player[]> {
@@ -51,7 +52,7 @@ export function createPlayer({ database }: Dependencies, teamId: string, input: 
 }
 
 export function updatePlayer(
-    { database }: Dependencies,
+    { database, clock }: Dependencies,
     teamId: string,
     playerId: string,
     changes: PlayerInput | { archived: boolean }
@@ -61,6 +62,7 @@ export function updatePlayer(
         const player = { ...(await getPlayer(transaction, teamId, playerId)), ...changes };
         if (!player.archived) await assertJerseyAvailable(transaction, teamId, player.jersey, playerId);
         await transaction.updateTable('players').set(changes).where('id', '=', playerId).execute();
+        if (player.archived) await removePlayerFromUpcomingLineups(transaction, teamId, playerId, clock.now());
         return player;
     });
 }
