@@ -5,6 +5,8 @@ import { getFieldPositions } from './positionGroups';
 import { countAssignments, listAssignments, type Rotation } from './rotation';
 import { countPitchLimitViolations } from './rotationCost';
 
+const MAX_ATTEMPT_COUNT = 6;
+
 interface Slot {
     inningIndex: number;
     position: FieldPosition;
@@ -13,6 +15,7 @@ interface Slot {
 /** Deals each inning's open positions in scorekeeping order, so a short-handed team leaves the last outfield slots empty. */
 function createRows(rotation: Rotation, defense: readonly Defense[], closedSlots: readonly Slot[]): RotationRow[] {
     const seasonTotals = [...new Set(rotation.players.map((player) => player.seasonBenchInnings))].sort((a, b) => a - b);
+    const highestRank = Math.max(1, seasonTotals.length - 1);
     const openPositions = defense.map((inningDefense, inningIndex) =>
         getFieldPositions(rotation.fielderCount).filter(
             (position) =>
@@ -22,7 +25,7 @@ function createRows(rotation: Rotation, defense: readonly Defense[], closedSlots
     return rotation.players.map((player) => {
         const setAssignments = listAssignments(defense, player.id);
         return {
-            player: { ...player, seasonBenchRank: seasonTotals.indexOf(player.seasonBenchInnings) },
+            player: { ...player, seasonBenchRank: seasonTotals.indexOf(player.seasonBenchInnings) / highestRank },
             isLocked: setAssignments.map((assignment) => assignment !== 'bench'),
             assignments: setAssignments.map((assignment, inningIndex) =>
                 assignment === 'bench' ? (openPositions[inningIndex]?.shift() ?? 'bench') : assignment
@@ -45,9 +48,27 @@ function removeBarredAssignments({ player, assignments, isLocked }: RotationRow,
     return slots;
 }
 
+function isFairRotation(rows: readonly RotationRow[], isCoachPitch: boolean): boolean {
+    const counts = rows.map(({ player, assignments }) => countAssignments(player, assignments, isCoachPitch));
+    const benchCounts = counts.map(({ benchInnings }) => benchInnings);
+    const isBenchEven = Math.max(...benchCounts) - Math.min(...benchCounts) <= 1;
+    return isBenchEven && counts.every(({ repeatedBenchInnings, infieldInnings }) => repeatedBenchInnings === 0 && infieldInnings > 0);
+}
+
+/** With most slots set, a search can end in a local minimum. An unfair result is retried with other seeds, and the best is kept. */
+function searchRotation(rotation: Rotation, defense: readonly Defense[], closedSlots: readonly Slot[]): RotationRow[] {
+    let best = { rows: [] as RotationRow[], cost: Infinity };
+    for (let seed = 1; seed <= MAX_ATTEMPT_COUNT; seed += 1) {
+        const rows = createRows(rotation, defense, closedSlots);
+        const cost = optimizeRotation(rows, rotation, seed);
+        if (cost < best.cost) best = { rows, cost };
+        if (isFairRotation(best.rows, rotation.isCoachPitch)) break;
+    }
+    return best.rows;
+}
+
 function solveRotation(rotation: Rotation, defense: readonly Defense[], closedSlots: readonly Slot[]): RotationRow[] {
-    const rows = createRows(rotation, defense, closedSlots);
-    optimizeRotation(rows, rotation.inningCount, rotation.isCoachPitch);
+    const rows = searchRotation(rotation, defense, closedSlots);
     // A slot that nobody may take stays empty. That adds a bench inning, so the rest is solved again.
     const barredSlots = rows.flatMap((row) => removeBarredAssignments(row, rotation.isCoachPitch));
     return barredSlots.length === 0 ? rows : solveRotation(rotation, defense, [...closedSlots, ...barredSlots]);

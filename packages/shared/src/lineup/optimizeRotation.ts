@@ -1,4 +1,4 @@
-import type { Assignment } from './rotation';
+import type { Assignment, Rotation } from './rotation';
 import { computePlayerCost, COSTS, type RankedPlayer } from './rotationCost';
 
 const STEP_COUNT = 16_000;
@@ -13,9 +13,9 @@ export interface RotationRow {
     isLocked: boolean[];
 }
 
-/** A linear congruential generator with a fixed seed, so that the same lineup always gets the same fill. */
-function createRandomSource(): () => number {
-    let state = 1;
+/** A linear congruential generator. Seeding it means that the same lineup always gets the same fill. */
+function createRandomSource(seed: number): () => number {
+    let state = seed;
     return () => (state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0) / 2 ** 32;
 }
 
@@ -40,11 +40,11 @@ function swapAssignments(first: RotationRow, second: RotationRow, inningIndexes:
 }
 
 /**
- * Lowers the total cost of `rows` in place by simulated annealing. Each step lets two players trade some innings. A trade that
- * raises the cost is kept with a probability that falls with the temperature, so the rules settle in order of priority.
+ * Lowers the total cost of `rows` in place by simulated annealing, and returns it. Each step lets two players trade some innings.
+ * A trade that raises the cost is kept with a probability that falls with the temperature, so rules settle in order of priority.
  */
-export function optimizeRotation(rows: readonly RotationRow[], inningCount: number, isCoachPitch: boolean): void {
-    const getRandomNumber = createRandomSource();
+export function optimizeRotation(rows: readonly RotationRow[], { inningCount, isCoachPitch }: Rotation, seed: number): number {
+    const getRandomNumber = createRandomSource(seed);
     const pickItem = <Item>(items: readonly Item[]): Item | undefined => items[Math.floor(getRandomNumber() * items.length)];
     const computeRowCost = (row: RotationRow): number => computePlayerCost(row.player, row.assignments, isCoachPitch);
     const scoredRows = rows.map((row) => ({ row, cost: computeRowCost(row) }));
@@ -57,7 +57,7 @@ export function optimizeRotation(rows: readonly RotationRow[], inningCount: numb
 
     for (let temperature = START_TEMPERATURE; temperature > END_TEMPERATURE; temperature *= COOLING_FACTOR) {
         const trade = pickItem(trades);
-        if (!trade) return;
+        if (!trade) break;
         const { inningIndexes, candidates } = trade;
         const first = pickItem(candidates);
         const second = pickItem(candidates);
@@ -74,4 +74,5 @@ export function optimizeRotation(rows: readonly RotationRow[], inningCount: numb
             swapAssignments(first.row, second.row, inningIndexes);
         }
     }
+    return scoredRows.reduce((total, { cost }) => total + cost, 0);
 }

@@ -10,10 +10,10 @@ export const COSTS = {
     benchBalance: 6_000,
     repeatedBench: 5_000,
     noInfield: 2_000,
-    unfamiliarBattery: 400,
-    shortPitchingStint: 150,
-    /** Multiplies bench innings by the number of lower season totals on the team. */
-    seasonBench: 16,
+    unfamiliarBattery: 600,
+    shortPitchingStint: 350,
+    /** Multiplies a player's bench innings and `seasonBenchRank`. */
+    seasonBench: 250,
     pitchingAndCatching: 6,
     catchingStint: 3,
     unfamiliarPosition: 2,
@@ -21,7 +21,7 @@ export const COSTS = {
 };
 
 export interface RankedPlayer extends RotationPlayer {
-    /** 0 for those who have sat least this season. */
+    /** From 0 for those who have sat least this season to 1 for those who have sat most. */
     seasonBenchRank: number;
 }
 

@@ -3,6 +3,8 @@ import { PITCH_PRESET_IDS } from '../pitching/presets';
 import { createRangeSchema } from './numbers';
 import { createTextSchema } from './text';
 
+const INNINGS_MESSAGE = 'Enter innings like 2 or 2.1.';
+
 const pitchCountLimit = createRangeSchema(1, 150);
 
 const ageLimitsShape = {
@@ -57,7 +59,7 @@ export const outsideOutingInputSchema = z
     .object({
         date: z.iso.date('Pick a date.'),
         pitchCount: createRangeSchema(1, 200),
-        outs: createRangeSchema(0, 36).default(0),
+        outs: z.int(INNINGS_MESSAGE).min(0, INNINGS_MESSAGE).max(36, INNINGS_MESSAGE).default(0),
         teamName: createTextSchema(40).default(''),
     })
     .meta({ id: 'OutsideOutingInput' });

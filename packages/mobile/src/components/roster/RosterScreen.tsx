@@ -1,8 +1,11 @@
 import type { Schemas } from '@homestand/shared/api/types';
 import { formatCount } from '@homestand/shared/format/count';
+import { playsPosition } from '@homestand/shared/lineup/rotation';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useCurrentPitchAvailability } from '../../state/pitching/usePitchAvailability';
 import { usePlayers } from '../../state/roster/usePlayers';
+import { useTeamRules } from '../../state/rules/useTeamRules';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';
@@ -11,6 +14,7 @@ import { FloatingButton } from '../common/FloatingButton';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { HeaderButton } from '../common/ScreenHeader';
+import { PitchAvailabilityPill } from '../pitching/PitchAvailabilityPill';
 import { PlayerRow } from './PlayerRow';
 
 const openNewPlayer = (): void => router.push('/player/new');
@@ -31,13 +35,25 @@ function PlayerList({ players }: { players: Schemas['Player'][] }): ReactNode {
     const activePlayers = players.filter(({ archived }) => !archived);
     const archivedPlayers = isStaff ? players.filter(({ archived }) => archived) : [];
     const hasFloatingButton = isStaff && players.length > 0;
+    const availabilities = useCurrentPitchAvailability();
+    const isCoachPitch = useTeamRules().data?.isCoachPitch;
+
+    /** Shown for the team's pitchers, and for anyone else who has pitched today or must rest. */
+    function renderAvailability(player: Schemas['Player']): ReactNode {
+        const availability = availabilities.get(player.id);
+        if (!availability || player.archived) return undefined;
+        const isPitcher = !isCoachPitch && playsPosition(player, 'P');
+        const hasPitched = availability.dayTotal.pitchCount > 0 || (!availability.canPitch && availability.restriction !== 'caught');
+        return isPitcher || hasPitched ? <PitchAvailabilityPill availability={availability} showsUpcomingRest /> : undefined;
+    }
+
     return (
         <>
             <CardList
                 sections={[{ data: activePlayers }, { title: 'Archived', data: archivedPlayers }]}
                 hasFloatingButton={hasFloatingButton}
                 ListEmptyComponent={EmptyRoster}
-                renderRow={(player) => <PlayerRow player={player} onPress={() => router.push(`/player/${player.id}`)} />}
+                renderRow={(player) => <PlayerRow player={player} trailing={renderAvailability(player)} onPress={() => router.push(`/player/${player.id}`)} />}
             />
             {hasFloatingButton && <FloatingButton label="Add player" onPress={openNewPlayer} />}
         </>

@@ -1,1 +1,44 @@
-export function useLineupSync(): void {}
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useToast } from '../../hooks/useToast';
+import { useIsServerReachable } from '../../services/reachability';
+import { useApi, useSession } from '../session/SessionProvider';
+import { loadLineupDrafts, useLineupDraftState } from './lineupDrafts';
+import { isSendable, sendLineupDraft } from './sendLineupDraft';
+
+/** Joins a quick run of taps into one request. */
+const DEBOUNCE_MS = 400;
+const RETRY_INTERVAL_MS = 3_000;
+
+/** Loads the signed-in user's lineup drafts and sends them until the server has each one. */
+export function useLineupSync(): void {
+    const userId = useSession().user.id;
+    const api = useApi();
+    const queryClient = useQueryClient();
+    const showMessage = useToast();
+    const isServerReachable = useIsServerReachable();
+    const { drafts } = useLineupDraftState();
+    const isSending = useRef(false);
+
+    useEffect(() => loadLineupDrafts(userId), [userId]);
+
+    useEffect(() => {
+        const sendableDrafts = Object.values(drafts).filter(isSendable);
+        if (sendableDrafts.length === 0) return;
+
+        async function sendDrafts(): Promise<void> {
+            if (isSending.current) return;
+            isSending.current = true;
+            await Promise.all(sendableDrafts.map((draft) => sendLineupDraft({ api, queryClient, showMessage }, draft)));
+            isSending.current = false;
+        }
+
+        const debounceTimer = setTimeout(sendDrafts, DEBOUNCE_MS);
+        const retryTimer = setInterval(sendDrafts, RETRY_INTERVAL_MS);
+        return () => {
+            clearTimeout(debounceTimer);
+            clearInterval(retryTimer);
+        };
+        // A change of `isServerReachable` restarts the timers, so that drafts go out as soon as the signal returns.
+    }, [drafts, isServerReachable, api, queryClient, showMessage]);
+}

@@ -1,0 +1,1 @@
+export { OutsideOutingScreen as default } from '../../../../../src/components/pitching/OutsideOutingScreen';
