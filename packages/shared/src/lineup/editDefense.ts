@@ -21,12 +21,12 @@ export function replaceInning(defense: readonly Defense[], inningIndex: number, 
 
 /** Empties the slot if `playerId` is undefined. */
 export function setSlot(inningDefense: Defense, position: FieldPosition, playerId: string | undefined): Defense {
-    const nextDefense = { ...inningDefense, [position]: playerId };
-    if (playerId === undefined) delete nextDefense[position];
-    return nextDefense;
+    return Object.fromEntries(
+        Object.entries({ ...inningDefense, [position]: playerId }).filter(([, slotPlayerId]) => slotPlayerId)
+    );
 }
 
-export function swapSlots(inningDefense: Defense, first: FieldPosition, second: FieldPosition): Defense {
+function swapSlots(inningDefense: Defense, first: FieldPosition, second: FieldPosition): Defense {
     return setSlot(setSlot(inningDefense, first, inningDefense[second]), second, inningDefense[first]);
 }
 

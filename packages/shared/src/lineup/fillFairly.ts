@@ -19,7 +19,8 @@ function createRows(rotation: Rotation, defense: readonly Defense[], closedSlots
     const openPositions = defense.map((inningDefense, inningIndex) =>
         getFieldPositions(rotation.fielderCount).filter(
             (position) =>
-                !inningDefense[position] && !closedSlots.some((slot) => slot.inningIndex === inningIndex && slot.position === position)
+                !inningDefense[position] &&
+                !closedSlots.some((slot) => slot.inningIndex === inningIndex && slot.position === position)
         )
     );
     return rotation.players.map((player) => {
@@ -52,7 +53,9 @@ function isFairRotation(rows: readonly RotationRow[], isCoachPitch: boolean): bo
     const counts = rows.map(({ player, assignments }) => countAssignments(player, assignments, isCoachPitch));
     const benchCounts = counts.map(({ benchInnings }) => benchInnings);
     const isBenchEven = Math.max(...benchCounts) - Math.min(...benchCounts) <= 1;
-    return isBenchEven && counts.every(({ repeatedBenchInnings, infieldInnings }) => repeatedBenchInnings === 0 && infieldInnings > 0);
+    return (
+        isBenchEven && counts.every(({ repeatedBenchInnings, infieldInnings }) => repeatedBenchInnings === 0 && infieldInnings > 0)
+    );
 }
 
 /** With most slots set, a search can end in a local minimum. An unfair result is retried with other seeds, and the best is kept. */

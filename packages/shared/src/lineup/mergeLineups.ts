@@ -50,5 +50,8 @@ export function mergeLineups(base: Lineup, local: Lineup, remote: Lineup): Merge
 /** Returns `lineup` with `part` taken from `source`. */
 export function replacePart(lineup: Lineup, source: Lineup, part: LineupPart): Lineup {
     if (part === 'batting') return { ...lineup, battingOrder: source.battingOrder, bench: source.bench, absent: source.absent };
-    return { ...lineup, defense: lineup.defense.map((defense, index) => (index === part ? (source.defense[index] ?? {}) : defense)) };
+    return {
+        ...lineup,
+        defense: lineup.defense.map((defense, index) => (index === part ? (source.defense[index] ?? {}) : defense)),
+    };
 }

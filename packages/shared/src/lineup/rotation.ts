@@ -50,7 +50,8 @@ export interface AssignmentCounts {
 }
 
 export function getBatteryLimits(availability: PitchAvailability | undefined): BatteryLimits {
-    if (!availability) return { maximumPitchingInnings: Infinity, noCatchingAfterInnings: Infinity, noPitchingAfterInnings: Infinity };
+    if (!availability)
+        return { maximumPitchingInnings: Infinity, noCatchingAfterInnings: Infinity, noPitchingAfterInnings: Infinity };
     const { canPitch, remainingPitchCount, remainingOutCount, limits, dayTotal } = availability;
     const remainingInnings = Math.min(
         (remainingPitchCount ?? Infinity) / PITCHES_PER_INNING,
@@ -71,7 +72,11 @@ export function playsPosition(player: Pick<RotationPlayer, 'primaryPos' | 'secon
     return player.primaryPos === position || player.secondaryPos === position;
 }
 
-export function countAssignments(limits: BatteryLimits, assignments: readonly Assignment[], isCoachPitch: boolean): AssignmentCounts {
+export function countAssignments(
+    limits: BatteryLimits,
+    assignments: readonly Assignment[],
+    isCoachPitch: boolean
+): AssignmentCounts {
     const counts: AssignmentCounts = {
         benchInnings: 0,
         repeatedBenchInnings: 0,

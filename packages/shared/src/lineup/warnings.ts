@@ -1,7 +1,14 @@
 import { formatCount } from '../format/count';
 import { POSITION_NAMES, type Defense, type FieldPosition } from '../roster/positions';
 import { getFieldPositions } from './positionGroups';
-import { countAssignments, listAssignments, PITCHES_PER_INNING, playsPosition, type Rotation, type RotationPlayer } from './rotation';
+import {
+    countAssignments,
+    listAssignments,
+    PITCHES_PER_INNING,
+    playsPosition,
+    type Rotation,
+    type RotationPlayer,
+} from './rotation';
 
 const MANDATORY_INNING_COUNT = 2;
 
@@ -20,18 +27,27 @@ export function describeSubjects(subjects: readonly string[], singular: string, 
 
 function describeEmptySlots(positions: readonly FieldPosition[], inning: number): string[] {
     if (positions.length > 3) return [`${positions.length} positions are empty in inning ${inning}.`];
-    const names = positions.map((position, index) => (index === 0 ? POSITION_NAMES[position] : POSITION_NAMES[position].toLowerCase()));
+    const names = positions.map((position, index) =>
+        index === 0 ? POSITION_NAMES[position] : POSITION_NAMES[position].toLowerCase()
+    );
     return describeSubjects(names, `is empty in inning ${inning}.`, `are empty in inning ${inning}.`);
 }
 
 /** Warns of a missing pitcher, duplicates, unavailable players and empty slots in one inning. */
-export function findInningWarnings(rotation: Rotation, defense: readonly Defense[], inningIndex: number, getName: GetName): string[] {
+export function findInningWarnings(
+    rotation: Rotation,
+    defense: readonly Defense[],
+    inningIndex: number,
+    getName: GetName
+): string[] {
     const inning = inningIndex + 1;
     const inningDefense = defense[inningIndex] ?? {};
     const playerIds = Object.values(inningDefense);
     const duplicateIds = new Set(playerIds.filter((playerId, index) => playerIds.indexOf(playerId) !== index));
     const unavailableIds = new Set(playerIds.filter((playerId) => !rotation.players.some(({ id }) => id === playerId)));
-    const emptyPositions = getFieldPositions(rotation.fielderCount).filter((position) => position !== 'P' && !inningDefense[position]);
+    const emptyPositions = getFieldPositions(rotation.fielderCount).filter(
+        (position) => position !== 'P' && !inningDefense[position]
+    );
     return [
         ...(inningDefense.P ? [] : [`Inning ${inning} has no pitcher.`]),
         ...[...duplicateIds].map((playerId) => `${getName(playerId)} has more than one position in inning ${inning}.`),
@@ -40,7 +56,12 @@ export function findInningWarnings(rotation: Rotation, defense: readonly Defense
     ];
 }
 
-function findPlayerLimitWarnings(player: RotationPlayer, defense: readonly Defense[], isCoachPitch: boolean, name: string): string[] {
+function findPlayerLimitWarnings(
+    player: RotationPlayer,
+    defense: readonly Defense[],
+    isCoachPitch: boolean,
+    name: string
+): string[] {
     const counts = countAssignments(player, listAssignments(defense, player.id), isCoachPitch);
     const { maximumPitchingInnings } = player;
     const warnings: string[] = [];
@@ -58,29 +79,54 @@ function findPlayerLimitWarnings(player: RotationPlayer, defense: readonly Defen
     return warnings;
 }
 
-export function findPitchLimitWarnings({ players, isCoachPitch }: Rotation, defense: readonly Defense[], getName: GetName): string[] {
+export function findPitchLimitWarnings(
+    { players, isCoachPitch }: Rotation,
+    defense: readonly Defense[],
+    getName: GetName
+): string[] {
     return players.flatMap((player) => findPlayerLimitWarnings(player, defense, isCoachPitch, getName(player.id)));
 }
 
 /** Names each fairness rule that `defense` does not meet, in order of priority. An empty slot counts as a bench inning. */
-export function findFairnessWarnings(rotation: Rotation, defense: readonly Defense[], getName: GetName, hasMandatoryPlay: boolean): string[] {
+export function findFairnessWarnings(
+    rotation: Rotation,
+    defense: readonly Defense[],
+    getName: GetName,
+    hasMandatoryPlay: boolean
+): string[] {
     const rows = rotation.players.map((player) => ({
         player,
         ...countAssignments(player, listAssignments(defense, player.id), rotation.isCoachPitch),
     }));
-    const listNames = (isMatch: (row: (typeof rows)[number]) => boolean): string[] => rows.filter(isMatch).map(({ player }) => getName(player.id));
+    const listNames = (isMatch: (row: (typeof rows)[number]) => boolean): string[] =>
+        rows.filter(isMatch).map(({ player }) => getName(player.id));
     const fewestBenchInnings = Math.min(...rows.map(({ benchInnings }) => benchInnings));
     const mostBenchInnings = Math.max(...rows.map(({ benchInnings }) => benchInnings));
-    const leastBenchedNames = mostBenchInnings - fewestBenchInnings > 1 ? listNames((row) => row.benchInnings === fewestBenchInnings) : [];
+    const leastBenchedNames =
+        mostBenchInnings - fewestBenchInnings > 1 ? listNames((row) => row.benchInnings === fewestBenchInnings) : [];
     const benchComparison = `${formatCount(fewestBenchInnings, 'inning')} while others sit ${mostBenchInnings}.`;
     const shortPlayNames = listNames((row) => hasMandatoryPlay && defense.length - row.benchInnings < MANDATORY_INNING_COUNT);
     const newPitcherNames = listNames((row) => row.pitchingInnings > 0 && !playsPosition(row.player, 'P'));
     const newCatcherNames = listNames((row) => row.catchingInnings > 0 && !playsPosition(row.player, 'C'));
     return [
-        ...describeSubjects(shortPlayNames, 'needs six outs in the field for mandatory play.', 'need six outs in the field for mandatory play.'),
-        ...describeSubjects(leastBenchedNames, `sits ${benchComparison}`, `sit ${benchComparison}`).map((text) => `Bench time is uneven: ${text}`),
-        ...describeSubjects(listNames((row) => row.repeatedBenchInnings > 0), 'sits twice in a row.', 'sit twice in a row.'),
-        ...describeSubjects(listNames((row) => row.infieldInnings === 0), 'has no infield inning.', 'have no infield inning.'),
+        ...describeSubjects(
+            shortPlayNames,
+            'needs six outs in the field for mandatory play.',
+            'need six outs in the field for mandatory play.'
+        ),
+        ...describeSubjects(leastBenchedNames, `sits ${benchComparison}`, `sit ${benchComparison}`).map(
+            (text) => `Bench time is uneven: ${text}`
+        ),
+        ...describeSubjects(
+            listNames((row) => row.repeatedBenchInnings > 0),
+            'sits twice in a row.',
+            'sit twice in a row.'
+        ),
+        ...describeSubjects(
+            listNames((row) => row.infieldInnings === 0),
+            'has no infield inning.',
+            'have no infield inning.'
+        ),
         ...describeSubjects(newPitcherNames, 'pitches but isn’t listed as a pitcher.', 'pitch but aren’t listed as pitchers.'),
         ...describeSubjects(newCatcherNames, 'catches but isn’t listed as a catcher.', 'catch but aren’t listed as catchers.'),
     ];
@@ -92,7 +138,12 @@ export function isDefenseComplete({ players, fielderCount }: Rotation, defense: 
 }
 
 /** Names every rule that the result of `fillFairly` could not meet. */
-export function findRotationWarnings(rotation: Rotation, defense: readonly Defense[], getName: GetName, hasMandatoryPlay: boolean): string[] {
+export function findRotationWarnings(
+    rotation: Rotation,
+    defense: readonly Defense[],
+    getName: GetName,
+    hasMandatoryPlay: boolean
+): string[] {
     const listInnings = (isMatch: (inningDefense: Defense) => boolean): string =>
         joinWords(defense.flatMap((inningDefense, index) => (isMatch(inningDefense) ? [index + 1] : [])));
     const unfilledWarnings = (['P', 'C'] as const).flatMap((position) => {

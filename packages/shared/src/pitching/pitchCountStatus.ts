@@ -47,10 +47,16 @@ function listNearMilestones({ limits, dayTotal, remainingPitchCount, remainingOu
     const milestones: Milestone[] = [
         { unit: 'pitchCount', distance: remainingPitchCount ?? 0, consequence: 'reaches the daily limit' },
         { unit: 'outs', distance: remainingOutCount ?? 0, consequence: 'reaches the inning limit' },
-        ...limits.restThresholds.map(
-            (threshold): Milestone => ({ unit: 'pitchCount', distance: threshold + 1 - dayTotal.pitchCount, consequence: null })
-        ),
-        { unit: 'pitchCount', distance: (limits.noCatchingPitchCount ?? 0) - dayTotal.pitchCount, consequence: 'can’t catch today' },
+        ...limits.restThresholds.map((threshold): Milestone => ({
+            unit: 'pitchCount',
+            distance: threshold + 1 - dayTotal.pitchCount,
+            consequence: null,
+        })),
+        {
+            unit: 'pitchCount',
+            distance: (limits.noCatchingPitchCount ?? 0) - dayTotal.pitchCount,
+            consequence: 'can’t catch today',
+        },
     ];
     if (limits.inningLimits) {
         const distance = limits.inningLimits.withoutRest * OUTS_PER_INNING + 1 - dayTotal.outs;
@@ -66,7 +72,9 @@ function describeAddedRest(pitcher: CurrentPitcher, availability: PitchAvailabil
     const { date } = availability;
     const outings = [...pitcher.outings, { ...createEmptyWorkload(date), ...addition }];
     const { nextEligibleDate } = computeAvailability(pitcher.limits, outings, date);
-    return nextEligibleDate === availability.nextEligibleDate ? null : `can’t pitch until ${formatWeekday(nextEligibleDate, 'long')}`;
+    return nextEligibleDate === availability.nextEligibleDate
+        ? null
+        : `can’t pitch until ${formatWeekday(nextEligibleDate, 'long')}`;
 }
 
 function findWarning(pitcher: CurrentPitcher, availability: PitchAvailability): string | null {

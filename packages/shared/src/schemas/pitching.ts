@@ -40,7 +40,10 @@ export const pitchRulesSchema = z
         ageBands: z
             .array(z.object({ ...ageLimitsShape, maximumAge: createRangeSchema(4, 19) }))
             .max(8)
-            .refine((bands) => bands.every((band, index) => band.maximumAge > (bands[index - 1]?.maximumAge ?? 0)), 'Order by age.'),
+            .refine(
+                (bands) => bands.every((band, index) => band.maximumAge > (bands[index - 1]?.maximumAge ?? 0)),
+                'Order by age.'
+            ),
         /** Up to this league age, a removed pitcher cannot pitch again in the game. */
         noReturnMaximumAge: createRangeSchema(4, 19).nullable(),
         /** Every player present gets six defensive outs and one at-bat. */

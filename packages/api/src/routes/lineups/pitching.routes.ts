@@ -16,7 +16,12 @@ export const pitchingRoutes = [
         method: 'get',
         path: '/teams/{teamId}/pitching',
         access: 'member',
-        query: z.object({ date: z.iso.date().refine((date) => date >= '1900' && date < '3000').optional() }),
+        query: z.object({
+            date: z.iso
+                .date()
+                .refine((date) => date >= '1900' && date < '3000')
+                .optional(),
+        }),
         response: pitchingHistorySchema,
         handler: ({ dependencies, actor, query }) => getPitchingHistory(dependencies, actor, query.date),
     }),
@@ -37,7 +42,8 @@ export const pitchingRoutes = [
         path: '/teams/{teamId}/players/{playerId}/league-age',
         access: 'staff',
         body: leagueAgeInputSchema,
-        handler: ({ dependencies, actor, params, body }) => setLeagueAge(dependencies, actor.teamId, params.playerId, body.leagueAge),
+        handler: ({ dependencies, actor, params, body }) =>
+            setLeagueAge(dependencies, actor.teamId, params.playerId, body.leagueAge),
     }),
     defineRoute({
         operationId: 'createOutsideOuting',

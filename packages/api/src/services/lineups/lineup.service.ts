@@ -21,7 +21,12 @@ const DELAY_ALLOWANCE_MS = 24 * 3_600_000;
 type LineupDependencies = Pick<Dependencies, 'database' | 'clock'>;
 
 async function listRosterIds(database: Database, teamId: string): Promise<{ allIds: string[]; activeIds: string[] }> {
-    const players = await database.selectFrom('players').select(['id', 'archived']).where('teamId', '=', teamId).orderBy('jersey').execute();
+    const players = await database
+        .selectFrom('players')
+        .select(['id', 'archived'])
+        .where('teamId', '=', teamId)
+        .orderBy('jersey')
+        .execute();
     return { allIds: players.map(({ id }) => id), activeIds: players.filter(({ archived }) => !archived).map(({ id }) => id) };
 }
 
@@ -32,7 +37,11 @@ async function getStoredLineup(database: Database, teamId: string, eventId: stri
 }
 
 /** `games` are ordered by start. One without a lineup starts from the latest batting order before it. */
-async function resolveLineups({ database, clock }: LineupDependencies, teamId: string, games: StoredLineup[]): Promise<GameLineup[]> {
+async function resolveLineups(
+    { database, clock }: LineupDependencies,
+    teamId: string,
+    games: StoredLineup[]
+): Promise<GameLineup[]> {
     const [firstGame] = games;
     if (!firstGame) return [];
     const { allIds, activeIds } = await listRosterIds(database, teamId);
@@ -47,7 +56,12 @@ async function resolveLineups({ database, clock }: LineupDependencies, teamId: s
             ? reconcileLineup(recordedLineup, activeIds)
             : filterLineup(recordedLineup, (playerId) => allIds.includes(playerId));
     };
-    return games.map((game) => ({ ...resolveLineup(game), eventId: game.eventId, version: game.version ?? 0, editorName: game.editorName }));
+    return games.map((game) => ({
+        ...resolveLineup(game),
+        eventId: game.eventId,
+        version: game.version ?? 0,
+        editorName: game.editorName,
+    }));
 }
 
 export async function getLineup(dependencies: LineupDependencies, teamId: string, eventId: string): Promise<GameLineup> {

@@ -44,10 +44,19 @@ async function listGameOutings(database: Database, teamId: string, { startDate, 
         return statLines
             .filter(({ gameId }) => gameId === game.id)
             .map(({ playerId, pitching, catcherInnings }) =>
-                createOuting(game, date, { pitchCount: 0, outs: 0, lastBatterFirstPitchNumber: 0, ...pitching, playerId, catcherInnings })
+                createOuting(game, date, {
+                    pitchCount: 0,
+                    outs: 0,
+                    lastBatterFirstPitchNumber: 0,
+                    ...pitching,
+                    playerId,
+                    catcherInnings,
+                })
             );
     });
-    return (await Promise.all(outingsByGame)).flat().filter((outing) => hasWorkload(outing) && outing.date >= startDate && outing.date <= endDate);
+    return (await Promise.all(outingsByGame))
+        .flat()
+        .filter((outing) => hasWorkload(outing) && outing.date >= startDate && outing.date <= endDate);
 }
 
 /** Lists pitches for other teams, then the team's own games and scrimmages by start. */

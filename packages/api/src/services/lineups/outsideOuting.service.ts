@@ -37,7 +37,11 @@ export async function createOutsideOuting(
         .where((where) => where.and({ teamId, playerId, date: input.date }))
         .execute();
     if (sameDayOutings.length >= MAX_DAILY_OUTING_COUNT) {
-        throw new ApiError(409, 'TOO_MANY_OUTINGS', `playerId=${playerId} has ${sameDayOutings.length} outings on date=${input.date}`);
+        throw new ApiError(
+            409,
+            'TOO_MANY_OUTINGS',
+            `playerId=${playerId} has ${sameDayOutings.length} outings on date=${input.date}`
+        );
     }
     return database
         .insertInto('outsideOutings')
@@ -46,7 +50,12 @@ export async function createOutsideOuting(
         .executeTakeFirstOrThrow();
 }
 
-export async function deleteOutsideOuting(dependencies: Dependencies, actor: MemberActor, playerId: string, outingId: string): Promise<void> {
+export async function deleteOutsideOuting(
+    dependencies: Dependencies,
+    actor: MemberActor,
+    playerId: string,
+    outingId: string
+): Promise<void> {
     await assertCanRecord(dependencies, actor, playerId);
     await dependencies.database
         .deleteFrom('outsideOutings')

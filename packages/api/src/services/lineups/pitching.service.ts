@@ -31,11 +31,17 @@ export async function getPitchingHistory(
     const players = playerRows.map((row) => {
         // Always the current year: varying `date` would otherwise reveal the birth year through the limits.
         const leagueAge = row.leagueAge ?? getDefaultLeagueAge(row.birthYear, ageGroup, Number(today.slice(0, 4)));
-        const age = isStaffRole(role) ? { leagueAge, isLeagueAgeSet: row.leagueAge !== null } : { leagueAge: null, isLeagueAgeSet: false };
+        const age = isStaffRole(role)
+            ? { leagueAge, isLeagueAgeSet: row.leagueAge !== null }
+            : { leagueAge: null, isLeagueAgeSet: false };
         return { playerId: row.id, limits: getPitchLimits(rules, leagueAge), ...age };
     });
 
-    const range = { startDate: addDays(date ?? today, -HISTORY_DAY_COUNT), endDate: addDays(date ?? today, HISTORY_DAY_COUNT), timeZone };
+    const range = {
+        startDate: addDays(date ?? today, -HISTORY_DAY_COUNT),
+        endDate: addDays(date ?? today, HISTORY_DAY_COUNT),
+        timeZone,
+    };
     return { rules, players, outings: await listOutings(database, teamId, range) };
 }
 
@@ -49,7 +55,12 @@ export async function savePitchRules({ database }: Dependencies, teamId: string,
 }
 
 /** Null restores the age that follows from the birth year. */
-export async function setLeagueAge({ database }: Dependencies, teamId: string, playerId: string, leagueAge: number | null): Promise<void> {
+export async function setLeagueAge(
+    { database }: Dependencies,
+    teamId: string,
+    playerId: string,
+    leagueAge: number | null
+): Promise<void> {
     await getPlayer(database, teamId, playerId);
     if (leagueAge === null) {
         await database.deleteFrom('leagueAges').where('playerId', '=', playerId).execute();

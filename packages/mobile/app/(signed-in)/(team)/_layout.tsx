@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import { QueryBoundary } from '../../../src/components/common/QueryBoundary';
 import { Screen } from '../../../src/components/common/Screen';
+import { GameDayPrefetch } from '../../../src/components/lineup/GameDayPrefetch';
 import { useStackOptions } from '../../../src/components/navigation/useStackOptions';
 import { useSession } from '../../../src/state/session/SessionProvider';
 import { TeamContext } from '../../../src/state/teams/TeamContext';
@@ -22,6 +23,7 @@ export default function TeamLayout(): ReactNode {
     }
     return (
         <TeamContext value={team}>
+            <GameDayPrefetch />
             <Portal.Host>
                 <Stack screenOptions={stackOptions}>
                     <Stack.Screen name="(tabs)" />

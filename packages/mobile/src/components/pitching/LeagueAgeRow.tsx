@@ -36,10 +36,15 @@ export function LeagueAgeRow({ playerId, leagueAge, isLeagueAgeSet }: LeagueAgeR
             {isOpen && (
                 <Sheet title="League age" onClose={() => setIsOpen(false)}>
                     <Text isMuted>
-                        League age decides the pitch limit. Automatic uses the younger of the two ages that a birth year allows, or the
-                        team’s age group.
+                        League age decides the pitch limit. Automatic uses the younger of the two ages that a birth year allows, or
+                        the team’s age group.
                     </Text>
-                    <ChipGroup label="League age" options={AGE_OPTIONS} value={isLeagueAgeSet ? leagueAge : null} onChange={saveAge} />
+                    <ChipGroup
+                        label="League age"
+                        options={AGE_OPTIONS}
+                        value={isLeagueAgeSet ? leagueAge : null}
+                        onChange={saveAge}
+                    />
                 </Sheet>
             )}
         </>

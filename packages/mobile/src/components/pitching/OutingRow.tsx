@@ -24,5 +24,12 @@ export function OutingRow({ outing, canEdit }: { outing: Schemas['Outing']; canE
     }
 
     const removeButton = <IconButton icon="trash-can-outline" label={`Remove ${pitches} on ${date}`} onPress={confirmRemoval} />;
-    return <ListRow icon="baseball" title={pitches} subtitle={`${date} ${source}`} trailing={outing.isOutside && canEdit && removeButton} />;
+    return (
+        <ListRow
+            icon="baseball"
+            title={pitches}
+            subtitle={`${date} ${source}`}
+            trailing={outing.isOutside && canEdit && removeButton}
+        />
+    );
 }

@@ -54,7 +54,15 @@ export function OutsideOutingScreen(): ReactNode {
                 <Text isMuted>{describePurpose(player)}</Text>
                 <FormDateTimeField name="date" mode="date" label="Day pitched" />
                 <FormTextField name="pitchCount" label="Pitches" inputMode="numeric" maxLength={3} />
-                {countsInnings && <FormTextField name="outs" label="Innings" hint="2.1 is two innings and one out." inputMode="decimal" maxLength={4} />}
+                {countsInnings && (
+                    <FormTextField
+                        name="outs"
+                        label="Innings"
+                        hint="2.1 is two innings and one out."
+                        inputMode="decimal"
+                        maxLength={4}
+                    />
+                )}
                 <FormTextField name="teamName" label="Team" placeholder="Optional" autoCapitalize="words" maxLength={40} isLast />
             </FormScreen>
         </Form>

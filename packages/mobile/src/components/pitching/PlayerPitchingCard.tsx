@@ -55,7 +55,11 @@ export function PlayerPitchingCard({ player }: { player: Schemas['Player'] }): R
                     <LeagueAgeRow playerId={player.id} leagueAge={pitcher.leagueAge} isLeagueAgeSet={pitcher.isLeagueAgeSet} />
                 )}
                 {canRecord && (
-                    <ListRow icon="plus" title="Add pitches for another team" onPress={() => router.push(`/player/${player.id}/pitches`)} />
+                    <ListRow
+                        icon="plus"
+                        title="Add pitches for another team"
+                        onPress={() => router.push(`/player/${player.id}/pitches`)}
+                    />
                 )}
             </RowCard>
         </>

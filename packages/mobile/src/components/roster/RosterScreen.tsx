@@ -43,7 +43,8 @@ function PlayerList({ players }: { players: Schemas['Player'][] }): ReactNode {
         const availability = availabilities.get(player.id);
         if (!availability || player.archived) return undefined;
         const isPitcher = !isCoachPitch && playsPosition(player, 'P');
-        const hasPitched = availability.dayTotal.pitchCount > 0 || (!availability.canPitch && availability.restriction !== 'caught');
+        const hasPitched =
+            availability.dayTotal.pitchCount > 0 || (!availability.canPitch && availability.restriction !== 'caught');
         return isPitcher || hasPitched ? <PitchAvailabilityPill availability={availability} showsUpcomingRest /> : undefined;
     }
 
@@ -53,7 +54,13 @@ function PlayerList({ players }: { players: Schemas['Player'][] }): ReactNode {
                 sections={[{ data: activePlayers }, { title: 'Archived', data: archivedPlayers }]}
                 hasFloatingButton={hasFloatingButton}
                 ListEmptyComponent={EmptyRoster}
-                renderRow={(player) => <PlayerRow player={player} trailing={renderAvailability(player)} onPress={() => router.push(`/player/${player.id}`)} />}
+                renderRow={(player) => (
+                    <PlayerRow
+                        player={player}
+                        trailing={renderAvailability(player)}
+                        onPress={() => router.push(`/player/${player.id}`)}
+                    />
+                )}
             />
             {hasFloatingButton && <FloatingButton label="Add player" onPress={openNewPlayer} />}
         </>

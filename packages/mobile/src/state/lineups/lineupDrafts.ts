@@ -72,9 +72,10 @@ export function loadLineupDrafts(userId: string): () => void {
 /** Updates the screen at once and then the device's storage. Null removes the draft. */
 export function setLineupDraft(eventId: string, draft: LineupDraft | null): void {
     if (state.userId === null) return;
-    const drafts = { ...state.drafts };
-    if (draft) drafts[eventId] = draft;
-    else delete drafts[eventId];
+    const otherDrafts = Object.fromEntries(Object.entries(state.drafts).filter(([otherId]) => otherId !== eventId));
+    const drafts = draft ? { ...otherDrafts, [eventId]: draft } : otherDrafts;
     setState({ ...state, drafts, hasStorageError: false });
-    AsyncStorage.setItem(getStorageKey(state.userId), JSON.stringify(drafts)).catch(() => setState({ ...state, hasStorageError: true }));
+    AsyncStorage.setItem(getStorageKey(state.userId), JSON.stringify(drafts)).catch(() =>
+        setState({ ...state, hasStorageError: true })
+    );
 }

@@ -12,7 +12,9 @@ const UPCOMING_LINEUPS_KEY = [...LINEUPS_KEY, 'upcoming'];
 export type DerivedQuery<Data> = Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch(): unknown };
 
 export function useUpcomingLineups(): UseQueryResult<GameLineup[]> {
-    return useTeamQuery(UPCOMING_LINEUPS_KEY, (api, teamId) => api.GET('/teams/{teamId}/lineups', { params: { path: { teamId } } }));
+    return useTeamQuery(UPCOMING_LINEUPS_KEY, (api, teamId) =>
+        api.GET('/teams/{teamId}/lineups', { params: { path: { teamId } } })
+    );
 }
 
 /** The server's lineup: from the cached list of the next games, or else fetched alone. */

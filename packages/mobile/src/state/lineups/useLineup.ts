@@ -33,7 +33,9 @@ export function useSaveLineup(eventId: string): (lineup: Lineup) => void {
     const teamId = useTeam().id;
     const savedLineup = useSavedLineup(eventId).data;
     return ({ battingOrder, bench, absent, defense }) => {
-        const draft = getLineupDraftState().drafts[eventId] ?? (savedLineup && { id: randomUUID(), teamId, base: savedLineup, conflicts: [] });
+        const draft =
+            getLineupDraftState().drafts[eventId] ??
+            (savedLineup && { id: randomUUID(), teamId, base: savedLineup, conflicts: [] });
         if (draft) setLineupDraft(eventId, { ...draft, lineup: { battingOrder, bench, absent, defense }, isRefused: false });
     };
 }

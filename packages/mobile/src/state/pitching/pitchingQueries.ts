@@ -21,9 +21,13 @@ export function usePitchingHistory(date?: string): UseQueryResult<Schemas['Pitch
     const today = useToday();
     const isRecent = !date || countDaysBetween(date, today) <= HISTORY_DAY_COUNT - LOOKBACK_DAY_COUNT;
     const query = isRecent ? {} : { date };
-    return useTeamQuery(['pitching', query], (api, teamId) => api.GET('/teams/{teamId}/pitching', { params: { path: { teamId }, query } }), {
-        meta: { isPersisted: isRecent },
-    });
+    return useTeamQuery(
+        ['pitching', query],
+        (api, teamId) => api.GET('/teams/{teamId}/pitching', { params: { path: { teamId }, query } }),
+        {
+            meta: { isPersisted: isRecent },
+        }
+    );
 }
 
 export function useSavePitchRules(): UseMutationResult<Schemas['PitchRules'], Error, Schemas['PitchRules']> {

@@ -19,7 +19,10 @@ export function useLocalPitchingHistory(date?: string): Schemas['PitchingHistory
     const { timeZone } = useTeam();
     const history = usePitchingHistory(date).data;
     const events = useEvents().data;
-    const unsentGames = useAppSelector((state) => Object.values(state.game.games).filter((game) => countUnsentEvents(game) > 0), shallowEqual);
+    const unsentGames = useAppSelector(
+        (state) => Object.values(state.game.games).filter((game) => countUnsentEvents(game) > 0),
+        shallowEqual
+    );
     return useMemo(() => {
         if (!history) return undefined;
         let { outings } = history;
@@ -39,7 +42,9 @@ export function usePitchingDay(eventId: string, log: GameLog = EMPTY_GAME_LOG): 
     const date = useMemo(() => (event ? getGameDate(event, timeZone, log) : today), [event, timeZone, log, today]);
     const history = useLocalPitchingHistory(date);
     return useMemo(
-        () => event && history && { date, history: { ...history, outings: replaceGameOutings(history.outings, event, timeZone, log) } },
+        () =>
+            event &&
+            history && { date, history: { ...history, outings: replaceGameOutings(history.outings, event, timeZone, log) } },
         [event, history, date, timeZone, log]
     );
 }
