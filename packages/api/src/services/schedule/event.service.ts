@@ -1,41 +1,124 @@
-import type { EventInput, Location, TeamEvent } from '@homestand/shared/schemas/event';
+import { randomUUID } from 'node:crypto';
+import { isGameType } from '@homestand/shared/format/eventTitle';
+import { listOccurrences } from '@homestand/shared/schedule/recurrence';
+import type { CancellationInput, EventInput, SeriesScope, TeamEvent } from '@homestand/shared/schemas/event';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
-import { createNotFoundError } from '../../errors';
+import { ApiError, createNotFoundError } from '../../errors';
+import { notifyCancellationChange, notifyCreation, notifyEdits, scheduleReminders } from './eventNotifications';
+import { insertEvents, normalizeEventFields, rewriteEvents, selectEvents, type EventFilter } from './eventStore';
+import { assertNoPlays, UNCANCELLED_STATUS } from './playedGames';
+import { lockSchedule } from './scheduleLock';
+import { applySeriesEdit } from './seriesEdit';
 
-interface EventFilter {
-    id?: string;
-    seasonId?: string;
+interface Author {
+    teamId: string;
+    userId: string;
 }
 
-export function listEvents(database: Database, teamId: string, { id, seasonId }: EventFilter = {}): Promise<TeamEvent[]> {
-    let query = database
-        .selectFrom('events')
-        .leftJoin('competitions', 'competitions.id', 'events.competitionId')
-        .selectAll('events')
-        .select('competitions.name as competitionName')
-        .where('events.teamId', '=', teamId);
-    if (id) query = query.where('events.id', '=', id);
-    if (seasonId) query = query.where('events.seasonId', '=', seasonId);
-    return query.orderBy('start').$narrowType<{ location: Location | null }>().execute();
+export function listEvents(database: Database, teamId: string, filter: EventFilter = {}): Promise<TeamEvent[]> {
+    return selectEvents(database, teamId, filter);
 }
 
 export async function getEvent(database: Database, teamId: string, eventId: string): Promise<TeamEvent> {
-    const [event] = await listEvents(database, teamId, { id: eventId });
+    const [event] = await selectEvents(database, teamId, { ids: [eventId] });
     if (!event) throw createNotFoundError('eventId', eventId);
     return event;
 }
 
-export async function createEvent(
-    { database }: Dependencies,
-    { teamId }: { teamId: string; userId: string },
-    input: EventInput
+/** The later events of the series that `scope` covers. A game that is live or final is never covered. */
+async function listLaterEvents(database: Database, teamId: string, event: TeamEvent, scope: SeriesScope): Promise<TeamEvent[]> {
+    if (scope === 'single' || !event.seriesId) return [];
+    const series = await selectEvents(database, teamId, { seriesId: event.seriesId });
+    return series.filter(({ start, status }) => start > event.start && (status === 'scheduled' || status === 'cancelled'));
+}
+
+/** Creates an event, or a weekly series if `input.repeatUntil` is set. Returns the first event. */
+export async function createEvent(dependencies: Dependencies, author: Author, input: EventInput): Promise<TeamEvent> {
+    const { timeZone, events } = await dependencies.database.transaction().execute(async (transaction) => {
+        const { timeZone } = await lockSchedule(transaction, author.teamId);
+        const inputs = listOccurrences(input, input.repeatUntil, timeZone).map((range) => ({ ...input, ...range }));
+        const seriesId = inputs.length > 1 ? randomUUID() : null;
+        return { timeZone, events: await insertEvents(transaction, author.teamId, inputs, seriesId) };
+    });
+    await scheduleReminders(dependencies, events);
+    await notifyCreation(dependencies, { ...author, timeZone }, events);
+    return events[0] as TeamEvent;
+}
+
+export async function updateEvent(
+    dependencies: Dependencies,
+    author: Author,
+    eventId: string,
+    input: EventInput,
+    scope: SeriesScope
 ): Promise<TeamEvent> {
-    const seasonId = database.selectFrom('seasons').select('id').where('teamId', '=', teamId).where('isCurrent', '=', true);
-    const { id } = await database
-        .insertInto('events')
-        .values({ ...input, teamId, seasonId })
-        .returning('id')
-        .executeTakeFirstOrThrow();
-    return getEvent(database, teamId, id);
+    const { teamId } = author;
+    const { timeZone, previousEvents, events } = await dependencies.database.transaction().execute(async (transaction) => {
+        const { timeZone } = await lockSchedule(transaction, teamId);
+        const event = await getEvent(transaction, teamId, eventId);
+        const laterEvents = await listLaterEvents(transaction, teamId, event, scope);
+        const fields = normalizeEventFields(input, event.seasonId);
+        const rows = [
+            { ...fields, id: eventId },
+            ...laterEvents.map((later) => ({ ...applySeriesEdit(later, event, fields, timeZone), id: later.id })),
+        ];
+        const events = await rewriteEvents(transaction, teamId, rows);
+        await assertNoPlays(transaction, events.filter(({ type }) => !isGameType(type)).map(({ id }) => id));
+        return { timeZone, previousEvents: [event, ...laterEvents], events };
+    });
+    const edits = previousEvents.flatMap((previous) =>
+        events.filter(({ id }) => id === previous.id).map((current) => ({ previous, current }))
+    );
+    await scheduleReminders(dependencies, events);
+    await notifyEdits(dependencies, { ...author, timeZone }, edits);
+    return getEvent(dependencies.database, teamId, eventId);
+}
+
+/** Cancels or restores. Events that are already in the requested state are left alone, so a repeated request is silent. */
+export async function setCancellation(
+    dependencies: Dependencies,
+    author: Author,
+    eventId: string,
+    { isCancelled, reason, scope }: CancellationInput
+): Promise<TeamEvent> {
+    const { teamId } = author;
+    const { timeZone, events } = await dependencies.database.transaction().execute(async (transaction) => {
+        const { timeZone } = await lockSchedule(transaction, teamId);
+        const event = await getEvent(transaction, teamId, eventId);
+        const ids = [event, ...(await listLaterEvents(transaction, teamId, event, scope))]
+            .filter(({ status }) => (status === 'cancelled') !== isCancelled)
+            .map(({ id }) => id);
+        if (ids.length === 0) return { timeZone, events: [] };
+        await transaction
+            .updateTable('events')
+            .set((expression) => ({
+                status: isCancelled ? 'cancelled' : UNCANCELLED_STATUS,
+                cancellationReason: isCancelled ? reason : '',
+                revision: expression('revision', '+', 1),
+                updatedAt: dependencies.clock.now().toISOString(),
+            }))
+            .where('id', 'in', ids)
+            .execute();
+        return { timeZone, events: await selectEvents(transaction, teamId, { ids }) };
+    });
+    await scheduleReminders(dependencies, events);
+    await notifyCancellationChange(dependencies, { ...author, timeZone }, events);
+    return getEvent(dependencies.database, teamId, eventId);
+}
+
+/** Only cancelled events are deleted, so members have been told and no reminder is pending. */
+export function deleteEvent({ database }: Dependencies, teamId: string, eventId: string, scope: SeriesScope): Promise<void> {
+    return database.transaction().execute(async (transaction) => {
+        await lockSchedule(transaction, teamId);
+        const event = await getEvent(transaction, teamId, eventId);
+        if (event.status !== 'cancelled') {
+            throw new ApiError(409, 'EVENT_NOT_CANCELLED', `eventId=${eventId} has status=${event.status}`);
+        }
+        const ids = [event, ...(await listLaterEvents(transaction, teamId, event, scope))]
+            .filter(({ status }) => status === 'cancelled')
+            .map(({ id }) => id);
+        await assertNoPlays(transaction, ids);
+        await transaction.deleteFrom('events').where('id', 'in', ids).execute();
+    });
 }

@@ -1,0 +1,24 @@
+import { formatDate, formatDateTime, formatTime } from '../format/dateTime';
+import type { TimeRange } from './recurrence';
+
+const MINUTE_MS = 60_000;
+
+/** Returns "5:30–7:00 PM" or "11:00 AM–1:00 PM". An end on another day carries its date. */
+export function formatTimeRange({ start, end }: TimeRange, timeZone: string): string {
+    const startTime = formatTime(start, timeZone);
+    const endTime = formatTime(end, timeZone);
+    if (formatDate(start, timeZone) !== formatDate(end, timeZone)) return `${startTime} to ${formatDateTime(end, timeZone)}`;
+    return `${startTime.slice(-2) === endTime.slice(-2) ? startTime.slice(0, -3) : startTime}–${endTime}`;
+}
+
+/** Returns "Arrive by 9:30 AM", or null for an event without an arrival time. */
+export function formatArrival(event: { start: string; arrivalMinutes?: number | null }, timeZone: string): string | null {
+    if (!event.arrivalMinutes) return null;
+    const arrival = new Date(Date.parse(event.start) - event.arrivalMinutes * MINUTE_MS);
+    return `Arrive by ${formatTime(arrival.toISOString(), timeZone)}`;
+}
+
+/** Returns "Riverside Park, 200 River Rd". */
+export function formatLocation({ name, address }: { name: string; address?: string }): string {
+    return address && address !== name ? `${name}, ${address}` : name;
+}
