@@ -17,8 +17,3 @@ export function formatArrival(event: { start: string; arrivalMinutes?: number | 
     const arrival = new Date(Date.parse(event.start) - event.arrivalMinutes * MINUTE_MS);
     return `Arrive by ${formatTime(arrival.toISOString(), timeZone)}`;
 }
-
-/** Returns "Riverside Park, 200 River Rd". */
-export function formatLocation({ name, address }: { name: string; address?: string }): string {
-    return address && address !== name ? `${name}, ${address}` : name;
-}

@@ -1,5 +1,6 @@
 import { formatEventTitle, isGameType } from '@homestand/shared/format/eventTitle';
-import { formatArrival, formatLocation } from '@homestand/shared/schedule/eventText';
+import { formatArrival } from '@homestand/shared/schedule/eventText';
+import { formatLocation, hasExactPin } from '@homestand/shared/schedule/location';
 import type { Location } from '@homestand/shared/schemas/location';
 import ical, { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { Selectable } from 'kysely';
@@ -46,7 +47,6 @@ function convertToCalendarEvent(event: FeedEvent, team: { name: string; timeZone
     const isCancelled = event.status === 'cancelled';
     const separator = isGameType(event.type) && !event.title ? ' ' : ': ';
     const lines = [event.cancellationReason, formatArrival(event, team.timeZone), event.notes];
-    const hasExactPin = location && location.lat !== null && location.lng !== null && !location.isApproximate;
     return {
         id: `${event.id}@homestand`,
         sequence: event.revision,
@@ -60,7 +60,7 @@ function convertToCalendarEvent(event: FeedEvent, team: { name: string; timeZone
         description: lines.filter(Boolean).join('\n') || null,
         location: location && {
             title: formatLocation(location),
-            geo: hasExactPin ? { lat: Number(location.lat), lon: Number(location.lng) } : undefined,
+            geo: hasExactPin(location) ? { lat: location.lat, lon: location.lng } : undefined,
         },
     };
 }

@@ -1,6 +1,7 @@
 import { formatDate, formatDateTime, formatTime } from '@homestand/shared/format/dateTime';
 import { EVENT_TYPE_NAMES, formatEventTitle } from '@homestand/shared/format/eventTitle';
-import { formatArrival, formatLocation } from '@homestand/shared/schedule/eventText';
+import { formatArrival } from '@homestand/shared/schedule/eventText';
+import { formatLocation } from '@homestand/shared/schedule/location';
 import type { TeamEvent } from '@homestand/shared/schemas/event';
 
 /** One edit of one event. */

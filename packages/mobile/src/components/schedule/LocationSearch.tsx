@@ -1,0 +1,114 @@
+import type { Schemas } from '@homestand/shared/api/types';
+import { MAXIMUM_SEARCH_LENGTH } from '@homestand/shared/schemas/location';
+import { spacing } from '@homestand/shared/theme/tokens';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useErrorToast, useToast } from '../../hooks/useToast';
+import { useDeviceServices } from '../../services/device/context';
+import { useDeleteSavedLocation, usePlaceSearch, useSaveLocation } from '../../state/schedule/usePlaces';
+import { usePositionRequest } from '../../state/schedule/usePositionRequest';
+import { RowCard } from '../common/Card';
+import { Chip } from '../common/Chip';
+import type { IconName } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { Text } from '../common/Text';
+import { TextInput } from '../forms/TextInput';
+import { PositionNotice } from './PositionNotice';
+
+const MAXIMUM_RESULT_COUNT = 15;
+const PLACE_ICONS: Record<Schemas['Place']['kind'], IconName> = {
+    saved: 'star',
+    park: 'pine-tree',
+    school: 'school',
+    town: 'city-variant-outline',
+    zip: 'city-variant-outline',
+};
+
+interface LocationSearchProps {
+    text: string;
+    onChangeText: (text: string) => void;
+    onPick: (location: Schemas['Location']) => void;
+}
+
+function ForgetLocationButton({ place }: { place: Schemas['Place'] }): ReactNode {
+    const deleteLocation = useDeleteSavedLocation();
+    const saveLocation = useSaveLocation();
+    const showToast = useToast();
+    const showError = useErrorToast();
+    const undoAction = { label: 'Undo', onPress: () => saveLocation.mutateAsync(place.location).catch(showError) };
+
+    // The row unmounts once the list refreshes, after which `mutate` would skip its callbacks.
+    function forgetLocation(): void {
+        deleteLocation.mutateAsync(place.id).then(() => showToast(`${place.location.name} is off your saved fields.`, undoAction), showError);
+    }
+
+    return <IconButton icon="trash-can-outline" label={`Forget ${place.location.name}`} disabled={deleteLocation.isPending} onPress={forgetLocation} />;
+}
+
+export function LocationSearch({ text, onChangeText, onPick }: LocationSearchProps): ReactNode {
+    const { hasLocationPermission } = useDeviceServices();
+    const positionRequest = usePositionRequest('coarse');
+    const requestPosition = positionRequest.mutate;
+    const typedName = text.trim();
+    const search = usePlaceSearch(typedName, positionRequest.data);
+
+    useEffect(() => {
+        void hasLocationPermission().then((isGranted) => isGranted && requestPosition());
+    }, [hasLocationPermission, requestPosition]);
+
+    return (
+        <>
+            <TextInput
+                label="Location"
+                placeholder="Field, park, school, town or ZIP"
+                value={text}
+                maxLength={MAXIMUM_SEARCH_LENGTH}
+                autoCapitalize="words"
+                autoCorrect={false}
+                returnKeyType="search"
+                onChangeText={onChangeText}
+            />
+            {search.isError && <Notice message="Search isn’t working right now. You can still add the field by name." />}
+            <RowCard>
+                {search.data?.slice(0, MAXIMUM_RESULT_COUNT).map((place) => (
+                    <View key={place.id} style={styles.row}>
+                        <View style={styles.fill}>
+                            <ListRow
+                                icon={PLACE_ICONS[place.kind]}
+                                title={place.location.name}
+                                subtitle={place.location.address}
+                                trailing={null}
+                                onPress={() => onPick(place.location)}
+                            />
+                        </View>
+                        {place.kind === 'saved' && <ForgetLocationButton place={place} />}
+                    </View>
+                ))}
+                <ListRow
+                    icon="map-marker-plus-outline"
+                    title={typedName ? `Add “${typedName}”` : 'Add a field'}
+                    subtitle="Enter its address, or pin where you are"
+                    onPress={() => onPick({ name: typedName })}
+                />
+            </RowCard>
+            {typedName !== '' && (
+                <View style={styles.row}>
+                    <Text variant="caption" isMuted style={styles.fill}>
+                        Places from GeoNames (CC BY 4.0)
+                    </Text>
+                    {!positionRequest.data && (
+                        <Chip label="Nearest first" icon="crosshairs-gps" disabled={positionRequest.isPending} onPress={() => requestPosition()} />
+                    )}
+                </View>
+            )}
+            <PositionNotice request={positionRequest} alternative="Searching by name still works." />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    fill: { flex: 1 },
+});

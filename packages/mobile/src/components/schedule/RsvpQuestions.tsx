@@ -1,0 +1,67 @@
+import type { Schemas } from '@homestand/shared/api/types';
+import { spacing } from '@homestand/shared/theme/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useErrorToast } from '../../hooks/useToast';
+import { useOwnAttendees, useSaveRsvp, type OwnAttendee } from '../../state/schedule/useRsvps';
+import { Chip } from '../common/Chip';
+import { Text } from '../common/Text';
+
+const ANSWER_OPTIONS = [
+    { value: 'yes', label: 'Yes' },
+    { value: 'maybe', label: 'Maybe' },
+    { value: 'no', label: 'No' },
+] as const;
+
+interface RsvpQuestionProps {
+    eventId: string;
+    /** Null asks about the user. */
+    playerId: string | null;
+    question: string;
+    answer: OwnAttendee['answer'];
+    onSaved?: () => void;
+}
+
+export function RsvpQuestion({ eventId, playerId, question, answer, onSaved }: RsvpQuestionProps): ReactNode {
+    const { mutate, isPending, variables } = useSaveRsvp(eventId);
+    const onError = useErrorToast({ EVENT_CANCELLED: 'This event was just cancelled.' });
+    const shownAnswer = isPending ? variables.answer : answer;
+    return (
+        <View style={styles.row}>
+            <Text variant="label" style={styles.question}>
+                {question}
+            </Text>
+            <View role="radiogroup" aria-label={question} style={styles.answers}>
+                {ANSWER_OPTIONS.map(({ value, label }) => (
+                    <Chip
+                        key={value}
+                        label={label}
+                        icon={value === shownAnswer ? 'check' : undefined}
+                        isSelected={value === shownAnswer}
+                        onPress={() => mutate({ playerId, answer: value }, { onSuccess: onSaved, onError })}
+                    />
+                ))}
+            </View>
+        </View>
+    );
+}
+
+/** One question for each of the user's children, or one for the user if they have none. */
+export function RsvpQuestions({ event }: { event: Schemas['TeamEvent'] }): ReactNode {
+    const listOwnAttendees = useOwnAttendees(event.seasonId);
+    return listOwnAttendees(event.id).map(({ player, answer }) => (
+        <RsvpQuestion
+            key={`${event.id}:${player?.id}`}
+            eventId={event.id}
+            playerId={player?.id ?? null}
+            question={player ? `Is ${player.firstName} going?` : 'Are you going?'}
+            answer={answer}
+        />
+    ));
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+    question: { flexGrow: 1, flexShrink: 1 },
+    answers: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 6 },
+});

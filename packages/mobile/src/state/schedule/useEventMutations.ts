@@ -1,0 +1,27 @@
+import type { Schemas } from '@homestand/shared/api/types';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useTeamMutation } from '../teams/teamQuery';
+
+type TeamEvent = Schemas['TeamEvent'];
+type SaveEventInput = Schemas['EventInput'] & { scope: Schemas['SeriesScope'] };
+
+/** Creates an event, or edits the one with `eventId`. */
+export function useSaveEvent(eventId?: string): UseMutationResult<TeamEvent, Error, SaveEventInput> {
+    return useTeamMutation((api, teamId, { scope, ...body }: SaveEventInput) =>
+        eventId
+            ? api.PUT('/teams/{teamId}/events/{eventId}', { params: { path: { teamId, eventId }, query: { scope } }, body })
+            : api.POST('/teams/{teamId}/events', { params: { path: { teamId } }, body })
+    );
+}
+
+export function useSetCancellation(eventId: string): UseMutationResult<TeamEvent, Error, Schemas['CancellationInput']> {
+    return useTeamMutation((api, teamId, body: Schemas['CancellationInput']) =>
+        api.PUT('/teams/{teamId}/events/{eventId}/cancellation', { params: { path: { teamId, eventId } }, body })
+    );
+}
+
+export function useDeleteEvent(eventId: string): UseMutationResult<unknown, Error, Schemas['SeriesScope']> {
+    return useTeamMutation((api, teamId, scope: Schemas['SeriesScope']) =>
+        api.DELETE('/teams/{teamId}/events/{eventId}', { params: { path: { teamId, eventId }, query: { scope } } })
+    );
+}
