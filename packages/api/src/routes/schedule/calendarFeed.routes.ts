@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { defineRoute } from '../../routing/defineRoute';
-import { createCalendarFeed, getCalendarFeed, renderCalendarFeed, revokeCalendarFeed } from '../../services/schedule/calendarFeed.service';
+import {
+    createCalendarFeed,
+    getCalendarFeed,
+    renderCalendarFeed,
+    revokeCalendarFeed,
+} from '../../services/schedule/calendarFeed.service';
 
 const calendarFeedSchema = z.object({ url: z.string().nullable() }).meta({ id: 'CalendarFeed' });
 

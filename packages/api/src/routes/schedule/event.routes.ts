@@ -1,7 +1,14 @@
 import { cancellationSchema, eventInputSchema, eventSchema, seriesScopeSchema } from '@homestand/shared/schemas/event';
 import { z } from 'zod';
 import { defineRoute } from '../../routing/defineRoute';
-import { createEvent, deleteEvent, getEvent, listEvents, setCancellation, updateEvent } from '../../services/schedule/event.service';
+import {
+    createEvent,
+    deleteEvent,
+    getEvent,
+    listEvents,
+    setCancellation,
+    updateEvent,
+} from '../../services/schedule/event.service';
 
 const scopeQuerySchema = z.object({ scope: seriesScopeSchema.default('single') });
 
@@ -45,7 +52,8 @@ export const eventRoutes = [
         query: scopeQuerySchema,
         body: eventInputSchema,
         response: eventSchema,
-        handler: ({ dependencies, actor, params, query, body }) => updateEvent(dependencies, actor, params.eventId, body, query.scope),
+        handler: ({ dependencies, actor, params, query, body }) =>
+            updateEvent(dependencies, actor, params.eventId, body, query.scope),
     }),
     defineRoute({
         operationId: 'setEventCancellation',

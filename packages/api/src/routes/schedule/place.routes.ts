@@ -19,7 +19,12 @@ export const placeRoutes = [
         }),
         response: z.array(placeSchema),
         handler: ({ dependencies, actor, query: { text, lat, lng } }) =>
-            searchPlaces(dependencies.database, actor.teamId, text, lat === undefined || lng === undefined ? undefined : { lat, lng }),
+            searchPlaces(
+                dependencies.database,
+                actor.teamId,
+                text,
+                lat === undefined || lng === undefined ? undefined : { lat, lng }
+            ),
     }),
     defineRoute({
         operationId: 'saveLocation',

@@ -8,7 +8,16 @@ const GLOBAL_RADIUS_MILES = 13_000;
 
 function convertZipCode({ zipCode, placeName, stateCode, latitude, longitude }: ZipCodeInfo): PlaceRow {
     const address = `${placeName}, ${stateCode} ${zipCode}`;
-    return { id: `zip:${zipCode}`, kind: 'zip', name: placeName, address, lat: latitude, lng: longitude, zipCount: 0, searchText: zipCode };
+    return {
+        id: `zip:${zipCode}`,
+        kind: 'zip',
+        name: placeName,
+        address,
+        lat: latitude,
+        lng: longitude,
+        zipCount: 0,
+        searchText: zipCode,
+    };
 }
 
 /** A town's coordinates are the mean of its ZIP codes'. */

@@ -43,7 +43,16 @@ function parseLine(line: string): PlaceRow | 'ignored' | 'malformed' {
     const { data } = columnsSchema.safeParse({ geonameId: geonameId?.trim(), name, lat, lng, countryCode });
     if (!data) return 'malformed';
     const address = data.countryCode === 'US' ? null : data.countryCode;
-    return { id: `geonames:${data.geonameId}`, kind, name: data.name, address, lat: data.lat, lng: data.lng, zipCount: 0, searchText: data.name };
+    return {
+        id: `geonames:${data.geonameId}`,
+        kind,
+        name: data.name,
+        address,
+        lat: data.lat,
+        lng: data.lng,
+        zipCount: 0,
+        searchText: data.name,
+    };
 }
 
 /** Streams a GeoNames gazetteer into the index in batches. Importing a place again replaces it. */

@@ -32,7 +32,9 @@ export async function upsertPlaces(database: Database, rows: PlaceRow[]): Promis
             ON CONFLICT (id) DO UPDATE SET (kind, name, address, lat, lng, words) =
                 (excluded.kind, excluded.name, excluded.address, excluded.lat, excluded.lng, excluded.words)
             RETURNING words)
-        INSERT INTO place_words SELECT DISTINCT unnest(tsvector_to_array(words)) FROM upserted ON CONFLICT DO NOTHING`.execute(database);
+        INSERT INTO place_words SELECT DISTINCT unnest(tsvector_to_array(words)) FROM upserted ON CONFLICT DO NOTHING`.execute(
+        database
+    );
 }
 
 /** Merges the GIN indexes' pending lists and refreshes the planner's statistics after a bulk load. */

@@ -64,7 +64,10 @@ export async function updateEvent(
             ...laterEvents.map((later) => ({ ...applySeriesEdit(later, event, fields, timeZone), id: later.id })),
         ];
         const events = await rewriteEvents(transaction, teamId, rows);
-        await assertNoPlays(transaction, events.filter(({ type }) => !isGameType(type)).map(({ id }) => id));
+        await assertNoPlays(
+            transaction,
+            events.filter(({ type }) => !isGameType(type)).map(({ id }) => id)
+        );
         return { timeZone, previousEvents: [event, ...laterEvents], events };
     });
     const edits = previousEvents.flatMap((previous) =>

@@ -45,7 +45,9 @@ export function describeDetailChanges({ previous, current }: EventEdit): string[
         title: `Now called “${formatEventTitle(current)}”`,
         opponent: current.opponent && `Opponent: ${current.opponent}`,
         homeAway: current.homeAway && `We’re the ${current.homeAway} team`,
-        competitionName: current.competitionName ? `Part of ${current.competitionName}` : `No longer in ${previous.competitionName}`,
+        competitionName: current.competitionName
+            ? `Part of ${current.competitionName}`
+            : `No longer in ${previous.competitionName}`,
         notes: current.notes ? 'The notes were updated' : 'The notes were removed',
     };
     return (Object.keys(sentences) as (keyof typeof sentences)[])

@@ -3,13 +3,12 @@ import { formatDate, formatDateTime } from '@homestand/shared/format/dateTime';
 import { EVENT_TYPE_NAMES, formatEventTitle } from '@homestand/shared/format/eventTitle';
 import { formatArrival } from '@homestand/shared/schedule/eventText';
 import type { TeamEvent } from '@homestand/shared/schemas/event';
+import { REMINDER_LEAD_MS } from '@homestand/shared/schemas/notification';
 import type { Dependencies } from '../../dependencies';
 import { notifyTeam } from '../notifications/notifyTeam';
 import { describeDetailChanges, describeLogisticsChanges, type EventEdit } from './eventChanges';
 
-const HOUR_MS = 3_600_000;
-const REMINDER_LEAD_MS = 2 * HOUR_MS;
-const URGENT_WINDOW_MS = 48 * HOUR_MS;
+const URGENT_WINDOW_MS = 48 * 3_600_000;
 
 /** Who saved the change, and the time zone in which the notification names times. */
 export interface NotificationContext {
@@ -103,7 +102,11 @@ export async function notifyCancellationChange(
     await sendMessage(dependencies, context, {
         eventId: event.id,
         title: `${event.status === 'cancelled' ? 'Cancelled' : 'Back on'}: ${formatEventTitle(event)}`,
-        sentences: [formatDateTime(event.start, context.timeZone), event.cancellationReason, describeLaterEvents(upcomingEvents.length)],
+        sentences: [
+            formatDateTime(event.start, context.timeZone),
+            event.cancellationReason,
+            describeLaterEvents(upcomingEvents.length),
+        ],
         isUrgent: isImminent(dependencies, event),
     });
 }

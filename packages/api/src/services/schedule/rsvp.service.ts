@@ -44,7 +44,14 @@ async function listAttendees(database: Database, teamId: string, eventId: string
     });
     const memberAttendees = members
         .filter(({ id }) => !playerAttendees.some(({ responderIds }) => responderIds.includes(id)))
-        .map(({ id, displayName, answer }) => ({ playerId: null, userId: id, name: displayName, jersey: null, answer, responderIds: [id] }));
+        .map(({ id, displayName, answer }) => ({
+            playerId: null,
+            userId: id,
+            name: displayName,
+            jersey: null,
+            answer,
+            responderIds: [id],
+        }));
     return [...playerAttendees, ...memberAttendees];
 }
 
@@ -101,7 +108,9 @@ function claimRsvpReminder({ database, clock }: Dependencies, teamId: string, ev
             .where('id', '=', eventId)
             .where((expression) => expression('rsvpRemindedAt', 'is', null).or('rsvpRemindedAt', '<=', cutoff))
             .returning('id')
-            .executeTakeFirstOrThrow(() => new ApiError(409, 'RECENTLY_REMINDED', `eventId=${eventId} had a reminder after ${cutoff}`));
+            .executeTakeFirstOrThrow(
+                () => new ApiError(409, 'RECENTLY_REMINDED', `eventId=${eventId} had a reminder after ${cutoff}`)
+            );
         return team;
     });
 }

@@ -22,7 +22,10 @@ import { RsvpPill } from './RsvpPill';
 type TeamEvent = Schemas['TeamEvent'];
 
 const TYPE_FILTER_LABELS = { game: 'Games', practice: 'Practices', scrimmage: 'Scrimmages', other: 'Other' };
-const TYPE_FILTER_OPTIONS = [{ value: null, label: 'All' }, ...EVENT_TYPES.map((value) => ({ value, label: TYPE_FILTER_LABELS[value] }))];
+const TYPE_FILTER_OPTIONS = [
+    { value: null, label: 'All' },
+    ...EVENT_TYPES.map((value) => ({ value, label: TYPE_FILTER_LABELS[value] })),
+];
 
 /** The current season opens on today, with earlier events one tap away. Any other season shows everything. */
 export function Agenda({ seasonId, events }: { seasonId: string; events: TeamEvent[] }): ReactNode {
@@ -37,8 +40,13 @@ export function Agenda({ seasonId, events }: { seasonId: string; events: TeamEve
 
     const { sections, earlierCount } = useMemo(() => {
         const matches = events.filter((event) => type === null || event.type === type);
-        const current = matches.filter((event) => !isCurrentSeason || event.status === 'live' || !isBeforeToday(event, nowMs, timeZone));
-        return { sections: groupAgenda(isShowingEarlier ? matches : current, nowMs, timeZone), earlierCount: matches.length - current.length };
+        const current = matches.filter(
+            (event) => !isCurrentSeason || event.status === 'live' || !isBeforeToday(event, nowMs, timeZone)
+        );
+        return {
+            sections: groupAgenda(isShowingEarlier ? matches : current, nowMs, timeZone),
+            earlierCount: matches.length - current.length,
+        };
     }, [events, type, isCurrentSeason, isShowingEarlier, nowMs, timeZone]);
 
     function renderPill(event: TeamEvent): ReactNode {
@@ -78,7 +86,9 @@ export function Agenda({ seasonId, events }: { seasonId: string; events: TeamEve
                 }
                 renderRow={(event) => <EventRow event={event} trailing={renderPill(event)} />}
             />
-            {hasFloatingButton && <FloatingButton label="New event" onPress={() => router.push(`/event/new?type=${type ?? 'game'}`)} />}
+            {hasFloatingButton && (
+                <FloatingButton label="New event" onPress={() => router.push(`/event/new?type=${type ?? 'game'}`)} />
+            )}
         </>
     );
 }

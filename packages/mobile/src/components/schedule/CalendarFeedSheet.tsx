@@ -70,7 +70,12 @@ export function CalendarFeedSheet({ onClose }: { onClose: () => void }): ReactNo
                     url ? (
                         <SubscriptionOptions url={url} />
                     ) : (
-                        <Button variant="accent" label="Get my calendar link" isLoading={createFeed.isPending} onPress={() => createFeed.mutate(undefined, { onError })} />
+                        <Button
+                            variant="accent"
+                            label="Get my calendar link"
+                            isLoading={createFeed.isPending}
+                            onPress={() => createFeed.mutate(undefined, { onError })}
+                        />
                     )
                 }
             </QueryBoundary>

@@ -16,9 +16,21 @@ import { SubmitButton } from '../forms/SubmitButton';
 import { SERIES_SCOPE_OPTIONS } from './seriesOptions';
 
 const ACTIONS = {
-    cancel: { verb: 'Cancel', consequence: 'The team is told unless it’s already over. You can restore it later.', submitLabel: 'Yes, cancel it' },
-    restore: { verb: 'Restore', consequence: 'The team is told it’s back on unless it’s already over.', submitLabel: 'Yes, restore it' },
-    delete: { verb: 'Delete', consequence: 'Its replies and lineup are deleted too. This can’t be undone.', submitLabel: 'Yes, delete it' },
+    cancel: {
+        verb: 'Cancel',
+        consequence: 'The team is told unless it’s already over. You can restore it later.',
+        submitLabel: 'Yes, cancel it',
+    },
+    restore: {
+        verb: 'Restore',
+        consequence: 'The team is told it’s back on unless it’s already over.',
+        submitLabel: 'Yes, restore it',
+    },
+    delete: {
+        verb: 'Delete',
+        consequence: 'Its replies and lineup are deleted too. This can’t be undone.',
+        submitLabel: 'Yes, delete it',
+    },
 };
 type Action = keyof typeof ACTIONS;
 
@@ -61,9 +73,13 @@ export function CancellationControls({ event, hasPlays }: CancellationProps): Re
     const isCancelled = event.status === 'cancelled';
     return (
         <>
-            {!isCancelled && <Button variant="danger" icon="calendar-remove" label="Cancel event" onPress={() => setAction('cancel')} />}
+            {!isCancelled && (
+                <Button variant="danger" icon="calendar-remove" label="Cancel event" onPress={() => setAction('cancel')} />
+            )}
             {isCancelled && <Button icon="calendar-check" label="Restore event" onPress={() => setAction('restore')} />}
-            {isCancelled && !hasPlays && <Button variant="danger" icon="trash-can-outline" label="Delete event" onPress={() => setAction('delete')} />}
+            {isCancelled && !hasPlays && (
+                <Button variant="danger" icon="trash-can-outline" label="Delete event" onPress={() => setAction('delete')} />
+            )}
             {action && <ActionSheet event={event} hasPlays={hasPlays} action={action} onClose={() => setAction(null)} />}
         </>
     );

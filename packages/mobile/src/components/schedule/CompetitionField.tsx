@@ -30,7 +30,10 @@ export function CompetitionField(): ReactNode {
                 <View style={styles.group}>
                     <ChipGroup
                         label="Competition"
-                        options={[{ value: null, label: 'None' }, ...competitions.map(({ id, name }) => ({ value: id, label: name }))]}
+                        options={[
+                            { value: null, label: 'None' },
+                            ...competitions.map(({ id, name }) => ({ value: id, label: name })),
+                        ]}
                         value={values.competitionId}
                         onChange={(competitionId) => setFieldValue('competitionId', competitionId)}
                     />
@@ -50,7 +53,12 @@ export function CompetitionField(): ReactNode {
                         }}
                     >
                         <FormTextField name="name" label="Name" placeholder="Spring Classic" autoCapitalize="words" isInSheet />
-                        <FormChoiceField name="kind" label="Kind" options={KIND_OPTIONS} hint="Your record is kept for each competition." />
+                        <FormChoiceField
+                            name="kind"
+                            label="Kind"
+                            options={KIND_OPTIONS}
+                            hint="Your record is kept for each competition."
+                        />
                         <SubmitButton label="Add competition" />
                     </Form>
                 </Sheet>

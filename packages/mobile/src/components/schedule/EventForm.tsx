@@ -34,7 +34,9 @@ const ERROR_MESSAGES = {
 function TypeFields(): ReactNode {
     const { type } = useFormikContext<EventFormValues>().values;
     if (!isGameType(type)) {
-        return <FormTextField name="title" label="Title" placeholder={type === 'other' ? 'Team photos, pizza night…' : 'Optional'} />;
+        return (
+            <FormTextField name="title" label="Title" placeholder={type === 'other' ? 'Team photos, pizza night…' : 'Optional'} />
+        );
     }
     return (
         <>

@@ -53,15 +53,31 @@ function EventDetails({ event }: { event: TeamEvent }): ReactNode {
     const kind = formatEventKind(event);
     return (
         <ScrollContent>
-            {isCancelled && <Notice tone="danger" icon="calendar-remove" message={['This event is cancelled.', event.cancellationReason].join(' ').trim()} />}
+            {isCancelled && (
+                <Notice
+                    tone="danger"
+                    icon="calendar-remove"
+                    message={['This event is cancelled.', event.cancellationReason].join(' ').trim()}
+                />
+            )}
             <RowCard>
                 <ListRow
                     leading={<DateBadge instant={event.start} timeZone={timeZone} caption="month" />}
                     title={`${formatInstant(event.start, timeZone, { weekday: 'long' })}, ${formatTimeRange(event, timeZone)}`}
                     subtitle={[formatArrival(event, timeZone), kind].filter(Boolean).join('\n')}
-                    trailing={!isCancelled && <View><EventStatusPill event={event} game={game} /></View>}
+                    trailing={
+                        !isCancelled && (
+                            <View>
+                                <EventStatusPill event={event} game={game} />
+                            </View>
+                        )
+                    }
                 />
-                {isUpcoming && <View style={styles.questions}><RsvpQuestions event={event} /></View>}
+                {isUpcoming && (
+                    <View style={styles.questions}>
+                        <RsvpQuestions event={event} />
+                    </View>
+                )}
             </RowCard>
             {isGameType(event.type) && <GameLinks event={event} game={game} />}
             {event.location && <LocationCard location={event.location} />}
@@ -90,7 +106,10 @@ export function EventScreen(): ReactNode {
             title={event ? formatEventTitle(event) : 'Event'}
             subtitle={event && `${team.name} · ${formatDate(event.start, team.timeZone)}`}
             hasBackButton
-            headerRight={isStaff && event && <HeaderButton icon="pencil" label="Edit event" onPress={() => router.push(`/event/${id}/edit`)} />}
+            headerRight={
+                isStaff &&
+                event && <HeaderButton icon="pencil" label="Edit event" onPress={() => router.push(`/event/${id}/edit`)} />
+            }
         >
             <QueryBoundary
                 query={eventQuery}

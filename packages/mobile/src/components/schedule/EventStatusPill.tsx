@@ -10,5 +10,9 @@ export function EventStatusPill({ event, game }: { event: Schemas['TeamEvent']; 
     if (!game) return null;
     const score = `${game.ourScore}–${game.theirScore}`;
     if (game.result) return <Pill label={`${game.result} ${score}`} tone={RESULT_TONES[game.result]} />;
-    return game.summary.status === 'suspended' ? <Pill label={`Suspended ${score}`} tone="warning" /> : <Pill label={`LIVE ${score}`} tone="live" />;
+    return game.summary.status === 'suspended' ? (
+        <Pill label={`Suspended ${score}`} tone="warning" />
+    ) : (
+        <Pill label={`LIVE ${score}`} tone="live" />
+    );
 }

@@ -46,7 +46,9 @@ function RepeatFields({ ranges }: { ranges: TimeRange[] }): ReactNode {
             <SwitchRow
                 title="Repeat weekly"
                 value={values.isRepeating}
-                onChange={(isRepeating) => setValues({ ...values, isRepeating, repeatUntil: getDefaultRepeatUntil(values.startDate) })}
+                onChange={(isRepeating) =>
+                    setValues({ ...values, isRepeating, repeatUntil: getDefaultRepeatUntil(values.startDate) })
+                }
             />
             {values.isRepeating && (
                 <FormDateTimeField
@@ -76,17 +78,29 @@ export function EventTimeFields({ event }: { event?: Schemas['TeamEvent'] }): Re
         <>
             <FieldRow>
                 <FieldFrame label="Start date" flex={1} error={errors.start}>
-                    <DateTimePicker label="Start date" mode="date" value={values.startDate} onChange={(date) => changeStart(date, values.start)} />
+                    <DateTimePicker
+                        label="Start date"
+                        mode="date"
+                        value={values.startDate}
+                        onChange={(date) => changeStart(date, values.start)}
+                    />
                 </FieldFrame>
                 <FieldFrame label="Start time" flex={1}>
-                    <DateTimePicker label="Start time" mode="time" value={values.start} onChange={(time) => changeStart(values.startDate, time)} />
+                    <DateTimePicker
+                        label="Start time"
+                        mode="time"
+                        value={values.start}
+                        onChange={(time) => changeStart(values.startDate, time)}
+                    />
                 </FieldFrame>
             </FieldRow>
             <FieldRow>
                 <FormDateTimeField name="endDate" label="End date" mode="date" flex={1} />
                 <FormDateTimeField name="end" label="End time" mode="time" flex={1} />
             </FieldRow>
-            {teamTime.offset !== DateTime.now().offset && <Notice tone="neutral" message="Times are in the team’s time zone, not your phone’s." />}
+            {teamTime.offset !== DateTime.now().offset && (
+                <Notice tone="neutral" message="Times are in the team’s time zone, not your phone’s." />
+            )}
             <OverlapNotice ranges={ranges} eventId={event?.id} />
             <FormChoiceField name="arrivalMinutes" label="Arrive early" options={ARRIVAL_OPTIONS} hint={arrival ?? undefined} />
             {!event && <RepeatFields ranges={ranges} />}

@@ -37,7 +37,9 @@ export function LocationEditor({ location, onChange }: LocationEditorProps): Rea
     useEffect(() => town && pinTown(town), [town]);
 
     // An effect event sees the name and address that were typed while the position was pending.
-    const pinPosition = useEffectEvent((position: Position) => onChange({ ...location, ...position, placeId: null, isApproximate: false }));
+    const pinPosition = useEffectEvent((position: Position) =>
+        onChange({ ...location, ...position, placeId: null, isApproximate: false })
+    );
     useEffect(() => {
         if (positionRequest.data) pinPosition(positionRequest.data);
     }, [positionRequest.data]);
@@ -51,7 +53,13 @@ export function LocationEditor({ location, onChange }: LocationEditorProps): Rea
         <Card>
             <LocationMap location={location} />
             <FieldFrame label="Field name">
-                <TextInput label="Field name" value={location.name} autoCapitalize="words" maxLength={200} onChangeText={(name) => onChange({ ...location, name })} />
+                <TextInput
+                    label="Field name"
+                    value={location.name}
+                    autoCapitalize="words"
+                    maxLength={200}
+                    onChangeText={(name) => onChange({ ...location, name })}
+                />
             </FieldFrame>
             <FieldFrame label="Address">
                 <TextInput
@@ -75,7 +83,12 @@ export function LocationEditor({ location, onChange }: LocationEditorProps): Rea
                     label="Save field"
                     icon="star-outline"
                     disabled={saveLocation.isPending || location.name.trim() === ''}
-                    onPress={() => saveLocation.mutate(location, { onSuccess: () => showToast(`${location.name} is saved for next time.`), onError })}
+                    onPress={() =>
+                        saveLocation.mutate(location, {
+                            onSuccess: () => showToast(`${location.name} is saved for next time.`),
+                            onError,
+                        })
+                    }
                 />
                 <Chip label="Pick another location" icon="magnify" onPress={() => onChange(null)} />
             </View>

@@ -41,10 +41,19 @@ function ForgetLocationButton({ place }: { place: Schemas['Place'] }): ReactNode
 
     // The row unmounts once the list refreshes, after which `mutate` would skip its callbacks.
     function forgetLocation(): void {
-        deleteLocation.mutateAsync(place.id).then(() => showToast(`${place.location.name} is off your saved fields.`, undoAction), showError);
+        deleteLocation
+            .mutateAsync(place.id)
+            .then(() => showToast(`${place.location.name} is off your saved fields.`, undoAction), showError);
     }
 
-    return <IconButton icon="trash-can-outline" label={`Forget ${place.location.name}`} disabled={deleteLocation.isPending} onPress={forgetLocation} />;
+    return (
+        <IconButton
+            icon="trash-can-outline"
+            label={`Forget ${place.location.name}`}
+            disabled={deleteLocation.isPending}
+            onPress={forgetLocation}
+        />
+    );
 }
 
 export function LocationSearch({ text, onChangeText, onPick }: LocationSearchProps): ReactNode {
@@ -99,7 +108,12 @@ export function LocationSearch({ text, onChangeText, onPick }: LocationSearchPro
                         Places from GeoNames (CC BY 4.0)
                     </Text>
                     {!positionRequest.data && (
-                        <Chip label="Nearest first" icon="crosshairs-gps" disabled={positionRequest.isPending} onPress={() => requestPosition()} />
+                        <Chip
+                            label="Nearest first"
+                            icon="crosshairs-gps"
+                            disabled={positionRequest.isPending}
+                            onPress={() => requestPosition()}
+                        />
                     )}
                 </View>
             )}

@@ -28,14 +28,20 @@ export function NextEventCard({ event }: { event: Schemas['TeamEvent'] }): React
             <View style={styles.summary}>
                 <View style={styles.fill}>
                     <ListRow
-                        leading={<DateBadge instant={event.start} timeZone={timeZone} caption={isWithinWeek ? 'weekday' : 'month'} />}
+                        leading={
+                            <DateBadge instant={event.start} timeZone={timeZone} caption={isWithinWeek ? 'weekday' : 'month'} />
+                        }
                         title={formatEventTitle(event)}
-                        subtitle={[formatTimeRange(event, timeZone), location?.name, formatArrival(event, timeZone)].filter(Boolean).join(' · ')}
+                        subtitle={[formatTimeRange(event, timeZone), location?.name, formatArrival(event, timeZone)]
+                            .filter(Boolean)
+                            .join(' · ')}
                         trailing={location ? null : undefined}
                         onPress={() => router.push(`/event/${event.id}`)}
                     />
                 </View>
-                {location && <IconButton icon="directions" label="Directions" color={colors.link} onPress={() => openDirections(location)} />}
+                {location && (
+                    <IconButton icon="directions" label="Directions" color={colors.link} onPress={() => openDirections(location)} />
+                )}
             </View>
             {event.status === 'scheduled' && <RsvpQuestions event={event} />}
         </Card>

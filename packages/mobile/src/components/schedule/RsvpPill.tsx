@@ -17,5 +17,9 @@ export function RsvpPill({ answers }: { answers: (Answer | null)[] }): ReactNode
     if (!firstAnswer) return null;
     if (answers.every((answer) => answer === firstAnswer)) return <Pill {...ANSWER_PILLS[firstAnswer]} />;
     const goingCount = answers.filter((answer) => answer === 'yes').length;
-    return goingCount > 0 ? <Pill label={`${goingCount} of ${answers.length} going`} tone="success" /> : <Pill {...ANSWER_PILLS.maybe} />;
+    return goingCount > 0 ? (
+        <Pill label={`${goingCount} of ${answers.length} going`} tone="success" />
+    ) : (
+        <Pill {...ANSWER_PILLS.maybe} />
+    );
 }

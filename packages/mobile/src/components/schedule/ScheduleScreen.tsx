@@ -18,8 +18,10 @@ const openImport = (): void => router.push('/import/schedule');
 
 function EmptySchedule({ isCurrentSeason }: { isCurrentSeason: boolean }): ReactNode {
     const isStaff = useIsStaff();
-    if (!isCurrentSeason) return <EmptyState title="Nothing that season" message="Tap Schedule at the top to pick another season." />;
-    if (!isStaff) return <EmptyState title="Nothing scheduled yet" message="Games and practices show up here once a coach adds them." />;
+    if (!isCurrentSeason)
+        return <EmptyState title="Nothing that season" message="Tap Schedule at the top to pick another season." />;
+    if (!isStaff)
+        return <EmptyState title="Nothing scheduled yet" message="Games and practices show up here once a coach adds them." />;
     return (
         <EmptyState title="Plan your first event" message="Add a game or a weekly practice, or bring in your league’s schedule.">
             <Button label="New event" icon="plus" onPress={() => router.push('/event/new')} />
@@ -68,7 +70,12 @@ export function ScheduleScreen(): ReactNode {
             {openSheet === 'calendar' && <CalendarFeedSheet onClose={() => setOpenSheet(null)} />}
             {openSheet === 'season' && (
                 <Sheet title="Season" onClose={() => setOpenSheet(null)}>
-                    <ChipGroup label="Season" options={seasons.map(({ id, name }) => ({ value: id, label: name }))} value={season.id} onChange={pickSeason} />
+                    <ChipGroup
+                        label="Season"
+                        options={seasons.map(({ id, name }) => ({ value: id, label: name }))}
+                        value={season.id}
+                        onChange={pickSeason}
+                    />
                 </Sheet>
             )}
         </Screen>

@@ -50,7 +50,8 @@ function parseWallClock(date: string, time: string, zone: string): DateTime {
 
 /** Keeps `savedInstant` while the fields still show it, so that an untouched time is never reported as changed. */
 function convertToInstant(date: string, time: string, zone: string, savedInstant: string | undefined): string {
-    const isUnchanged = savedInstant && DateTime.fromISO(savedInstant, { zone }).toFormat(DATE_FORMAT + TIME_FORMAT) === date + time;
+    const isUnchanged =
+        savedInstant && DateTime.fromISO(savedInstant, { zone }).toFormat(DATE_FORMAT + TIME_FORMAT) === date + time;
     return isUnchanged ? savedInstant : (parseWallClock(date, time, zone).toUTC().toISO() ?? '');
 }
 

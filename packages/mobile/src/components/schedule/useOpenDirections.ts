@@ -6,5 +6,6 @@ import { useDeviceServices } from '../../services/device/context';
 export function useOpenDirections(): (location: Schemas['Location']) => void {
     const { openDirections } = useDeviceServices();
     const showToast = useToast();
-    return (location) => void openDirections(formatDestination(location)).catch(() => showToast('No maps app opened on this phone.'));
+    return (location) =>
+        void openDirections(formatDestination(location)).catch(() => showToast('No maps app opened on this phone.'));
 }

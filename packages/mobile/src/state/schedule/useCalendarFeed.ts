@@ -4,9 +4,13 @@ import { useTeamMutation, useTeamQuery } from '../teams/teamQuery';
 
 /** The address is a credential, so it is not written to the device. */
 export function useCalendarFeed(): UseQueryResult<Schemas['CalendarFeed']> {
-    return useTeamQuery(['calendarFeed'], (api, teamId) => api.GET('/teams/{teamId}/calendar-feed', { params: { path: { teamId } } }), {
-        meta: { isPersisted: false },
-    });
+    return useTeamQuery(
+        ['calendarFeed'],
+        (api, teamId) => api.GET('/teams/{teamId}/calendar-feed', { params: { path: { teamId } } }),
+        {
+            meta: { isPersisted: false },
+        }
+    );
 }
 
 export function useCreateCalendarFeed(): UseMutationResult<Schemas['CalendarFeed'], Error, void> {

@@ -20,12 +20,19 @@ export function usePlaceSearch(text: string, position?: Position | null): UseQue
         return () => clearTimeout(timer);
     }, [text]);
 
-    const query = { text: debouncedText, ...(position && { lat: roundCoordinate(position.lat), lng: roundCoordinate(position.lng) }) };
-    return useTeamQuery(['places', query], (api, teamId) => api.GET('/teams/{teamId}/places', { params: { path: { teamId }, query } }), {
-        placeholderData: keepPreviousData,
-        gcTime: SEARCH_CACHE_TIME_MS,
-        meta: { isPersisted: false },
-    });
+    const query = {
+        text: debouncedText,
+        ...(position && { lat: roundCoordinate(position.lat), lng: roundCoordinate(position.lng) }),
+    };
+    return useTeamQuery(
+        ['places', query],
+        (api, teamId) => api.GET('/teams/{teamId}/places', { params: { path: { teamId }, query } }),
+        {
+            placeholderData: keepPreviousData,
+            gcTime: SEARCH_CACHE_TIME_MS,
+            meta: { isPersisted: false },
+        }
+    );
 }
 
 export function useSaveLocation(): UseMutationResult<Schemas['Place'], Error, Schemas['Location']> {
