@@ -9,7 +9,7 @@ ALTER TABLE events
     ADD COLUMN series_id uuid,
     ADD COLUMN cancellation_reason text NOT NULL DEFAULT '',
     -- The calendar feed's SEQUENCE and DTSTAMP.
-    ADD COLUMN revision integer NOT NULL DEFAULT 0,
+    ADD COLUMN calendar_sequence integer NOT NULL DEFAULT 0,
     ADD COLUMN updated_at timestamptz NOT NULL DEFAULT now(),
     ADD COLUMN rsvp_reminded_at timestamptz;
 

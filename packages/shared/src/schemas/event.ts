@@ -11,6 +11,9 @@ const instantSchema = z.iso
     .datetime({ offset: true, error: 'Pick a date and a time.' })
     .refine((instant) => /^20\d\d-/.test(instant), 'Pick a year from 2000 to 2099.');
 
+// With `.nullable()`, the OpenAPI generator would make the Location component itself nullable.
+const nullableLocationSchema = z.union([locationSchema, z.null()]);
+
 function countDaysBetween(start: string, end: string): number {
     return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }
@@ -21,7 +24,7 @@ export const eventInputSchema = z
         title: createTextSchema(80).default(''),
         start: instantSchema,
         end: instantSchema,
-        location: locationSchema.nullable().default(null),
+        location: nullableLocationSchema.default(null),
         opponent: createTextSchema(40).nullable().default(null),
         competitionId: z.uuid().lowercase().nullable().default(null),
         homeAway: z.enum(['home', 'away']).nullable().default(null),
@@ -69,7 +72,7 @@ export const eventSchema = z
         end: z.string(),
         arrivalMinutes: z.number().nullable(),
         seriesId: z.uuid().nullable(),
-        location: locationSchema.nullable(),
+        location: nullableLocationSchema,
         opponent: z.string().nullable(),
         competitionId: z.uuid().nullable(),
         competitionName: z.string().nullable(),

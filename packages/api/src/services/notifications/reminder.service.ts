@@ -1,6 +1,6 @@
 import { formatDateTime } from '@homestand/shared/format/dateTime';
 import { formatEventTitle } from '@homestand/shared/format/eventTitle';
-import type { Location } from '@homestand/shared/schemas/event';
+import type { Location } from '@homestand/shared/schemas/location';
 import { REMINDER_LEAD_MS, type Notification } from '@homestand/shared/schemas/notification';
 import { z } from 'zod';
 import type { Database } from '../../database/connection';

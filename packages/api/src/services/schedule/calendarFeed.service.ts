@@ -49,7 +49,7 @@ function convertToCalendarEvent(event: FeedEvent, team: { name: string; timeZone
     const lines = [event.cancellationReason, formatArrival(event, team.timeZone), event.notes];
     return {
         id: `${event.id}@homestand`,
-        sequence: event.revision,
+        sequence: event.calendarSequence,
         stamp: new Date(event.updatedAt),
         lastModified: new Date(event.updatedAt),
         start: new Date(event.start),

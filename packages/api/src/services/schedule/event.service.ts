@@ -98,7 +98,7 @@ export async function setCancellation(
             .set((expression) => ({
                 status: isCancelled ? 'cancelled' : UNCANCELLED_STATUS,
                 cancellationReason: isCancelled ? reason : '',
-                revision: expression('revision', '+', 1),
+                calendarSequence: expression('calendarSequence', '+', 1),
                 updatedAt: dependencies.clock.now().toISOString(),
             }))
             .where('id', 'in', ids)

@@ -125,7 +125,7 @@ export async function rewriteEvents(
                 competitionId: expression.ref('excluded.competitionId'),
                 notes: expression.ref('excluded.notes'),
                 updatedAt: expression.ref('excluded.updatedAt'),
-                revision: expression('events.revision', '+', 1),
+                calendarSequence: expression('events.calendarSequence', '+', 1),
             }))
         )
         .execute();

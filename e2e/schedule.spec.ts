@@ -1,0 +1,200 @@
+import { callApi, createCoach, createEvent, createParent } from './support/accounts';
+import { chooseOption, expect, getButton, getField, getText, openApp, test } from './support/app';
+import { listNotifications, recordNotifications, tapNotification } from './support/notifications';
+
+const NEXT_YEAR = new Date().getFullYear() + 1;
+const GAME_START = `${NEXT_YEAR}-06-12T10:00:00-05:00`;
+const PIN = { latitude: 30.2669, longitude: -97.7729 };
+
+test.describe.configure({ mode: 'parallel' });
+
+async function openParentApp(createPage, parent, path) {
+    const page = await createPage();
+    await recordNotifications(page);
+    await openApp(page, parent, path);
+    return page;
+}
+
+async function listNotificationTitles(page) {
+    return (await listNotifications(page)).map(({ title }) => title);
+}
+
+function getRow(page, name) {
+    return page.getByRole('button', { name });
+}
+
+async function enterStart(page, date, time) {
+    await getField(page, 'Start date').fill(date);
+    await getField(page, 'Start time').fill(time);
+}
+
+async function saveEvent(page) {
+    await getButton(page, 'Save event').click();
+    await getButton(page, 'Edit event').waitFor();
+}
+
+test('acceptance check 3: a new game notifies the parent and shows a map preview', async ({ page, createPage }) => {
+    const coach = await createCoach();
+    const parentPage = await openParentApp(createPage, await createParent(coach), '/schedule');
+    await getText(parentPage, 'Nothing scheduled yet').waitFor();
+
+    await openApp(page, coach, '/schedule');
+    await getButton(page, 'New event').click();
+    await getField(page, 'Opponent').fill('Otters');
+    await enterStart(page, `${NEXT_YEAR}-06-12`, '10:00');
+    await getField(page, 'Location').fill('round rok tx');
+    await getRow(page, /Round Rock, TX/).click({ timeout: 60_000 });
+    await getField(page, 'Field name').fill('Old Settlers Park');
+    await saveEvent(page);
+    await expect(page.getByRole('img', { name: 'Map of Old Settlers Park' })).toBeVisible();
+
+    await expect.poll(() => listNotificationTitles(parentPage)).toEqual(['New game: vs Otters']);
+    await tapNotification(parentPage, 0);
+    await expect(parentPage.getByRole('img', { name: 'Map of Old Settlers Park' })).toBeVisible();
+});
+
+test('a parent answers for each child and the coach sees the answers', async ({ page, createPage }) => {
+    const coach = await createCoach({ playerCount: 3 });
+    const parent = await createParent(coach);
+    const linkedPlayerIds = coach.players.slice(0, 2).map(({ id }) => id);
+    await callApi(coach, 'PATCH', `${coach.teamPath}/members/${parent.user.id}`, { linkedPlayerIds });
+    const event = await createEvent(coach, { start: GAME_START });
+    await openApp(page, coach, `/event/${event.id}`);
+
+    const parentPage = await openParentApp(createPage, parent, '/schedule');
+    await getRow(parentPage, /vs Otters.*Reply/).click();
+    await chooseOption(parentPage, 'Is Maya going?', 'Yes');
+    await chooseOption(parentPage, 'Is Owen going?', 'No');
+
+    await expect(page.getByRole('group', { name: 'Going', exact: true })).toContainText('Maya R.');
+    await expect(page.getByRole('group', { name: 'Not going' })).toContainText('Owen T.');
+    await expect(page.getByRole('group', { name: 'No reply' })).toContainText('Luis M.');
+    await getButton(parentPage, 'Back').click();
+    await expect(getText(parentPage, '1 of 2 going')).toBeVisible();
+});
+
+test('the coach answers for a player and reminds the rest', async ({ page }) => {
+    const coach = await createCoach({ playerCount: 1 });
+    await createParent(coach);
+    await openApp(page, coach, `/event/${(await createEvent(coach)).id}`);
+    await getButton(page, '1 Maya R.').click();
+    await chooseOption(page, 'Is Maya R. going?', 'Maybe');
+    await expect(page.getByRole('group', { name: 'Maybe' })).toContainText('Maya R.');
+    await getButton(page, 'Remind those who haven’t replied').click();
+    await expect(getText(page, 'Reminder sent to 1 person.')).toBeVisible();
+});
+
+test('a cancellation and a restoration reach the parent', async ({ page, createPage }) => {
+    const coach = await createCoach();
+    const event = await createEvent(coach, { start: GAME_START });
+    const parentPage = await openParentApp(createPage, await createParent(coach), '/schedule');
+    await getRow(parentPage, /vs Otters/).waitFor();
+
+    await openApp(page, coach, `/event/${event.id}`);
+    await getButton(page, 'Cancel event').click();
+    await getField(page, 'Reason').fill('Rain');
+    await getButton(page, 'Yes, cancel it').click();
+    await expect(getRow(parentPage, /vs Otters.*Rain.*Cancelled/)).toBeVisible();
+    await expect.poll(() => listNotificationTitles(parentPage)).toEqual(['Cancelled: vs Otters']);
+
+    await getButton(page, 'Restore event').click();
+    await getButton(page, 'Yes, restore it').click();
+    await expect(getRow(parentPage, /vs Otters.*Reply/)).toBeVisible();
+});
+
+test('a weekly practice is moved from its second date onward', async ({ page }) => {
+    await openApp(page, await createCoach(), '/schedule');
+    await getButton(page, 'New event').click();
+    await chooseOption(page, 'Type', 'Practice');
+    await enterStart(page, `${NEXT_YEAR}-03-05`, '17:30');
+    await page.getByRole('switch', { name: /Repeat weekly/ }).click();
+    await getField(page, 'Repeat until').fill(`${NEXT_YEAR}-03-19`);
+    await saveEvent(page);
+    await getButton(page, 'Back').click();
+
+    await getRow(page, /Practice.*5:30 PM/).nth(1).click();
+    await getButton(page, 'Edit event').click();
+    await chooseOption(page, 'Change', 'This and all following');
+    await getField(page, 'Start time').fill('18:00');
+    await saveEvent(page);
+    await getButton(page, 'Back').click();
+    await expect(getRow(page, /Practice.*PM/)).toHaveText([/5:30 PM/, /6:00 PM/, /6:00 PM/]);
+});
+
+test('the form warns about an overlap', async ({ page }) => {
+    const coach = await createCoach();
+    await createEvent(coach, { start: GAME_START });
+    await openApp(page, coach, '/event/new?type=practice');
+    await enterStart(page, `${NEXT_YEAR}-06-12`, '11:00');
+    await expect(getText(page, /^Overlaps with “vs Otters”/)).toBeVisible();
+});
+
+test('a competition is created from the form', async ({ page }) => {
+    await openApp(page, await createCoach(), '/event/new?type=game');
+    await getField(page, 'Opponent').fill('Otters');
+    await getButton(page, 'New competition').click();
+    await getField(page, 'Name').fill('Spring Classic');
+    await getButton(page, 'Add competition').click();
+    await page.getByRole('radio', { name: 'Spring Classic', checked: true }).waitFor();
+    await saveEvent(page);
+    await expect(getText(page, 'Game · Home · Spring Classic')).toBeVisible();
+});
+
+test('a field is pinned with the coach’s position and saved for next time', async ({ createPage }) => {
+    const page = await createPage({ permissions: ['geolocation'], geolocation: PIN });
+    await openApp(page, await createCoach(), '/event/new?type=practice');
+    await getRow(page, /Add a field/).click();
+    await getField(page, 'Field name').fill('Back diamond');
+    await getButton(page, 'Use my location').click();
+    await page.getByRole('img', { name: 'Map of Back diamond' }).waitFor();
+    await getButton(page, 'Save field').click();
+    await getText(page, 'Back diamond is saved for next time.').waitFor();
+
+    await page.reload();
+    await getRow(page, /^Back diamond/).click();
+    await expect(page.getByTestId(`map:${PIN.latitude},${PIN.longitude}`)).toBeVisible();
+});
+
+test('a typed address gets an approximate pin, and directions use the address', async ({ page }) => {
+    const address = '3300 Palm Valley Blvd, Round Rock, TX 78665';
+    await page.addInitScript(() => {
+        window.open = (url) => void (window.openedUrl = url);
+    });
+    await openApp(page, await createCoach(), '/event/new?type=practice');
+    await getRow(page, /Add a field/).click();
+    await getField(page, 'Field name').fill('Old Settlers Park');
+    await getField(page, 'Address').fill(address);
+    await getText(page, /^The pin marks the town/).waitFor({ timeout: 60_000 });
+    await saveEvent(page);
+    await getButton(page, 'Directions').click();
+    expect(new URL(await page.evaluate(() => window.openedUrl)).searchParams.get('daddr')).toBe(address);
+});
+
+test('the agenda opens on today and filters by type', async ({ page }) => {
+    const coach = await createCoach();
+    await createEvent(coach, { start: '2020-06-01T15:00:00Z', opponent: 'Bears' });
+    await createEvent(coach, { start: GAME_START });
+    await createEvent(coach, { start: `${NEXT_YEAR}-06-13T15:00:00Z`, type: 'practice' });
+    await openApp(page, coach, '/schedule');
+    const rows = getRow(page, /10:00 AM/);
+    await expect(rows).toHaveText([/vs Otters/, /Practice/]);
+    await chooseOption(page, 'Event type', 'Games');
+    await getButton(page, 'Show 1 earlier event').click();
+    await expect(rows).toHaveText([/vs Bears/, /vs Otters/]);
+});
+
+test('a calendar link is copied and turned off', async ({ page, request }) => {
+    const coach = await createCoach();
+    await openApp(page, coach, '/schedule');
+    await getButton(page, 'Add to your calendar').click();
+    await getButton(page, 'Get my calendar link').click();
+    await getButton(page, 'Copy link').click();
+    await getText(page, 'Link copied.').waitFor();
+    const feedUrl = await page.evaluate(() => navigator.clipboard.readText());
+    expect(await (await request.get(feedUrl)).text()).toContain('BEGIN:VCALENDAR');
+
+    await getButton(page, 'Turn off my link').click();
+    await getButton(page, 'Turn off').click();
+    await getButton(page, 'Get my calendar link').waitFor();
+    expect((await request.get(feedUrl)).status()).toBe(404);
+});

@@ -1,0 +1,83 @@
+import { callApi, createCoach, getDemoAccount } from '../support/accounts';
+import { API_URL } from '../support/addresses';
+import { getButton, getField, getText, openApp } from '../support/app';
+
+/** Opens the demo team's last event against `opponent`, which is an upcoming one. */
+async function openDemoEvent(page, role, opponent, pathSuffix = '') {
+    const account = await getDemoAccount(role);
+    const events = await callApi(account, 'GET', `${account.teamPath}/events`);
+    await openApp(page, account, `/event/${events.findLast((event) => event.opponent === opponent).id}${pathSuffix}`);
+}
+
+function scrollTo(locator) {
+    return locator.evaluate((element) => element.scrollIntoView());
+}
+
+export const screens = [
+    { name: 'agenda', open: async (page) => openApp(page, await getDemoAccount('coach'), '/schedule') },
+    { name: 'parent', open: async (page) => openApp(page, await getDemoAccount('parent'), '/schedule') },
+    { name: 'empty', open: async (page) => openApp(page, await createCoach(), '/schedule') },
+    {
+        name: 'error',
+        expectsFailedRequests: true,
+        async open(page) {
+            await page.route(`${API_URL}/teams/*/events?*`, (route) => route.abort());
+            await openApp(page, await getDemoAccount('coach'), '/schedule');
+            await getButton(page, 'Try again').waitFor();
+        },
+    },
+    {
+        name: 'calendar-feed',
+        async open(page) {
+            await openApp(page, await createCoach(), '/schedule');
+            await getButton(page, 'Add to your calendar').click();
+            await getButton(page, 'Get my calendar link').click();
+            await getButton(page, 'Copy link').waitFor();
+        },
+    },
+    { name: 'event', open: (page) => openDemoEvent(page, 'coach', 'Foxes') },
+    { name: 'event-parent', open: (page) => openDemoEvent(page, 'parent', 'Foxes') },
+    { name: 'event-cancelled', open: (page) => openDemoEvent(page, 'coach', 'Pirates') },
+    {
+        name: 'attendance',
+        async open(page) {
+            await openDemoEvent(page, 'coach', 'Foxes');
+            await getButton(page, '7 Maya R.').waitFor();
+            await scrollTo(getText(page, 'Who’s coming'));
+        },
+    },
+    {
+        name: 'cancel-sheet',
+        async open(page) {
+            await openDemoEvent(page, 'coach', null);
+            await getButton(page, 'Cancel event').click();
+            await getButton(page, 'Yes, cancel it').waitFor();
+        },
+    },
+    {
+        name: 'invalid-event',
+        async open(page) {
+            await openApp(page, await getDemoAccount('coach'), '/event/new');
+            await getButton(page, 'Save event').click();
+            await getText(page, 'Enter the opponent.').waitFor();
+        },
+    },
+    {
+        name: 'location-search',
+        async open(page) {
+            await openApp(page, await getDemoAccount('coach'), '/event/new?type=practice');
+            await getField(page, 'Location').fill('chatam il');
+            await getText(page, 'Chatham, IL').waitFor({ timeout: 60_000 });
+            await scrollTo(getText(page, 'Location'));
+        },
+    },
+    {
+        name: 'location-denied',
+        async open(page) {
+            await openDemoEvent(page, 'coach', 'Foxes', '/edit');
+            await getButton(page, 'Use my location').click();
+            await getButton(page, 'Settings').waitFor();
+            await scrollTo(getText(page, 'Location'));
+        },
+    },
+];
