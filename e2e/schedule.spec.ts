@@ -56,8 +56,9 @@ test('acceptance check 3: a new game notifies the parent and shows a map preview
 test('a parent answers for each child and the coach sees the answers', async ({ page, createPage }) => {
     const coach = await createCoach({ playerCount: 3 });
     const parent = await createParent(coach);
-    const linkedPlayerIds = coach.players.slice(0, 2).map(({ id }) => id);
-    await callApi(coach, 'PATCH', `${coach.teamPath}/members/${parent.user.id}`, { linkedPlayerIds });
+    for (const { id } of coach.players.slice(0, 2)) {
+        await callApi(coach, 'PUT', `${coach.teamPath}/members/${parent.user.id}/players/${id}`);
+    }
     const event = await createEvent(coach, { start: GAME_START });
     await openApp(page, coach, `/event/${event.id}`);
 
@@ -112,7 +113,9 @@ test('a weekly practice is moved from its second date onward', async ({ page }) 
     await saveEvent(page);
     await getButton(page, 'Back').click();
 
-    await getRow(page, /Practice.*5:30 PM/).nth(1).click();
+    await getRow(page, /Practice.*5:30 PM/)
+        .nth(1)
+        .click();
     await getButton(page, 'Edit event').click();
     await chooseOption(page, 'Change', 'This and all following');
     await getField(page, 'Start time').fill('18:00');
