@@ -13,6 +13,9 @@ import {
 import { gameRulesSchema } from './gameRules';
 import { createRequiredTextSchema, createTextSchema } from './text';
 
+export const MAX_FIELDER_SEQUENCE_LENGTH = 12;
+export const MAX_ERROR_COUNT = 6;
+
 const side = z.enum(SIDES);
 /** A roster player's UUID, or a generated id such as "opponent-batter-3". */
 const playerId = z
@@ -24,13 +27,13 @@ const battingIndex = z
     .int()
     .min(0)
     .max(MAX_BATTER_COUNT - 1);
-const runCount = z.int().min(0).max(199);
+const runCount = z.int('Enter the runs.').min(0).max(199);
 /** 1 is the pitcher and 10 the tenth fielder; see FIELD_POSITIONS. */
 const positionNumber = z.int().min(1).max(10);
 /** The fielders who handled the ball, in order: [6, 3]. */
-const fielders = z.array(positionNumber).max(12);
+const fielders = z.array(positionNumber).max(MAX_FIELDER_SEQUENCE_LENGTH);
 /** One item per error: the fielder's position number, or null if unknown. */
-const errors = z.array(positionNumber.nullable()).max(6);
+const errors = z.array(positionNumber.nullable()).max(MAX_ERROR_COUNT);
 
 /** Spectators receive the log, so a participant has no other field. */
 export const participantSchema = z
@@ -38,7 +41,7 @@ export const participantSchema = z
         id: playerId,
         firstName: createRequiredTextSchema(60, 'Enter a first name.'),
         lastInitial: createTextSchema(2),
-        jersey: z.int().min(0).max(99).nullable(),
+        jersey: z.int('Enter a number from 0 to 99.').min(0).max(99).nullable(),
     })
     .meta({ id: 'Participant' });
 
@@ -132,6 +135,8 @@ const runnerEntrySchema = z
     .object({ kind: z.literal('runner'), advances, fielders: fielders.optional(), errors: errors.optional() })
     .meta({ id: 'RunnerEntry' });
 
+export const finalScoreSchema = z.object({ away: runCount, home: runCount });
+
 /** Everything that the engine applies directly. A `player` that the team does not have yet joins it. */
 export const playEntrySchema = z
     .discriminatedUnion('kind', [
@@ -166,7 +171,7 @@ export const playEntrySchema = z
         z.object({ kind: z.literal('adjustPitchCount'), side, playerId, pitchCount: z.int().min(0).max(299) }),
         z.object({ kind: z.literal('endHalf') }),
         z.object({ kind: z.literal('endGame'), reason: z.enum(MANUAL_END_REASONS), forfeitingSide: side.optional() }),
-        z.object({ kind: z.literal('finalScore'), away: runCount, home: runCount }),
+        z.object({ kind: z.literal('finalScore'), ...finalScoreSchema.shape }),
         z.object({ kind: z.literal('suspend') }),
         z.object({ kind: z.literal('resume') }),
         z.object({ kind: z.literal('reopen') }),

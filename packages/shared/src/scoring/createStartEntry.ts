@@ -1,6 +1,7 @@
 import { FIELD_POSITIONS, type Defense } from '../roster/positions';
 import type { GameRules } from '../schemas/gameRules';
 import type { Participant, StartEntry, TeamSnapshot } from '../schemas/playEvent';
+import { assignPosition } from './engine/defense';
 import { createParticipant } from './participants';
 import { MAX_PLANNED_INNING_COUNT, type Side } from './playTypes';
 
@@ -36,6 +37,11 @@ export function normalizeDefensePlan(
         }
         return defense;
     });
+}
+
+/** The planned first-inning pitcher, if another one, takes the position that `pitcherId` leaves. */
+export function setStartingPitcher([firstDefense = {}, ...laterDefenses]: readonly Defense[], pitcherId: string): Defense[] {
+    return [assignPosition(firstDefense, 'P', pitcherId), ...laterDefenses];
 }
 
 function createTeamSnapshot(

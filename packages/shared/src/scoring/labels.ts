@@ -1,4 +1,5 @@
 // Text that users see.
+import type { GameState } from './gameState';
 import type { AdvanceReason, EndReason, Half, PitchType, ResultType } from './playTypes';
 
 export const PITCH_LABELS: Record<PitchType, string> = {
@@ -74,4 +75,9 @@ export function formatHalfInning({ inning, half }: { inning: number; half: Half 
 /** Returns "1 for 2". */
 export function formatBatterLine({ h, ab }: { h: number; ab: number }): string {
     return `${h} for ${ab}`;
+}
+
+/** Returns "Otters 3, Hawks 5", the away team first. */
+export function formatScoreLine({ teams: { away, home } }: GameState): string {
+    return `${away.name} ${away.runs}, ${home.name} ${home.runs}`;
 }

@@ -1,6 +1,6 @@
-import { formatCount } from '@homestand/shared/format/count';
+import { describeScoreboard } from '@homestand/shared/scoring/describeScoreboard';
 import { getBattingSide } from '@homestand/shared/scoring/gameQueries';
-import { END_REASON_LABELS, formatBase, formatHalfInning } from '@homestand/shared/scoring/labels';
+import { END_REASON_LABELS } from '@homestand/shared/scoring/labels';
 import { SIDES } from '@homestand/shared/scoring/playTypes';
 import type { ScoreboardSummary } from '@homestand/shared/scoring/scoreboardSummary';
 import { lightColors, palette, radius, spacing } from '@homestand/shared/theme/tokens';
@@ -43,16 +43,6 @@ interface ScoreboardProps {
     summary: ScoreboardSummary;
     /** The scoreboard has no background of its own and expects a navy one by default. */
     isOnLightSurface?: boolean;
-}
-
-function describeScoreboard(summary: ScoreboardSummary): string {
-    const { status, teamNames, runs, balls, strikes, outs, runners } = summary;
-    const score = SIDES.map((side) => `${teamNames[side]} ${runs[side]}`).join(', ');
-    if (status === 'final') return `${score}. Final.`;
-    const bases = runners.map(({ base }) => base).sort();
-    const occupancy = bases.length === 0 ? 'Bases empty' : `On base: ${bases.map(formatBase).join(', ')}`;
-    const halfInning = `${status === 'suspended' ? 'Suspended. ' : ''}${formatHalfInning(summary)}`;
-    return `${score}. ${halfInning}. Count ${balls}-${strikes}, ${formatCount(outs, 'out')}. ${occupancy}.`;
 }
 
 function Situation({ summary, colors }: { summary: ScoreboardSummary; colors: ScoreboardColors }): ReactNode {

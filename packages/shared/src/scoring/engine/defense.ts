@@ -17,7 +17,7 @@ function mapDefense(defense: Defense, mapPlayerId: (playerId: string) => string 
 }
 
 /** Puts `playerId` at `position`. The displaced fielder takes that player's former position, if there was one. */
-function assignPosition(defense: Defense, position: FieldPosition, playerId: string): Defense {
+export function assignPosition(defense: Defense, position: FieldPosition, playerId: string): Defense {
     const displacedId = defense[position];
     return { ...mapDefense(defense, (id) => (id === playerId ? displacedId : id)), [position]: playerId };
 }

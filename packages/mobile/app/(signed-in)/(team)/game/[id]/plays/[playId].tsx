@@ -1,0 +1,1 @@
+export { PlayEditorScreen as default } from '../../../../../../src/components/live/correction/PlayEditorScreen';

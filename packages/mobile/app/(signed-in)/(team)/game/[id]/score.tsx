@@ -1,0 +1,1 @@
+export { ScoringScreen as default } from '../../../../../src/components/live/ScoringScreen';

@@ -1,0 +1,1 @@
+export { TeamRulesScreen as default } from '../../../../src/components/rules/TeamRulesScreen';

@@ -1,0 +1,124 @@
+import { findPlayer, getBatterId } from '@homestand/shared/scoring/gameQueries';
+import type { GameState } from '@homestand/shared/scoring/gameState';
+import { formatBase } from '@homestand/shared/scoring/labels';
+import { MINIMUM_TOUCH_SIZE, palette, radius } from '@homestand/shared/theme/tokens';
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BASE_POINTS, FIELD_SIZE, FieldDiagram } from '../common/FieldDiagram';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { getPlayerName } from './playerLabels';
+
+const MAXIMUM_FIELD_WIDTH = 560;
+/** Below this scale, name tags would cover the neighbouring runner. */
+const MINIMUM_NAME_TAG_SCALE = 0.62;
+const NAME_TAG_WIDTH = 84;
+const BATTERS_BOX_OFFSET = 30;
+
+interface RunnerMarkerProps {
+    base: number;
+    name: string;
+    jersey: number | null;
+    scale: number;
+    onPress: (base: number) => void;
+}
+
+function getMarkerPosition(base: number, scale: number): { left: number; top: number } {
+    const { x, y } = BASE_POINTS[base] ?? BASE_POINTS[0];
+    return { left: x * scale - MINIMUM_TOUCH_SIZE / 2, top: y * scale - MINIMUM_TOUCH_SIZE / 2 };
+}
+
+function PlayerDisc({ jersey, isBatter }: { jersey: number | null; isBatter?: boolean }): ReactNode {
+    return (
+        <View style={[styles.disc, { backgroundColor: isBatter ? palette.chalk : palette.amber }]}>
+            {jersey === null ? (
+                <Icon name={isBatter ? 'baseball-bat' : 'run'} size={20} color={palette.navy} />
+            ) : (
+                <Text variant="heading" color={palette.navy} maxFontSizeMultiplier={1}>
+                    {jersey}
+                </Text>
+            )}
+        </View>
+    );
+}
+
+const RunnerMarker = memo(function RunnerMarker({ base, name, jersey, scale, onPress }: RunnerMarkerProps): ReactNode {
+    return (
+        <Touchable
+            aria-label={`${name} on ${formatBase(base)}`}
+            style={[styles.marker, getMarkerPosition(base, scale)]}
+            onPress={() => onPress(base)}
+        >
+            <PlayerDisc jersey={jersey} />
+            {scale >= MINIMUM_NAME_TAG_SCALE && (
+                <View style={styles.nameTagFrame}>
+                    <Text variant="badge" color={palette.navy} numberOfLines={1} maxFontSizeMultiplier={1} style={styles.nameTag}>
+                        {name}
+                    </Text>
+                </View>
+            )}
+        </Touchable>
+    );
+});
+
+/** Takes the space that the controls leave. */
+export function LiveField({ state, onPressRunner }: { state: GameState; onPressRunner: (base: number) => void }): ReactNode {
+    const [width, setWidth] = useState(0);
+    const scale = width / FIELD_SIZE.width;
+    return (
+        <View
+            style={styles.container}
+            onLayout={({ nativeEvent: { layout } }) => {
+                // A screen below the current one reports no size, and would lose its runners until the next layout.
+                if (layout.width === 0) return;
+                setWidth(Math.min(layout.width, (layout.height * FIELD_SIZE.width) / FIELD_SIZE.height, MAXIMUM_FIELD_WIDTH));
+            }}
+        >
+            <View style={styles.diagram}>
+                <FieldDiagram width={width} />
+                {width > 0 && state.status === 'live' && (
+                    <>
+                        <View aria-hidden style={[styles.marker, styles.batter, getMarkerPosition(0, scale)]}>
+                            <PlayerDisc isBatter jersey={findPlayer(state, getBatterId(state))?.jersey ?? null} />
+                        </View>
+                        {state.runners.map(({ base, playerId }) => (
+                            <RunnerMarker
+                                key={base}
+                                base={base}
+                                name={getPlayerName(state, playerId)}
+                                jersey={findPlayer(state, playerId)?.jersey ?? null}
+                                scale={scale}
+                                onPress={onPressRunner}
+                            />
+                        ))}
+                    </>
+                )}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    diagram: { position: 'absolute' },
+    marker: {
+        position: 'absolute',
+        width: MINIMUM_TOUCH_SIZE,
+        height: MINIMUM_TOUCH_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    batter: { marginLeft: BATTERS_BOX_OFFSET },
+    disc: {
+        width: 36,
+        height: 36,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.round,
+        borderWidth: 2,
+        borderColor: palette.white,
+    },
+    nameTagFrame: { position: 'absolute', top: 39, width: NAME_TAG_WIDTH, alignItems: 'center' },
+    nameTag: { paddingHorizontal: 6, borderRadius: 6, overflow: 'hidden', backgroundColor: palette.white },
+});

@@ -1,0 +1,15 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactNode } from 'react';
+import { useIsStaff } from '../../state/teams/TeamContext';
+import { ScorerGate } from '../sync/ScorerGate';
+
+/** Renders `Content` for staff who may score the route's game. Parents go to the game's live view. */
+export function ScorerRoute({ Content }: { Content: ComponentType<{ gameId: string }> }): ReactNode {
+    const { id: gameId } = useLocalSearchParams<{ id: string }>();
+    if (!useIsStaff()) return <Redirect href={`/game/${gameId}`} />;
+    return (
+        <ScorerGate gameId={gameId}>
+            <Content gameId={gameId} />
+        </ScorerGate>
+    );
+}

@@ -1,0 +1,44 @@
+import type { LogEntry } from '@homestand/shared/schemas/playEvent';
+import { createUndoEntry, getUndoTarget, type GameLog } from '@homestand/shared/scoring/gameLog';
+import type { GameState } from '@homestand/shared/scoring/gameState';
+import { REFUSAL_MESSAGES } from '@homestand/shared/scoring/refusals';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useCallback } from 'react';
+import { useToast } from '../../hooks/useToast';
+import { useScorer } from '../../state/game/useScorer';
+
+/** A function is called with the latest state, so the second of two taps within one frame builds on the first. */
+type EntrySource = LogEntry | ((state: GameState, log: GameLog) => LogEntry | null);
+
+export interface Scoring {
+    log: GameLog;
+    recordEntry: (source: EntrySource) => void;
+    undoLastEntry: () => void;
+}
+
+/** Adds the feedback of an entry to `useScorer`: a haptic, or the reason for a refusal. Both functions are stable. */
+export function useScoring(gameId: string): Scoring {
+    const { log, record } = useScorer(gameId);
+    const showToast = useToast();
+
+    const recordEntry = useCallback(
+        async (source: EntrySource) => {
+            impactAsync(ImpactFeedbackStyle.Medium);
+            const result = await record(typeof source === 'function' ? source : () => source);
+            if (result && !result.ok) showToast(REFUSAL_MESSAGES[result.code]);
+        },
+        [record, showToast]
+    );
+
+    const undoLastEntry = useCallback(
+        () =>
+            recordEntry((_state, latestLog) => {
+                // Undoing a correction leaves the last play in place, so nothing else would show it.
+                if (getUndoTarget(latestLog)?.kind === 'correction') showToast('Your last change was undone.');
+                return createUndoEntry(latestLog);
+            }),
+        [recordEntry, showToast]
+    );
+
+    return { log, recordEntry, undoLastEntry };
+}
