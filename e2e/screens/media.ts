@@ -1,0 +1,123 @@
+import { generatePhoto } from '../../packages/api/tests/support/mediaFiles';
+import { createCoach, getDemoAccount } from '../support/accounts';
+import { API_URL } from '../support/addresses';
+import { getButton, getField, getText, openApp, openTab } from '../support/app';
+import { createPhotoFile, pickFiles, UPLOAD_URL } from '../support/media';
+
+async function openDemoAlbum(page, role) {
+    await openApp(page, await getDemoAccount(role), '/media');
+    await getButton(page, /^Opening Cup/).click();
+}
+
+/** Queues three photos. The first is refused and the second never ends, so nothing reaches the demo team. */
+async function startStalledUploads(page) {
+    let uploadCount = 0;
+    await page.route(UPLOAD_URL, (route) => {
+        if (route.request().method() !== 'POST') return route.fallback();
+        uploadCount += 1;
+        if (uploadCount === 1) return route.fulfill({ status: 415, json: { code: 'UNSUPPORTED_MEDIA' } });
+    });
+    await openApp(page, await getDemoAccount('parent'), '/media');
+    await getButton(page, 'Upload').click();
+    await pickFiles(page, Array(3).fill(await createPhotoFile()));
+    await getButton(page, 'Upload 3 items').click();
+    await getButton(page, 'Uploading 1 of 2').waitFor();
+}
+
+/** Reports the album's first two items as processing and failed. */
+function markItemsUnready(page) {
+    return page.route(`${API_URL}/media?albumId=*`, async (route) => {
+        const json = await (await route.fetch()).json();
+        ['processing', 'failed'].forEach((status, index) =>
+            Object.assign(json.items[index], { status, url: null, thumbUrl: null })
+        );
+        await route.fulfill({ json });
+    });
+}
+
+export const screens = [
+    { name: 'albums', open: async (page) => openApp(page, await getDemoAccount('coach'), '/media') },
+    { name: 'empty', open: async (page) => openApp(page, await createCoach(), '/media') },
+    { name: 'uploading', expectsFailedRequests: true, open: startStalledUploads },
+    {
+        name: 'upload-queue',
+        expectsFailedRequests: true,
+        async open(page) {
+            await startStalledUploads(page);
+            await getButton(page, /^Uploading/).click();
+        },
+    },
+    {
+        name: 'new-album',
+        async open(page) {
+            await openApp(page, await getDemoAccount('coach'), '/media');
+            await getButton(page, 'New album').click();
+        },
+    },
+    {
+        name: 'album-processing',
+        async open(page) {
+            await markItemsUnready(page);
+            await openDemoAlbum(page, 'coach');
+        },
+    },
+    {
+        name: 'failed-item',
+        async open(page) {
+            await markItemsUnready(page);
+            await openDemoAlbum(page, 'coach');
+            await getButton(page, /, Failed$/).click();
+        },
+    },
+    {
+        name: 'viewer-parent',
+        async open(page) {
+            await openDemoAlbum(page, 'parent');
+            await getButton(page, 'Photo: Under the lights').click();
+        },
+    },
+    {
+        name: 'viewer-options',
+        async open(page) {
+            await openDemoAlbum(page, 'coach');
+            await getButton(page, 'Photo: Before the first game').click();
+            await getButton(page, 'Options').click();
+        },
+    },
+    {
+        name: 'highlights',
+        async open(page) {
+            await openApp(page, await getDemoAccount('coach'), '/media');
+            await openTab(page, 'Highlights');
+            await getButton(page, /^(Tap for sound|Upload a video)$/).waitFor();
+        },
+    },
+    {
+        name: 'upload-form',
+        async open(page) {
+            await openApp(page, await getDemoAccount('parent'), '/upload');
+            const video = { name: 'hit.mp4', mimeType: 'video/mp4', buffer: await generatePhoto() };
+            await pickFiles(page, [await createPhotoFile(), video, await createPhotoFile(Buffer.alloc(21 * 1024 * 1024))]);
+            await getText(page, /left out/).waitFor();
+            await getField(page, 'Caption').fill('Rally in the fifth');
+        },
+    },
+    {
+        name: 'camera-denied',
+        async open(page) {
+            await page.context().grantPermissions([]);
+            await openApp(page, await getDemoAccount('parent'), '/upload');
+            await getButton(page, 'Take photo').click();
+            await getButton(page, 'Open settings').waitFor();
+        },
+    },
+    {
+        name: 'error',
+        expectsFailedRequests: true,
+        async open(page) {
+            await page.route(`${API_URL}/teams/*/albums`, (route) => route.abort());
+            await openApp(page, await getDemoAccount('coach'), '/media');
+            await getButton(page, 'Try again').waitFor();
+        },
+    },
+];

@@ -1,0 +1,1 @@
+export { AllMediaScreen as default } from '../../../../src/components/media/AllMediaScreen';

@@ -1,0 +1,1 @@
+export { EditMediaScreen as default } from '../../../../../src/components/media/EditMediaScreen';

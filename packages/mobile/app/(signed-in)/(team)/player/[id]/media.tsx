@@ -1,0 +1,1 @@
+export { PlayerMediaScreen as default } from '../../../../../src/components/media/PlayerMediaScreen';

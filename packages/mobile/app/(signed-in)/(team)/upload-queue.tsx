@@ -1,0 +1,1 @@
+export { UploadQueueScreen as default } from '../../../src/components/media/UploadQueueScreen';

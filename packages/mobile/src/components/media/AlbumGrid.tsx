@@ -1,0 +1,119 @@
+import type { Schemas } from '@homestand/shared/api/types';
+import { formatCount } from '@homestand/shared/format/count';
+import { formatInstant } from '@homestand/shared/format/dateTime';
+import { radius, spacing, TABLET_MINIMUM_WIDTH } from '@homestand/shared/theme/tokens';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { useAlbums } from '../../state/media/useAlbums';
+import { useMediaPreview } from '../../state/media/useMedia';
+import { useTeam } from '../../state/teams/TeamContext';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { FloatingButton } from '../common/FloatingButton';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { useScrollProps } from '../common/ScrollContent';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { MediaImage } from './MediaImage';
+import { openUploadForm } from './mediaRoutes';
+import { Thumbnail } from './Thumbnail';
+import { GridCell, gridRowStyle, SkeletonGrid } from './TileGrid';
+
+const COVER_CANDIDATE_COUNT = 3;
+
+interface AlbumTileProps {
+    path: string;
+    title: string;
+    subtitle: string;
+    coverUrl?: string | null;
+}
+
+function AlbumTile({ path, title, subtitle, coverUrl }: AlbumTileProps): ReactNode {
+    return (
+        <Touchable aria-label={`${title}, ${subtitle}`} style={styles.tile} onPress={() => router.push(path)}>
+            <Thumbnail icon="image-album" style={styles.cover}>
+                {coverUrl && <MediaImage url={coverUrl} />}
+            </Thumbnail>
+            <Text variant="bodyStrong" numberOfLines={2}>
+                {title}
+            </Text>
+            <Text variant="caption" isMuted>
+                {subtitle}
+            </Text>
+        </Touchable>
+    );
+}
+
+function useAlbumTiles({ albums, mediaCount }: Schemas['AlbumList']): AlbumTileProps[] {
+    const { timeZone } = useTeam();
+    const latestCoverUrl = useMediaPreview({}, COVER_CANDIDATE_COUNT).data?.items.find(({ thumbUrl }) => thumbUrl)?.thumbUrl;
+    const albumTiles = albums.map((album) => {
+        const date = formatInstant(album.createdAt, timeZone, { month: 'short', day: 'numeric' });
+        return { ...album, path: `/album/${album.id}`, subtitle: `${date} · ${formatCount(album.mediaCount, 'item')}` };
+    });
+    const allTile = {
+        path: '/album/all',
+        title: 'Everything',
+        subtitle: formatCount(mediaCount, 'item'),
+        coverUrl: latestCoverUrl,
+    };
+    return mediaCount > 0 ? [allTile, ...albumTiles] : albumTiles;
+}
+
+function AlbumTiles({
+    albumList,
+    columnCount,
+    onNewAlbum,
+}: AlbumGridProps & { albumList: Schemas['AlbumList']; columnCount: number }): ReactNode {
+    const tiles = useAlbumTiles(albumList);
+    const { contentContainerStyle, ...scrollProps } = useScrollProps({ hasFloatingButton: tiles.length > 0 });
+    return (
+        <>
+            <FlatList
+                {...scrollProps}
+                key={columnCount}
+                data={tiles}
+                numColumns={columnCount}
+                contentContainerStyle={[contentContainerStyle, styles.content]}
+                columnWrapperStyle={gridRowStyle}
+                keyExtractor={({ path }) => path}
+                renderItem={({ item }) => (
+                    <GridCell columnCount={columnCount}>
+                        <AlbumTile {...item} />
+                    </GridCell>
+                )}
+                ListEmptyComponent={
+                    <EmptyState
+                        icon="image-multiple-outline"
+                        title="Share the first photo"
+                        message="Photos and videos you add here go to the team’s coaches and families."
+                    >
+                        <Button label="Upload" icon="camera-plus" variant="accent" onPress={() => openUploadForm()} />
+                        <Button label="Create an album" variant="outline" onPress={onNewAlbum} />
+                    </EmptyState>
+                }
+            />
+            {tiles.length > 0 && <FloatingButton label="Upload" icon="camera-plus" onPress={() => openUploadForm()} />}
+        </>
+    );
+}
+
+interface AlbumGridProps {
+    onNewAlbum: () => void;
+}
+
+export function AlbumGrid({ onNewAlbum }: AlbumGridProps): ReactNode {
+    const columnCount = useWindowDimensions().width >= TABLET_MINIMUM_WIDTH ? 3 : 2;
+    return (
+        <QueryBoundary query={useAlbums()} skeleton={<SkeletonGrid columnCount={columnCount} rowCount={3} />}>
+            {(albumList) => <AlbumTiles albumList={albumList} columnCount={columnCount} onNewAlbum={onNewAlbum} />}
+        </QueryBoundary>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { paddingTop: 0 },
+    tile: { marginBottom: spacing.sm },
+    cover: { marginBottom: 6, borderRadius: radius.card },
+});

@@ -1,0 +1,14 @@
+import { formatCount } from '@homestand/shared/format/count';
+import type { ReactNode } from 'react';
+import { useAlbums } from '../../state/media/useAlbums';
+import { Screen } from '../common/Screen';
+import { MediaGrid } from './MediaGrid';
+
+export function AllMediaScreen(): ReactNode {
+    const albumList = useAlbums().data;
+    return (
+        <Screen title="Everything" subtitle={albumList && formatCount(albumList.mediaCount, 'item')} hasBackButton>
+            <MediaGrid filter={{}} />
+        </Screen>
+    );
+}

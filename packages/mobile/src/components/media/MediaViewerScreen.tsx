@@ -1,0 +1,151 @@
+import { hasErrorCode } from '@homestand/shared/api/client';
+import type { Schemas } from '@homestand/shared/api/types';
+import { palette, spacing } from '@homestand/shared/theme/tokens';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
+import { useAlbum } from '../../state/media/useAlbums';
+import { useMediaItem, useMediaList } from '../../state/media/useMedia';
+import { darkTheme } from '../../styles/theme';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { IconButton } from '../common/IconButton';
+import { Skeleton } from '../common/LoadingState';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { Screen } from '../common/Screen';
+import { navigateBack } from '../common/ScreenHeader';
+import { MediaActions } from './MediaActions';
+import { MediaCaption } from './MediaCaption';
+import { MediaPager } from './MediaPager';
+import { KIND_NAMES } from './mediaText';
+import { useMediaFilterParams } from './useMediaFilterParams';
+import { ViewerPage } from './ViewerPage';
+
+const DETAILS_HEIGHT = 104;
+
+type Media = Schemas['Media'];
+
+interface ViewerProps {
+    items: Media[];
+    media: Media;
+    onSelect: (id: string) => void;
+    onEndReached: () => void;
+}
+
+function Viewer({ items, media, onSelect, onEndReached }: ViewerProps): ReactNode {
+    const [zoomedId, setZoomedId] = useState<string | null>(null);
+    const album = useAlbum(media.albumId);
+    const index = items.indexOf(media);
+    const [previous, next] = [items[index - 1], items[index + 1]];
+
+    function selectMedia(target: Media | undefined): void {
+        setZoomedId(null);
+        if (target) onSelect(target.id);
+        else navigateBack();
+    }
+
+    return (
+        <Screen
+            title={KIND_NAMES[media.kind]}
+            subtitle={album?.title}
+            hasBackButton
+            headerRight={<MediaActions media={media} onDelete={() => selectMedia(next ?? previous)} />}
+        >
+            <MediaPager
+                aria-label="Photos and videos"
+                horizontal
+                items={items}
+                index={index}
+                scrollEnabled={zoomedId !== media.id}
+                onSwipe={selectMedia}
+                onEndReached={onEndReached}
+                renderPage={(item, isCurrent, size) => (
+                    <ViewerPage
+                        media={item}
+                        isCurrent={isCurrent}
+                        size={size}
+                        isZoomed={zoomedId === item.id}
+                        onZoomChange={(isZoomed) => setZoomedId(isZoomed ? item.id : null)}
+                    />
+                )}
+            />
+            <View style={styles.detailsSpace} />
+            <View style={styles.details}>
+                <MediaCaption media={media} />
+                <IconButton
+                    icon="chevron-left"
+                    label="Previous"
+                    color={palette.white}
+                    disabled={!previous}
+                    onPress={() => selectMedia(previous)}
+                />
+                <IconButton
+                    icon="chevron-right"
+                    label="Next"
+                    color={palette.white}
+                    disabled={!next}
+                    onPress={() => selectMedia(next)}
+                />
+            </View>
+        </Screen>
+    );
+}
+
+/** Swipes through the list that opened it. An item outside the loaded pages, as from an old notification, shows alone. */
+function ViewerLoader(): ReactNode {
+    const [currentId, setCurrentId] = useState(useLocalSearchParams<{ id: string }>().id);
+    const listQuery = useMediaList(useMediaFilterParams());
+    const listedMedia = listQuery.data?.find(({ id }) => id === currentId);
+    const itemQuery = useMediaItem(currentId, !listQuery.isPending && !listedMedia);
+    const isDeleted = hasErrorCode(itemQuery.error, 'NOT_FOUND');
+    const media = listedMedia ?? (isDeleted ? undefined : itemQuery.data);
+
+    if (media) {
+        const items = (listedMedia && listQuery.data) ?? [media];
+        return <Viewer items={items} media={media} onSelect={setCurrentId} onEndReached={listQuery.loadNextPage} />;
+    }
+    return (
+        <Screen title="Media" hasBackButton>
+            {isDeleted ? (
+                <EmptyState
+                    icon="image-off-outline"
+                    title="This was deleted"
+                    message="A coach or the person who added it took it down."
+                >
+                    <Button label="Go back" onPress={navigateBack} />
+                </EmptyState>
+            ) : (
+                <QueryBoundary query={itemQuery} skeleton={<Skeleton flex={1} />}>
+                    {() => null}
+                </QueryBoundary>
+            )}
+        </Screen>
+    );
+}
+
+export function MediaViewerScreen(): ReactNode {
+    return (
+        <ThemeProvider theme={darkTheme}>
+            <ViewerLoader />
+        </ThemeProvider>
+    );
+}
+
+const styles = StyleSheet.create({
+    // A long caption overlaps the picture instead of resizing the pager in the middle of a swipe.
+    detailsSpace: { height: DETAILS_HEIGHT },
+    details: {
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        bottom: 0,
+        minHeight: DETAILS_HEIGHT,
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingVertical: spacing.sm,
+        paddingLeft: spacing.lg,
+        paddingRight: spacing.xs,
+        backgroundColor: palette.scoreboard,
+    },
+});
