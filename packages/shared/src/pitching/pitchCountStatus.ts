@@ -11,6 +11,8 @@ const WARNING_OUT_COUNT = 2;
 export interface PitchCountStatus {
     /** The day's total against the limit: "42 of 75" or "2.1 of 6 innings". */
     label: string;
+    /** The share of that limit used, from 0 to 1. Null without a limit. */
+    usedFraction: number | null;
     warning: string | null;
     /** True if the rules do not allow another batter. */
     isAtLimit: boolean;
@@ -40,6 +42,12 @@ function formatLabel({ limits, dayTotal, remainingOutCount }: PitchAvailability)
     return remainingOutCount === 0
         ? `${inningsPitched} innings`
         : `${inningsPitched} of ${formatOutsAsInnings(dayTotal.outs + remainingOutCount)}`;
+}
+
+function computeUsedFraction({ limits, dayTotal, remainingOutCount }: PitchAvailability): number | null {
+    if (limits.dailyPitchLimit !== null) return Math.min(1, dayTotal.pitchCount / limits.dailyPitchLimit);
+    if (remainingOutCount === null) return null;
+    return remainingOutCount === 0 ? 1 : dayTotal.outs / (dayTotal.outs + remainingOutCount);
 }
 
 /** Lists the limits and thresholds that are close enough to warn about, nearest first. */
@@ -100,5 +108,10 @@ function findWarning(pitcher: CurrentPitcher, availability: PitchAvailability): 
 
 export function getPitchCountStatus(pitcher: CurrentPitcher, date: string): PitchCountStatus {
     const availability = computeAvailability(pitcher.limits, pitcher.outings, date);
-    return { label: formatLabel(availability), warning: findWarning(pitcher, availability), isAtLimit: !availability.canPitch };
+    return {
+        label: formatLabel(availability),
+        usedFraction: computeUsedFraction(availability),
+        warning: findWarning(pitcher, availability),
+        isAtLimit: !availability.canPitch,
+    };
 }
