@@ -36,11 +36,8 @@ interface ApiClientOptions {
     onSettled?: (error: RequestError | null) => void;
 }
 
-/** The timer keeps running after the headers arrive, so that a stalled body also times out. */
 function fetchWithTimeout(request: Request): Promise<Response> {
-    const abortController = new AbortController();
-    setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
-    return fetch(request, { signal: abortController.signal });
+    return fetch(request, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
 }
 
 /** A response without the API's error body came from a proxy or a captive portal, so it counts as unreachable. */

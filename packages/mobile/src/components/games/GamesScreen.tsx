@@ -1,0 +1,77 @@
+import { spacing } from '@homestand/shared/theme/tokens';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useGameSchedule, type GameSchedule } from '../../state/games/useGameSchedule';
+import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
+import { Button } from '../common/Button';
+import { CardList } from '../common/CardList';
+import { EmptyState } from '../common/EmptyState';
+import { FloatingButton } from '../common/FloatingButton';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { Screen } from '../common/Screen';
+import { HeaderButton } from '../common/ScreenHeader';
+import { ScrollContent } from '../common/ScrollContent';
+import { GameRow } from './GameRow';
+import { LiveBanner } from './LiveBanner';
+
+/** Later games are listed after the results, so that a full schedule does not push the results out of view. */
+const NEXT_GAME_COUNT = 2;
+
+const openNewGame = (): void => router.push('/event/new?type=game');
+
+function GameList({ live, upcoming, past }: GameSchedule): ReactNode {
+    const isStaff = useIsStaff();
+    if (live.length + upcoming.length + past.length === 0) {
+        const message = isStaff
+            ? 'Add a game, then score it pitch by pitch. It works without a signal.'
+            : 'Live scores and box scores show up here.';
+        return (
+            <ScrollContent>
+                <EmptyState title="No games yet" message={message}>
+                    {isStaff && <Button label="New game" icon="plus" onPress={openNewGame} />}
+                </EmptyState>
+            </ScrollContent>
+        );
+    }
+    const banners = live.map((liveGame) => (
+        <View key={liveGame.id} style={styles.banner}>
+            <LiveBanner {...liveGame} />
+        </View>
+    ));
+    return (
+        <>
+            <CardList
+                ListHeaderComponent={<>{banners}</>}
+                sections={[
+                    { title: 'Next', data: upcoming.slice(0, NEXT_GAME_COUNT) },
+                    { title: 'Results', data: past },
+                    { title: 'Later', data: upcoming.slice(NEXT_GAME_COUNT) },
+                ]}
+                hasFloatingButton={isStaff}
+                renderRow={(scheduledGame) => <GameRow {...scheduledGame} />}
+            />
+            {isStaff && <FloatingButton label="New game" onPress={openNewGame} />}
+        </>
+    );
+}
+
+export function GamesScreen(): ReactNode {
+    const team = useTeam();
+    const isStaff = useIsStaff();
+    return (
+        <Screen
+            title="Games"
+            subtitle={`${team.name} · ${team.seasonName}`}
+            headerRight={
+                isStaff && <HeaderButton icon="link-variant" label="Watch links" onPress={() => router.push('/watch-links')} />
+            }
+        >
+            <QueryBoundary query={useGameSchedule()}>{(schedule) => <GameList {...schedule} />}</QueryBoundary>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    banner: { marginBottom: spacing.md },
+});
