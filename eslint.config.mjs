@@ -6,7 +6,7 @@ import globals from 'globals';
 import typescriptEslint from 'typescript-eslint';
 
 const SOURCE_FILES = ['packages/*/src/**/*.{ts,tsx}', 'packages/mobile/app/**/*.tsx', 'packages/mobile/index.ts'];
-const TEST_FILES = ['**/__tests__/**', '**/tests/**', 'e2e/**'];
+const TEST_FILES = ['**/__tests__/**', '**/tests/**', 'e2e/**', 'benchmarks/**'];
 
 const IMPORT_ZONES = [
     { target: 'packages/shared', from: 'packages', except: ['./shared'] },

@@ -1,14 +1,10 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { expect } from '@playwright/test';
+import { PHONE_VIEWPORTS } from './viewports';
 
 const SCREENS_DIRECTORY = path.join(__dirname, '../screens');
 const ANIMATION_DURATION_MS = 400;
-
-export const PHONE_VIEWPORTS = [
-    { width: 360, height: 640 },
-    { width: 390, height: 844 },
-];
 
 /**
  * Every screen and state, for the screenshots and the accessibility tests. Each file in e2e/screens exports `screens`:
