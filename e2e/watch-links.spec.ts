@@ -1,0 +1,74 @@
+import { callApi, createCoach, createEvent, createParent } from './support/accounts';
+import { expect, getButton, getText, openApp, test } from './support/app';
+import { createScoredGame } from './support/games';
+import { getScoreboard } from './support/scoring';
+import { controlSockets, createGameLink } from './support/watchLinks';
+
+test.describe.configure({ mode: 'parallel' });
+
+async function createLiveGame() {
+    const coach = await createCoach({ playerCount: 9 });
+    const { event } = await createScoredGame(coach, { shouldStop: (_state, eventCount) => eventCount >= 30 });
+    return { coach, event, link: await createGameLink(coach, event.id) };
+}
+
+test('a team link made in the app shows the next game', async ({ page, createPage }) => {
+    const coach = await createCoach();
+    await createEvent(coach, { opponent: 'Comets' });
+    await openApp(page, coach, '/watch-links');
+    await getButton(page, 'Create a link').click();
+    await getButton(page, 'Create link').click();
+    await getButton(page, 'Copy').click();
+    await getText(page, 'Link copied.').waitFor();
+
+    const spectator = await createPage();
+    await spectator.goto(await page.evaluate(() => navigator.clipboard.readText()));
+    await expect(getText(spectator, 'vs Comets')).toBeVisible();
+});
+
+test('revoking a link turns an open page into “Link expired”', async ({ page, createPage }) => {
+    const { coach, link } = await createLiveGame();
+    const spectator = await createPage();
+    await spectator.goto(link.url);
+    await getScoreboard(spectator).waitFor();
+
+    await openApp(page, coach, '/watch-links');
+    await getButton(page, 'Revoke').click();
+    await getButton(page, 'Revoke link').click();
+
+    await expect(getText(spectator, 'Link expired')).toBeVisible();
+    await expect(getScoreboard(spectator)).toHaveCount(0);
+});
+
+test('expiry turns an open page into “Link expired”', async ({ page }) => {
+    const { coach, event } = await createLiveGame();
+    const expiresAt = new Date(Date.now() + 12_000).toISOString();
+    const link = await callApi(coach, 'POST', `${coach.teamPath}/watch-links`, { gameId: event.id, expiresAt });
+    await page.goto(link.url);
+    await getScoreboard(page).waitFor();
+
+    await expect(getText(page, 'Link expired')).toBeVisible();
+});
+
+const VIEWERS = {
+    'a spectator': (page, { link }) => page.goto(link.url),
+    'a member': async (page, { coach, event }) => openApp(page, await createParent(coach), `/game/${event.id}`),
+};
+
+for (const [viewerName, openGame] of Object.entries(VIEWERS)) {
+    test(`${viewerName} sees “Reconnecting”, then after 60 s the end, and can try again`, async ({ page }) => {
+        await page.clock.install();
+        const setOnline = await controlSockets(page);
+        await openGame(page, await createLiveGame());
+        await getText(page, /1 watching/).waitFor();
+
+        await setOnline(false);
+        await expect(getText(page, 'Reconnecting')).toBeVisible();
+        await page.clock.fastForward(60_000);
+        await expect(getText(page, /^Stream ended/)).toBeVisible();
+
+        await setOnline(true);
+        await getButton(page, 'Try again').click();
+        await expect(getText(page, /^(Stream ended|Reconnecting)/)).toHaveCount(0);
+    });
+}
