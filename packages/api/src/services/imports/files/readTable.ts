@@ -1,0 +1,108 @@
+import Papa from 'papaparse';
+import { ApiError } from '../../../errors';
+import { assertRowCount } from '../importErrors';
+import { decodeText } from './decodeText';
+import { readWorkbook } from './readWorkbook';
+
+const ZIP_SIGNATURE = 'PK\x03\x04';
+const MAX_HEADER_INDEX = 30;
+const MAX_COLUMN_COUNT = 300;
+/** Longer than any field allows, and short enough to bound the patterns that read a cell. */
+const MAX_CELL_LENGTH = 2100;
+/** The apostrophe that an export puts before a cell that could run as a formula. */
+const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@])/;
+
+export interface TableLayout<Field extends string> {
+    name: string;
+    /** Each field's headers as `normalizeKey` returns them. An earlier header has priority. */
+    headers: Record<Field, readonly string[]>;
+    /** Fields in which line breaks and runs of spaces stay. */
+    freeTextFields: readonly NoInfer<Field>[];
+    /** A header row has at least one of these. */
+    keyFields: readonly NoInfer<Field>[];
+}
+
+/** A field whose column is missing is empty. */
+export type TableRow<Field extends string> = Record<Field, string> & { rowNumber: number };
+
+/** Reduces a header or a keyword to lowercase letters, digits and `#`: "Jersey No." becomes "jerseyno". */
+export function normalizeKey(text: string): string {
+    return text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/[^\p{L}\p{N}#]/gu, '');
+}
+
+/** Removes invisible characters, turns each kind of space into a plain one, and trims. Line breaks stay. */
+export function cleanText(text: string, maxLength: number = MAX_CELL_LENGTH): string {
+    return text
+        .slice(0, maxLength)
+        .normalize()
+        .replace(/[\u200B\u2060\uFEFF\p{Surrogate}]|(?![\n\t])\p{Cc}/gu, '')
+        .replace(/[^\S\n]/g, ' ')
+        .trim();
+}
+
+function parseDelimitedText(text: string): string[][] {
+    // Empty lines mislead the delimiter guess, but the row numbers need them.
+    const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: true }).meta;
+    const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter });
+    const quoteError = errors.find(({ code }) => code === 'MissingQuotes');
+    if (quoteError) {
+        const rowNumber = (quoteError.row ?? 0) + 1;
+        throw new ApiError(422, 'IMPORT_UNCLOSED_QUOTE', `rowNumber=${rowNumber} has an unclosed quote`, { rowNumber });
+    }
+    return data;
+}
+
+function findColumns<Field extends string>(cells: string[], { headers }: TableLayout<Field>): Map<Field, number> {
+    const keys = cells.slice(0, MAX_COLUMN_COUNT).map((cell) =>
+        normalizeKey(
+            cleanText(cell)
+                .normalize('NFKC')
+                .replace(/[([].*[)\]]/, '')
+        )
+    );
+    const columns = new Map<Field, number>();
+    for (const field of Object.keys(headers) as Field[]) {
+        const header = headers[field].find((candidate) => keys.includes(candidate));
+        if (header) columns.set(field, keys.indexOf(header));
+    }
+    return columns;
+}
+
+/** The header is the first of the rows with the most known columns, so a title above it is ignored. */
+function readSheetRows<Field extends string>(sheet: string[][], layout: TableLayout<Field>): TableRow<Field>[] | null {
+    const [header] = sheet
+        .slice(0, MAX_HEADER_INDEX)
+        .map((cells, index) => ({ index, columns: findColumns(cells, layout) }))
+        .filter(({ columns }) => layout.keyFields.some((field) => columns.has(field)))
+        .sort((first, second) => second.columns.size - first.columns.size);
+    if (!header) return null;
+
+    const headerText = sheet[header.index]?.join();
+    const isDataRow = (cells: string[], index: number): boolean =>
+        index > header.index && cells.some((cell) => cell.trim() !== '') && cells.join() !== headerText;
+    const dataRows = sheet.flatMap((cells, index) => (isDataRow(cells, index) ? [{ cells, rowNumber: index + 1 }] : []));
+    assertRowCount(dataRows.length);
+
+    return dataRows.map(({ cells, rowNumber }) => {
+        const values = (Object.keys(layout.headers) as Field[]).map((field) => {
+            const cell = cells[header.columns.get(field) ?? -1] ?? '';
+            const text = cleanText(cell).replace(FORMULA_ESCAPE_PATTERN, '');
+            return [field, layout.freeTextFields.includes(field) ? text : text.replace(/\s+/g, ' ')];
+        });
+        return { ...Object.fromEntries(values), rowNumber };
+    });
+}
+
+/** Reads delimited text, or the first sheet of an XLSX workbook that has the layout's columns. */
+export async function readTable<Field extends string>(file: Buffer, layout: TableLayout<Field>): Promise<TableRow<Field>[]> {
+    const isWorkbook = file.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
+    const sheets = isWorkbook ? await readWorkbook(file) : [parseDelimitedText(decodeText(file))];
+    for (const sheet of sheets) {
+        const rows = readSheetRows(sheet, layout);
+        if (rows) return rows;
+    }
+    throw new ApiError(422, 'IMPORT_NO_HEADER', `file has no ${layout.name} header with any of: ${layout.keyFields.join(', ')}`);
+}

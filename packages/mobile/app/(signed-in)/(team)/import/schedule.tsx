@@ -1,0 +1,1 @@
+export { ScheduleImportScreen as default } from '../../../../src/components/imports/ScheduleImportScreen';

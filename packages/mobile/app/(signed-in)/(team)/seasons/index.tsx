@@ -1,0 +1,1 @@
+export { SeasonsScreen as default } from '../../../../src/components/seasons/SeasonsScreen';

@@ -1,0 +1,105 @@
+import type { Schemas } from '@homestand/shared/api/types';
+import { formatPlayerName } from '@homestand/shared/format/playerName';
+import { newSeasonInputSchema } from '@homestand/shared/schemas/season';
+import { useField } from 'formik';
+import { DateTime } from 'luxon';
+import type { ReactNode } from 'react';
+import { useToast } from '../../hooks/useToast';
+import { usePlayers } from '../../state/roster/usePlayers';
+import { useStartSeason } from '../../state/seasons/useSeasons';
+import { useTeam } from '../../state/teams/TeamContext';
+import { RowCard } from '../common/Card';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { Screen } from '../common/Screen';
+import { navigateBack } from '../common/ScreenHeader';
+import { SectionHeader } from '../common/SectionHeader';
+import { SwitchRow } from '../common/SwitchRow';
+import { Text } from '../common/Text';
+import { Form } from '../forms/Form';
+import { FormScreen } from '../forms/FormScreen';
+import { SeasonFields } from './SeasonFields';
+
+const DEFAULT_LENGTH_MONTHS = 4;
+
+type Player = Schemas['Player'];
+
+function ReturningPlayers({ title, hint, players }: { title: string; hint: string; players: Player[] }): ReactNode {
+    const [{ value: playerIds }, , { setValue }] = useField<string[]>('returningPlayerIds');
+    if (players.length === 0) return null;
+    return (
+        <>
+            <SectionHeader title={title} />
+            <Text variant="caption" isMuted>
+                {hint}
+            </Text>
+            <RowCard>
+                {players.map((player) => (
+                    <SwitchRow
+                        key={player.id}
+                        title={`#${player.jersey} ${formatPlayerName(player)}`}
+                        value={playerIds.includes(player.id)}
+                        onChange={(isReturning) =>
+                            setValue(isReturning ? [...playerIds, player.id] : playerIds.filter((id) => id !== player.id))
+                        }
+                    />
+                ))}
+            </RowCard>
+        </>
+    );
+}
+
+function NewSeasonForm({ players }: { players: Player[] }): ReactNode {
+    const team = useTeam();
+    const startSeason = useStartSeason();
+    const showToast = useToast();
+    const today = DateTime.now().setZone(team.timeZone);
+    const activePlayers = players.filter(({ archived }) => !archived);
+
+    async function submitSeason(input: Schemas['NewSeasonInput']): Promise<void> {
+        const { name } = await startSeason.mutateAsync(input);
+        showToast(`${name} is now the current season.`);
+        navigateBack();
+    }
+
+    return (
+        <Form
+            initialValues={{
+                name: '',
+                startDate: today.toISODate(),
+                endDate: today.plus({ months: DEFAULT_LENGTH_MONTHS }).toISODate(),
+                returningPlayerIds: activePlayers.map(({ id }) => id),
+            }}
+            schema={newSeasonInputSchema}
+            errorMessages={{
+                DUPLICATE_JERSEY: ({ playerName, otherPlayerName, jersey }) =>
+                    `${playerName} and ${otherPlayerName} both wear #${jersey}. Pick one now, and restore the other with a new number.`,
+                TOO_MANY_SEASONS: 'This team has as many seasons as it can hold.',
+            }}
+            onSubmit={submitSeason}
+        >
+            <FormScreen title="New season" subtitle={team.name} submitLabel="Start season">
+                <SeasonFields />
+                <ReturningPlayers
+                    title="Who’s coming back?"
+                    hint={`Anyone you switch off is archived. Their stats and the ${team.seasonName} schedule stay.`}
+                    players={activePlayers}
+                />
+                <ReturningPlayers
+                    title="Archived players"
+                    hint="Switch on anyone who is rejoining the team."
+                    players={players.filter(({ archived }) => archived)}
+                />
+            </FormScreen>
+        </Form>
+    );
+}
+
+export function NewSeasonScreen(): ReactNode {
+    const playersQuery = usePlayers();
+    if (playersQuery.data) return <NewSeasonForm players={playersQuery.data} />;
+    return (
+        <Screen title="New season" hasBackButton>
+            <QueryBoundary query={playersQuery}>{() => null}</QueryBoundary>
+        </Screen>
+    );
+}

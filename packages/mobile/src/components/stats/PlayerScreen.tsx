@@ -1,0 +1,60 @@
+import type { Schemas } from '@homestand/shared/api/types';
+import { formatPlayerName } from '@homestand/shared/format/playerName';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { usePlayers } from '../../state/roster/usePlayers';
+import { usePlayerStats } from '../../state/stats/useStats';
+import { useTeam } from '../../state/teams/TeamContext';
+import { EmptyState } from '../common/EmptyState';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { Screen } from '../common/Screen';
+import { ScrollContent } from '../common/ScrollContent';
+import { PlayerMediaSection } from '../media/PlayerMediaSection';
+import { PlayerPitchingCard } from '../pitching/PlayerPitchingCard';
+import { PlayerProfileCard } from './PlayerProfileCard';
+import { PlayerStatsSection } from './PlayerStatsSection';
+import { ALL_SEASONS, SeasonFilter } from './SeasonFilter';
+import { StatsSkeleton } from './StatsSkeleton';
+
+function PlayerPage({ player, initialSeason }: { player: Schemas['Player']; initialSeason?: string }): ReactNode {
+    const team = useTeam();
+    const [season, setSeason] = useState(initialSeason ?? (player.archived ? ALL_SEASONS : team.seasonId));
+    const statsQuery = usePlayerStats(player.id);
+    return (
+        <Screen
+            hasBackButton
+            title={formatPlayerName(player)}
+            subtitle={player.archived ? `Archived · ${team.name}` : team.name}
+            headerRight={<SeasonFilter value={season} onChange={setSeason} />}
+        >
+            <ScrollContent>
+                <PlayerProfileCard player={player} />
+                <QueryBoundary query={statsQuery} skeleton={<StatsSkeleton />}>
+                    {(stats) => <PlayerStatsSection stats={stats} season={season} />}
+                </QueryBoundary>
+                {!player.archived && <PlayerPitchingCard player={player} />}
+                <PlayerMediaSection playerId={player.id} />
+            </ScrollContent>
+        </Screen>
+    );
+}
+
+export function PlayerScreen(): ReactNode {
+    const { id, season } = useLocalSearchParams<{ id: string; season?: string }>();
+    const playersQuery = usePlayers();
+    const player = playersQuery.data?.find((candidate) => candidate.id === id);
+    if (player) return <PlayerPage player={player} initialSeason={season} />;
+    return (
+        <Screen title="Player" hasBackButton>
+            <QueryBoundary query={playersQuery} skeleton={<StatsSkeleton />}>
+                {() => (
+                    <EmptyState
+                        icon="account-question"
+                        title="Player not found"
+                        message="Go back and pick someone from the roster."
+                    />
+                )}
+            </QueryBoundary>
+        </Screen>
+    );
+}
