@@ -25,7 +25,7 @@ export function formatDestination(location: LocationFields): string {
 
 /** Returns the ZIP code or the "Town ST" that ends a US address, or an empty string. */
 export function extractTown(address: string): string {
-    const zipCode = address.match(/(?:^|[\s,])(\d{5})(?:-\d{4})?\s*$/)?.[1];
+    const zipCode = address.match(/[\s,](\d{5})(?:-\d{4})?\s*$/)?.[1];
     return (
         zipCode ??
         address
