@@ -10,7 +10,7 @@ ALTER TABLE events
     ADD COLUMN cancellation_reason text NOT NULL DEFAULT '',
     -- The calendar feed's SEQUENCE and DTSTAMP.
     ADD COLUMN calendar_sequence integer NOT NULL DEFAULT 0,
-    ADD COLUMN updated_at timestamptz NOT NULL DEFAULT now(),
+    ADD COLUMN calendar_stamp timestamptz NOT NULL DEFAULT now(),
     ADD COLUMN rsvp_reminded_at timestamptz;
 
 -- An answer is for either a player or a member.

@@ -50,8 +50,8 @@ function convertToCalendarEvent(event: FeedEvent, team: { name: string; timeZone
     return {
         id: `${event.id}@homestand`,
         sequence: event.calendarSequence,
-        stamp: new Date(event.updatedAt),
-        lastModified: new Date(event.updatedAt),
+        stamp: new Date(event.calendarStamp),
+        lastModified: new Date(event.calendarStamp),
         start: new Date(event.start),
         end: new Date(event.end),
         // Some calendars ignore STATUS in a subscription, so the summary says it too.

@@ -99,7 +99,7 @@ export async function setCancellation(
                 status: isCancelled ? 'cancelled' : UNCANCELLED_STATUS,
                 cancellationReason: isCancelled ? reason : '',
                 calendarSequence: expression('calendarSequence', '+', 1),
-                updatedAt: dependencies.clock.now().toISOString(),
+                calendarStamp: dependencies.clock.now().toISOString(),
             }))
             .where('id', 'in', ids)
             .execute();

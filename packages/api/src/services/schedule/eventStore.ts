@@ -124,7 +124,7 @@ export async function rewriteEvents(
                 seasonId: expression.ref('excluded.seasonId'),
                 competitionId: expression.ref('excluded.competitionId'),
                 notes: expression.ref('excluded.notes'),
-                updatedAt: expression.ref('excluded.updatedAt'),
+                calendarStamp: expression.ref('excluded.calendarStamp'),
                 calendarSequence: expression('events.calendarSequence', '+', 1),
             }))
         )
