@@ -120,6 +120,7 @@ describe('broadcasts', () => {
         await first.append(3, 5).expect(201);
         expect(context.realtime.listPayloads(`game:${gameId}`, 'play:new').at(-1)).toEqual({
             gameId,
+            deviceId: first.deviceId,
             afterSeq: 3,
             previousId: SAMPLE_EVENTS[2].id,
             events: SAMPLE_EVENTS.slice(3, 5),

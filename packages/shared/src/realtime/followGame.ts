@@ -63,7 +63,7 @@ export function followGame(socket: ClientSocket, gameId: string, follower: GameF
 
         const events = applyLogSuffix(knownEvents, plays);
         if (!containsCursor(knownEvents, getLogCursor(events))) follower.onEvents(events);
-        if (lock) setLock({ ...lock, remainingMs: SCORER_LOCK_TIMEOUT_MS });
+        if (lock && lock.deviceId === plays.deviceId) setLock({ ...lock, remainingMs: SCORER_LOCK_TIMEOUT_MS });
     }
 
     function handleViewers(payload: ServerEventPayload<'viewers'>): void {

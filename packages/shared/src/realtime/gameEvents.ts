@@ -11,6 +11,8 @@ export interface ScorerLock {
 
 export interface NewPlays extends LogCursor, LogSuffix {
     gameId: string;
+    /** The device that wrote the events, and so renewed its lock. */
+    deviceId: string;
 }
 
 /** `lock` is always null for a spectator. */

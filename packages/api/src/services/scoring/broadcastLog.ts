@@ -4,11 +4,11 @@ import type { Dependencies } from '../../dependencies';
 import type { LogWrite } from './writeLog';
 
 /** Call it after the commit. A plain pitch costs one broadcast. */
-export function broadcastLogWrite({ realtime }: Dependencies, { game, nextLog, now }: LogWrite): void {
+export function broadcastLogWrite({ realtime }: Dependencies, { game, nextLog, scorer, now }: LogWrite): void {
     const { teamId, gameId, log } = game;
     const cursor = getLogCursor(nextLog.events, countCommonEvents(log.events, nextLog.events));
     const newEvents = nextLog.events.slice(cursor.afterSeq);
-    realtime.emit(`game:${gameId}`, 'play:new', { gameId, ...cursor, events: newEvents });
+    realtime.emit(`game:${gameId}`, 'play:new', { gameId, deviceId: scorer.deviceId, ...cursor, events: newEvents });
 
     const isReplacement = cursor.afterSeq < log.events.length;
     if (isReplacement || newEvents.some(({ kind }) => kind !== 'pitch')) {

@@ -14,7 +14,7 @@ const MAXIMUM_FONT_SCALE = 1.3;
 
 function describeQueue(game: LocalGame | undefined, isServerReachable: boolean): { label: string; icon: IconName; color: string } {
     const unsentCount = game ? countUnsentEvents(game) : 0;
-    if (!game || unsentCount === 0) return { label: 'Saved', icon: 'cloud-check-outline', color: palette.mutedOnNavy };
+    if (!game || unsentCount === 0) return { label: 'Saved', icon: 'cloud-check', color: palette.ballLight };
     if (game.hasStorageError) return { label: `${unsentCount} not saved`, icon: 'alert', color: palette.strikeLight };
     if (game.failureCode || !isServerReachable)
         return { label: `${unsentCount} waiting`, icon: 'cloud-off-outline', color: palette.outLight };
@@ -34,7 +34,7 @@ export function SyncBadge({ gameId }: { gameId: string }): ReactNode {
     return (
         <View style={styles.badge}>
             <Icon name={icon} size={16} color={color} />
-            <Text variant="caption" color={color} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
+            <Text variant="caption" color={palette.mutedOnNavy} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
                 {label}
             </Text>
             {isConnected && otherViewerCount > 0 && (

@@ -34,3 +34,14 @@ export function mergeGames({ eventIds, fetchedGames, scoreUpdates, localGames }:
         (gameId) => selectNewestGame(fetchedGamesById.get(gameId), scoreUpdates[gameId], localGames[gameId]) ?? []
     );
 }
+
+/** Changes with every play except a plain pitch, and when the server acknowledges that play. */
+function getRowVersion({ log, acknowledgedSeq }: LocalGame): string {
+    const lastPlay = log.events.findLast(({ kind }) => kind !== 'pitch');
+    return lastPlay ? `${lastPlay.id}:${lastPlay.seq <= acknowledgedSeq}` : '';
+}
+
+/** Lists do not show the count, so a plain pitch need not render them again. */
+export function haveSameRows(first: GameSources['localGames'], second: GameSources['localGames']): boolean {
+    return Object.values(first).map(getRowVersion).join() === Object.values(second).map(getRowVersion).join();
+}

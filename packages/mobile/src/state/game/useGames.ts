@@ -5,7 +5,7 @@ import { useEvents } from '../schedule/useEvents';
 import { useAppSelector } from '../store';
 import { useTeam } from '../teams/TeamContext';
 import { useTeamQuery } from '../teams/teamQuery';
-import { mergeGames } from './mergeGames';
+import { haveSameRows, mergeGames } from './mergeGames';
 
 type Game = Schemas['Game'];
 
@@ -15,7 +15,7 @@ export function useGames(requestedSeasonId?: string): UseQueryResult<Game[]> {
     const seasonId = requestedSeasonId ?? currentSeasonId;
     const events = useEvents(seasonId).data;
     const scoreUpdates = useAppSelector((state) => state.game.scoreUpdates);
-    const localGames = useAppSelector((state) => state.game.games);
+    const localGames = useAppSelector((state) => state.game.games, haveSameRows);
     const select = useCallback(
         (fetchedGames: Game[]) =>
             mergeGames({ eventIds: events?.map(({ id }) => id) ?? [], fetchedGames, scoreUpdates, localGames }),
