@@ -3,15 +3,13 @@ import type { PlayEvent } from '@homestand/shared/schemas/playEvent';
 import { appendPlayEvents, type GameLog } from '@homestand/shared/scoring/gameLog';
 import { countCommonEvents } from '@homestand/shared/sync/logComparison';
 import { summarizeGame } from '@homestand/shared/sync/summarizeGame';
-import { sql, type Selectable } from 'kysely';
+import { sql, type OperationNodeSource, type Selectable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Games } from '../../database/schema.generated';
 import { ApiError } from '../../errors';
 import { createLockColumns, type Scorer } from './scorerLock.service';
 import { replaceStatLines } from './statLines';
 import { getStoredGame, logsByRevision, type StoredGame } from './storedGames';
-
-const EVENT_COLUMNS = ['gameId', 'seq', 'kind', 'ts', 'event'] as const;
 
 export interface LogWrite {
     /** The game as it was before the write. */
@@ -50,10 +48,13 @@ function createGameColumns({ game, nextLog, scorer, now }: LogWrite): GameColumn
     };
 }
 
-/** Selects `EVENT_COLUMNS` for `events`. It selects nothing if the query named `source` returned no game. */
-function selectEventRows(source: string, events: readonly PlayEvent[]): ReturnType<typeof sql> {
-    return sql`SELECT game_id, (event ->> 'seq')::integer, event ->> 'kind', (event ->> 'ts')::timestamptz, event
-        FROM ${sql.table(source)}, jsonb_array_elements(${JSON.stringify(events)}::jsonb) AS event`;
+/** Runs `gameStatement` and inserts `events` in one statement. Returns false if `gameStatement` matched no game. */
+async function writeGameWithEvents(database: Database, gameStatement: OperationNodeSource, events: readonly PlayEvent[]): Promise<boolean> {
+    const { numAffectedRows } = await sql`WITH written_game AS (${gameStatement})
+        INSERT INTO play_events (game_id, seq, kind, ts, event)
+        SELECT game_id, (event ->> 'seq')::integer, event ->> 'kind', (event ->> 'ts')::timestamptz, event
+        FROM written_game, jsonb_array_elements(${JSON.stringify(events)}::jsonb) AS event`.execute(database);
+    return Boolean(numAffectedRows);
 }
 
 function cacheLog({ game, nextLog }: LogWrite, revision: string): void {
@@ -68,22 +69,15 @@ function cacheLog({ game, nextLog }: LogWrite, revision: string): void {
 export async function appendToLiveLog(database: Database, write: LogWrite): Promise<string | null> {
     const { game, nextLog, scorer } = write;
     const columns = createGameColumns(write);
-    const { numInsertedOrUpdatedRows } = await database
-        .with('updatedGame', (query) =>
-            query
-                .updateTable('games')
-                .set(columns)
-                .where('gameId', '=', game.gameId)
-                .where('teamId', '=', game.teamId)
-                .where('revision', '=', game.revision)
-                .where('lockDeviceId', '=', scorer.deviceId)
-                .returning('gameId')
-        )
-        .insertInto('playEvents')
-        .columns(EVENT_COLUMNS)
-        .expression(selectEventRows('updatedGame', nextLog.events.slice(game.log.events.length)))
-        .executeTakeFirstOrThrow();
-    if (!numInsertedOrUpdatedRows) return null;
+    // Plain SQL, because this runs for every pitch and the query builder's cost shows in profiles.
+    const update = sql`UPDATE games
+        SET revision = ${columns.revision}, last_seq = ${columns.lastSeq}, updated_at = ${columns.updatedAt},
+            our_score = ${columns.ourScore}, their_score = ${columns.theirScore}, innings = ${columns.innings},
+            summary = ${columns.summary}, lock_user_id = ${scorer.userId}, lock_expires_at = ${columns.lockExpiresAt}
+        WHERE game_id = ${game.gameId} AND team_id = ${game.teamId} AND revision = ${game.revision}
+            AND lock_device_id = ${scorer.deviceId}
+        RETURNING game_id`;
+    if (!(await writeGameWithEvents(database, update, nextLog.events.slice(game.log.events.length)))) return null;
     cacheLog(write, columns.revision);
     return columns.revision;
 }
@@ -96,18 +90,12 @@ export async function writeLog(transaction: Database, write: LogWrite): Promise<
     const commonCount = countCommonEvents(game.log.events, nextLog.events);
 
     await transaction.deleteFrom('playEvents').where('gameId', '=', gameId).where('seq', '>', commonCount).execute();
-    await transaction
-        .with('savedGame', (query) =>
-            query
-                .insertInto('games')
-                .values({ ...columns, teamId, gameId })
-                .onConflict((conflict) => conflict.column('gameId').doUpdateSet(columns))
-                .returning('gameId')
-        )
-        .insertInto('playEvents')
-        .columns(EVENT_COLUMNS)
-        .expression(selectEventRows('savedGame', nextLog.events.slice(commonCount)))
-        .execute();
+    const upsert = transaction
+        .insertInto('games')
+        .values({ ...columns, teamId, gameId })
+        .onConflict((conflict) => conflict.column('gameId').doUpdateSet(columns))
+        .returning('gameId');
+    await writeGameWithEvents(transaction, upsert, nextLog.events.slice(commonCount));
     await replaceStatLines(transaction, teamId, gameId, nextLog.state);
     await transaction
         .updateTable('events')
