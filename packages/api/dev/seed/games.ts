@@ -5,6 +5,7 @@ import type { DateTime } from 'luxon';
 import { createPlayBatches } from '../../../shared/dev/createPlayBatches';
 import { createSampleSetup } from '../../../shared/dev/sampleSetup';
 import { simulateGame } from '../../../shared/dev/simulateGame';
+import { createCompetition } from '../../src/services/schedule/competition.service';
 import { createEvent } from '../../src/services/schedule/event.service';
 import { appendPlays } from '../../src/services/scoring/append.service';
 import { releaseScorerLock } from '../../src/services/scoring/scorerLock.service';
@@ -44,17 +45,7 @@ function isInFourthInning({ inning, half, outs, balls, runners }: GameState): bo
 }
 
 async function seedCompetition({ dependencies, team }: DemoTeam, seasonId: string, name: DemoGame[2]): Promise<string | null> {
-    if (!name) return null;
-    const values = { teamId: team.id, seasonId, name, kind: COMPETITION_KINDS[name] };
-    const existing = await dependencies.database
-        .selectFrom('competitions')
-        .select('id')
-        .where((eb) => eb.and(values))
-        .executeTakeFirst();
-    return (
-        existing ??
-        (await dependencies.database.insertInto('competitions').values(values).returning('id').executeTakeFirstOrThrow())
-    ).id;
+    return name && (await createCompetition(dependencies.database, team.id, { seasonId, name, kind: COMPETITION_KINDS[name] })).id;
 }
 
 async function seedGame(demo: DemoTeam, seasonId: string, game: DemoGame, start: DateTime): Promise<void> {
@@ -72,7 +63,6 @@ async function seedGame(demo: DemoTeam, seasonId: string, game: DemoGame, start:
         homeAway,
     });
     const event = await createEvent(dependencies, coach, input);
-    await dependencies.database.updateTable('events').set({ seasonId }).where('id', '=', event.id).execute();
 
     // The first three of the order pitch, so rotating it by three rests the previous game's pitchers.
     const offset = (seed * 3) % players.length;
