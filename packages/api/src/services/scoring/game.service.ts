@@ -7,7 +7,7 @@ export function listGames(database: Database, teamId: string, { seasonId }: { se
     return database
         .selectFrom('games')
         .innerJoin('events', 'events.id', 'games.gameId')
-        .select(['gameId', 'lastSeq', 'updatedAt', 'ourScore', 'theirScore', 'result', 'summary'])
+        .select(['gameId', 'lastSeq', 'games.updatedAt', 'ourScore', 'theirScore', 'result', 'summary'])
         .where('games.teamId', '=', teamId)
         .where('events.seasonId', '=', seasonId ?? currentSeasonId)
         .orderBy('events.start')
