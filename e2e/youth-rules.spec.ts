@@ -11,7 +11,6 @@ import {
     tapMenu,
     tapPitches,
     tapResults,
-    tapThreeOuts,
 } from './support/scoring';
 
 const AWAY_GAME = { eventFields: { homeAway: 'away' } };
@@ -25,25 +24,39 @@ test("a fielder's choice asks who was out", async ({ page }) => {
     await expectScoreboard(page, '1 out. On base: first, second');
 });
 
-test('Adjust records a hit plus an error with its fielder and location', async ({ page }) => {
-    const game = await startTestGame(page, AWAY_GAME);
-    await tapResults(page, 'Single');
-    await getButton(page, 'Adjust').click();
-    await chooseOption(page, 'Safe at', '2nd');
-    await page.getByRole('checkbox', { name: 'Helped by an error' }).click();
-    await chooseOption(page, 'Error by', 'Left field');
-    await page.getByRole('img', { name: 'Field' }).click({ position: { x: 60, y: 70 } });
-    await getButton(page, 'Save play').click();
-    await expect(getLastPlay(page)).toHaveText('Maya R. singles to left field. Maya R. to second on an error.');
-    expect((await fetchGameLog(page, game)).state.lastPlay.entry.errors).toEqual([7]);
-});
-
 test('a courtesy runner takes over the base', async ({ page }) => {
     await startTestGame(page, AWAY_GAME);
     await tapResults(page, 'Single');
     await getButton(page, 'Maya R. on first').click();
     await tapInSheet(page, 'Courtesy runner', /Sam D/);
     await expect(getButton(page, 'Sam D. on first')).toBeVisible();
+});
+
+test('a starter re-enters after a substitution', async ({ page }) => {
+    await startTestGame(page, AWAY_GAME);
+    await tapMenu(page, 'Order and subs', /Owen T/, 'Substitute', /Zoe P/);
+    await tapMenu(page, 'Order and subs', /Zoe P/, 'Substitute', /Owen T/);
+    await expect(getLastPlay(page)).toHaveText('Owen T. comes in for Zoe P.');
+});
+
+test('a fielder moves to another position', async ({ page }) => {
+    await startTestGame(page);
+    await tapMenu(page, 'Defense', /Shortstop/, /Ava S/);
+    await expect(getButton(getSheet(page), /Ava S.*Shortstop/)).toBeVisible();
+});
+
+test('the batter reaches on a dropped third strike', async ({ page }) => {
+    await startTestGame(page);
+    await tapPitches(page, 'Foul', 'Foul');
+    await getButton(page, 'More plays').click();
+    await tapInSheet(page, 'Dropped third strike');
+    await expectScoreboard(page, '0 outs. On base: first');
+});
+
+test('home and away are swapped before the first pitch', async ({ page }) => {
+    await startTestGame(page);
+    await tapMenu(page, 'Swap home and away');
+    await expect(getButton(page, /^At bat: #1 Maya R/)).toBeVisible();
 });
 
 test('a player who left early is an automatic out', async ({ page }) => {
@@ -110,20 +123,6 @@ test('a forfeited game can be reopened', async ({ page }) => {
     await expect(getText(page, 'A win!')).toBeVisible();
     await getButton(page, 'Reopen game').click();
     await expectScoreboard(page, 'Top 1st');
-});
-
-test('a missed play is inserted after the final', async ({ page }) => {
-    const game = await startTestGame(page);
-    await tapThreeOuts(page);
-    await tapMenu(page, 'End game', 'Time limit');
-    await getButton(page, 'Plays').click();
-    await getButton(page, /Batter 1 grounds out/).click();
-    await getButton(page, 'Add a missed play before this').click();
-    await tapInSheet(page, 'In play', 'Home run');
-    await getText(page, 'Change saved.').waitFor();
-    await getButton(page, 'Back').click();
-    await expectScoreboard(page, 'Otters 1, Hawks 0. Final');
-    expect((await fetchGameLog(page, game)).state.teams.away.runs).toBe(1);
 });
 
 test('coach pitch has no walk and ends the turn at the pitch cap', async ({ page }) => {

@@ -38,7 +38,7 @@ export const screens = [
             await getButton(page, 'Edit lineup').waitFor();
         },
     },
-    createLiveScreen('live', 'bottom'),
+    createLiveScreen('live', 'top'),
     { ...createLiveScreen('tablet', 'top'), viewports: TABLET_VIEWPORTS },
     {
         name: 'sunlight-offer',

@@ -10,9 +10,11 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { getPlayerName } from './playerLabels';
 
-const MAXIMUM_FIELD_WIDTH = 560;
-/** Below this scale, name tags would cover the neighbouring runner. */
-const MINIMUM_NAME_TAG_SCALE = 0.62;
+const MAXIMUM_SCALE = 1.65;
+/** Below this scale, name tags and touch targets would overlap, so the outfield is cropped first. */
+const COMFORTABLE_SCALE = 0.7;
+/** The diagram's height from its bottom edge to just above the runner on second. */
+const INFIELD_HEIGHT = 196;
 const NAME_TAG_WIDTH = 84;
 const BATTERS_BOX_OFFSET = 30;
 
@@ -22,6 +24,11 @@ interface RunnerMarkerProps {
     jersey: number | null;
     scale: number;
     onPress: (base: number) => void;
+}
+
+function computeScale({ width, height }: { width: number; height: number }): number {
+    const heightScale = Math.max(height / FIELD_SIZE.height, Math.min(COMFORTABLE_SCALE, height / INFIELD_HEIGHT));
+    return Math.min(width / FIELD_SIZE.width, heightScale, MAXIMUM_SCALE);
 }
 
 function getMarkerPosition(base: number, scale: number): { left: number; top: number } {
@@ -51,7 +58,7 @@ const RunnerMarker = memo(function RunnerMarker({ base, name, jersey, scale, onP
             onPress={() => onPress(base)}
         >
             <PlayerDisc jersey={jersey} />
-            {scale >= MINIMUM_NAME_TAG_SCALE && (
+            {scale >= COMFORTABLE_SCALE && (
                 <View style={styles.nameTagFrame}>
                     <Text variant="badge" color={palette.navy} numberOfLines={1} maxFontSizeMultiplier={1} style={styles.nameTag}>
                         {name}
@@ -64,20 +71,19 @@ const RunnerMarker = memo(function RunnerMarker({ base, name, jersey, scale, onP
 
 /** Takes the space that the controls leave. */
 export function LiveField({ state, onPressRunner }: { state: GameState; onPressRunner: (base: number) => void }): ReactNode {
-    const [width, setWidth] = useState(0);
-    const scale = width / FIELD_SIZE.width;
+    const [size, setSize] = useState({ width: 0, height: 0 });
+    const scale = computeScale(size);
     return (
         <View
             style={styles.container}
             onLayout={({ nativeEvent: { layout } }) => {
                 // A screen below the current one reports no size, and would lose its runners until the next layout.
-                if (layout.width === 0) return;
-                setWidth(Math.min(layout.width, (layout.height * FIELD_SIZE.width) / FIELD_SIZE.height, MAXIMUM_FIELD_WIDTH));
+                if (layout.width > 0) setSize(layout);
             }}
         >
-            <View style={styles.diagram}>
-                <FieldDiagram width={width} />
-                {width > 0 && state.status === 'live' && (
+            <View style={[styles.diagram, { bottom: Math.max(0, (size.height - FIELD_SIZE.height * scale) / 2) }]}>
+                <FieldDiagram width={FIELD_SIZE.width * scale} />
+                {scale > 0 && state.status === 'live' && (
                     <>
                         <View aria-hidden style={[styles.marker, styles.batter, getMarkerPosition(0, scale)]}>
                             <PlayerDisc isBatter jersey={findPlayer(state, getBatterId(state))?.jersey ?? null} />
@@ -100,7 +106,7 @@ export function LiveField({ state, onPressRunner }: { state: GameState; onPressR
 }
 
 const styles = StyleSheet.create({
-    container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    container: { flex: 1, alignItems: 'center', overflow: 'hidden' },
     diagram: { position: 'absolute' },
     marker: {
         position: 'absolute',
@@ -119,6 +125,6 @@ const styles = StyleSheet.create({
         borderWidth: 2,
         borderColor: palette.white,
     },
-    nameTagFrame: { position: 'absolute', top: 39, width: NAME_TAG_WIDTH, alignItems: 'center' },
+    nameTagFrame: { position: 'absolute', top: 36, width: NAME_TAG_WIDTH, alignItems: 'center' },
     nameTag: { paddingHorizontal: 6, borderRadius: 6, overflow: 'hidden', backgroundColor: palette.white },
 });

@@ -10,13 +10,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { usePitchCountStatus } from '../../state/pitching/usePitchCountStatus';
 import { darkTheme, lightTheme, useAppTheme } from '../../styles/theme';
-import { Notice } from '../common/Notice';
 import { LastPlayStrip } from './LastPlayStrip';
 import { LiveField } from './LiveField';
 import { MatchupChips } from './MatchupChips';
 import { OfferBanner } from './OfferBanner';
 import { PausedControls } from './PausedControls';
 import { MINIMUM_PITCH_BUTTON_HEIGHT, PitchPad, type PadPitch } from './PitchPad';
+import { PitcherWarning } from './PitcherWarning';
 import { RecentPlays } from './RecentPlays';
 import { Scoreboard } from './Scoreboard';
 import { ScoringBar } from './ScoringBar';
@@ -77,7 +77,7 @@ export function LiveScoring(props: LiveScoringProps): ReactNode {
     const { gameId, log, recordEntry, undoLastEntry } = props;
     const { state } = log;
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-    const { width } = useWindowDimensions();
+    const { width, height } = useWindowDimensions();
     const { isDark } = useAppTheme();
     const { isSunlightMode, setSunlightMode } = useSunlightMode();
     const { openSheet, renderSheet } = useSheetHost();
@@ -92,9 +92,6 @@ export function LiveScoring(props: LiveScoringProps): ReactNode {
     const openPlay = (playId: string): void => router.push(`/game/${gameId}/plays/${playId}`);
     const openPitcher = (): void => openSheet(summary.pitcher ? PitcherSheet : DefenseSheet, { side: getFieldingSide(state) });
 
-    const pitchWarning = pitchCountStatus?.warning && (
-        <Notice tone={pitchCountStatus.isAtLimit ? 'danger' : 'warning'} message={pitchCountStatus.warning} />
-    );
     const Layout = width >= TABLET_MINIMUM_WIDTH ? TabletLayout : PhoneLayout;
     return (
         <>
@@ -114,12 +111,16 @@ export function LiveScoring(props: LiveScoringProps): ReactNode {
                                 />
                             )}
                             <View style={styles.field}>
-                                <OfferBanner state={state} onRecord={recordEntry} fallback={pitchWarning || null} />
+                                <OfferBanner
+                                    state={state}
+                                    onRecord={recordEntry}
+                                    fallback={<PitcherWarning state={state} status={pitchCountStatus} />}
+                                />
                                 <LiveField state={state} onPressRunner={openRunner} />
                             </View>
                         </>
                     }
-                    recentPlays={<RecentPlays log={log} onPressPlay={openPlay} />}
+                    recentPlays={height >= TABLET_MINIMUM_WIDTH && <RecentPlays log={log} onPressPlay={openPlay} />}
                     controls={
                         <>
                             <LastPlayStrip log={log} onAdjust={openPlay} onUndo={undoLastEntry} />

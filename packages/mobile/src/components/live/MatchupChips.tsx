@@ -1,17 +1,17 @@
 import type { PitchCountStatus } from '@homestand/shared/pitching/pitchCountStatus';
-import { formatBatterLine } from '@homestand/shared/scoring/labels';
 import type { GameState } from '@homestand/shared/scoring/gameState';
+import { formatBatterLine } from '@homestand/shared/scoring/labels';
 import type { ScoreboardSummary } from '@homestand/shared/scoring/scoreboardSummary';
 import { palette, radius, spacing } from '@homestand/shared/theme/tokens';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppTheme } from '../../styles/theme';
+import { fonts, useAppTheme } from '../../styles/theme';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { formatPlayerLabel } from './playerLabels';
 
-const MAXIMUM_FONT_SCALE = 1.2;
+const SINGLE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
 interface MatchupChipsProps {
     state: GameState;
@@ -22,49 +22,46 @@ interface MatchupChipsProps {
     onPressPitcher: () => void;
 }
 
-interface MatchupChipProps extends PropsWithChildren {
+interface MatchupChipProps {
     caption: string;
+    figure: string;
     name: string;
     accessibilityLabel: string;
-    isAtLimit?: boolean;
+    status?: PitchCountStatus | null;
     onPress: () => void;
 }
 
-function MatchupChip({ caption, name, accessibilityLabel, isAtLimit, onPress, children }: MatchupChipProps): ReactNode {
+function MatchupChip({ caption, figure, name, accessibilityLabel, status, onPress }: MatchupChipProps): ReactNode {
     const { colors } = useAppTheme();
+    const limitColor = status?.isAtLimit ? colors.dangerText : undefined;
+    const usedPercent = Math.min(1, status?.usedFraction ?? 0) * 100;
     return (
         <Touchable
             aria-label={accessibilityLabel}
-            style={[styles.chip, { backgroundColor: colors.card, borderColor: isAtLimit ? colors.dangerText : colors.border }]}
+            style={[styles.chip, { backgroundColor: colors.card, borderColor: limitColor ?? colors.border }]}
             onPress={onPress}
         >
-            <Text
-                variant="caption"
-                color={isAtLimit ? colors.dangerText : colors.muted}
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-                style={styles.caption}
-            >
-                {caption}
-            </Text>
-            <View style={styles.nameRow}>
-                <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE} style={styles.name}>
+            <View style={styles.line}>
+                <Text variant="caption" isMuted {...SINGLE_LINE} style={styles.fill}>
+                    {caption}
+                </Text>
+                <Text color={limitColor} {...SINGLE_LINE} style={styles.figure}>
+                    {figure}
+                </Text>
+            </View>
+            <View style={styles.line}>
+                <Text variant="label" {...SINGLE_LINE} style={styles.fill}>
                     {name}
                 </Text>
                 <Icon name="chevron-down" size={16} />
             </View>
-            {children}
+            <View style={[styles.usage, { width: `${usedPercent}%`, backgroundColor: limitColor ?? palette.amber }]} />
         </Touchable>
     );
 }
 
-export function MatchupChips({
-    state,
-    summary: { batter, pitcher },
-    pitchCountStatus,
-    onPressBatter,
-    onPressPitcher,
-}: MatchupChipsProps): ReactNode {
+export function MatchupChips({ state, summary, pitchCountStatus, onPressBatter, onPressPitcher }: MatchupChipsProps): ReactNode {
+    const { batter, pitcher } = summary;
     if (!batter) return null;
     const pitchCount = pitcher
         ? (pitchCountStatus?.label ?? String(pitcher.pitchCount))
@@ -73,28 +70,29 @@ export function MatchupChips({
     return (
         <View style={styles.row}>
             <MatchupChip
-                caption={`At bat · ${formatBatterLine(batter)}`}
+                caption="At bat"
+                figure={formatBatterLine(batter)}
                 name={formatPlayerLabel(batter)}
                 accessibilityLabel={`At bat: ${formatPlayerLabel(batter)}, ${formatBatterLine(batter)}`}
                 onPress={onPressBatter}
             />
             <MatchupChip
-                caption={`Pitches · ${pitchCount}`}
+                caption="Pitching"
+                figure={pitchCount}
                 name={pitcherName}
                 accessibilityLabel={`Pitching: ${pitcherName}, pitch count ${pitchCount}`}
-                isAtLimit={pitchCountStatus?.isAtLimit}
+                status={pitchCountStatus}
                 onPress={onPressPitcher}
-            >
-            </MatchupChip>
+            />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.sm },
-    chip: { flex: 1, justifyContent: 'center', overflow: 'hidden', borderWidth: 1, borderRadius: radius.button, minHeight: 52 },
-    caption: { paddingHorizontal: spacing.md, fontSize: 13, lineHeight: 17 },
-    nameRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md, paddingRight: spacing.sm },
-    name: { flex: 1 },
-    usage: { position: 'absolute', left: 0, bottom: 0, height: 4, backgroundColor: palette.amber },
+    chip: { flex: 1, minHeight: 54, justifyContent: 'center', overflow: 'hidden', borderWidth: 1, borderRadius: radius.button },
+    line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.md },
+    fill: { flex: 1 },
+    figure: { fontFamily: fonts.display, fontSize: 18, lineHeight: 21 },
+    usage: { position: 'absolute', left: 0, bottom: 0, height: 4 },
 });

@@ -46,7 +46,7 @@ function listOffers(state: GameState, nowMs: number): Offer[] {
     if (closeOrderEntry) {
         offers.push({
             key: `closeOrder-${closeOrderEntry.side}-${closeOrderEntry.batterCount}`,
-            message: 'Is their leadoff batter up again?',
+            message: 'Is the leadoff batter up again?',
             accept: { label: 'Yes', entry: closeOrderEntry },
             decline: { label: 'No' },
         });

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     phoneBody: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
     columns: { flex: 1, flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
     column: { flex: 1, gap: spacing.sm },
-    controlColumn: { maxWidth: 440 },
+    controlColumn: { maxWidth: 440, justifyContent: 'flex-end' },
 });

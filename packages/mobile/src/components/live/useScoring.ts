@@ -24,8 +24,12 @@ export function useScoring(gameId: string): Scoring {
     const recordEntry = useCallback(
         async (source: EntrySource) => {
             impactAsync(ImpactFeedbackStyle.Medium);
-            const result = await record(typeof source === 'function' ? source : () => source);
-            if (result && !result.ok) showToast(REFUSAL_MESSAGES[result.code]);
+            try {
+                const result = await record(typeof source === 'function' ? source : () => source);
+                if (result && !result.ok) showToast(REFUSAL_MESSAGES[result.code]);
+            } catch {
+                showToast('That entry wasn’t recorded. Check it and try again.');
+            }
         },
         [record, showToast]
     );

@@ -15,10 +15,10 @@ const DEFAULT_RUN_CAP = 5;
 const DEFAULT_TIME_LIMIT_MINUTES = 90;
 const PRESET_OPTIONS = AGE_GROUPS.map((value) => ({ value, label: value }));
 const PLACED_RUNNER_OPTIONS = [
-    { value: null, label: 'No runner' },
-    { value: 1, label: 'First' },
-    { value: 2, label: 'Second' },
-    { value: 3, label: 'Third' },
+    { value: null, label: 'None' },
+    { value: 1, label: '1st' },
+    { value: 2, label: '2nd' },
+    { value: 3, label: '3rd' },
 ];
 
 type SwitchName = { [Name in keyof GameRules]: GameRules[Name] extends boolean ? Name : never }[keyof GameRules];

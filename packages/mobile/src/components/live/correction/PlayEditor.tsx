@@ -20,6 +20,7 @@ import { ErrorFields, FielderFields } from './FielderFields';
 import { HitLocationField } from './HitLocationField';
 import { PlayActions } from './PlayActions';
 import { PitchFields, ResultFields, type EntryFieldsProps } from './ResultFields';
+import { RunCreditFields } from './RunCreditFields';
 import { RunnerFields } from './RunnerFields';
 
 interface PlayEditorProps {
@@ -41,6 +42,7 @@ function EntryFields({ entry, isPitch, ...props }: EntryFieldsProps<PlayEntry> &
             {entry.kind !== 'pitch' && <RunnerFields {...props} entry={entry} />}
             {entry.kind !== 'pitch' && (isBatted || hasOut) && <FielderFields {...props} entry={entry} />}
             <ErrorFields {...props} entry={entry} />
+            {entry.kind !== 'pitch' && <RunCreditFields {...props} entry={entry} />}
             {isBatted && <HitLocationField {...props} entry={entry} />}
         </>
     );

@@ -14,29 +14,30 @@ import { Text } from '../../common/Text';
 import { getPlayerName } from '../playerLabels';
 import type { EntryFieldsProps } from './ResultFields';
 
-const EARNED_RUN_OPTIONS = [
-    { value: undefined, label: 'By the rule book' },
-    { value: true, label: 'Earned' },
-    { value: false, label: 'Unearned' },
-];
-
 type RunnerRowProps = EntryFieldsProps<MovementEntry> & { choice: RunnerChoice };
 
-function Toggle({
-    label,
-    isOn = false,
-    onChange,
-}: {
+interface ToggleProps {
     label: string;
     isOn?: boolean;
     onChange: (isOn: boolean) => void;
-}): ReactNode {
-    return <Chip role="checkbox" label={label} icon={isOn ? 'check' : 'plus'} isSelected={isOn} onPress={() => onChange(!isOn)} />;
+}
+
+function Toggle({ label, isOn = false, onChange }: ToggleProps): ReactNode {
+    return (
+        <Chip
+            role="checkbox"
+            label={label}
+            icon={isOn ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            isSelected={isOn}
+            onPress={() => onChange(!isOn)}
+        />
+    );
 }
 
 function AdvanceDetails({ state, entry, choice: { advance }, onChange }: RunnerRowProps): ReactNode {
     const reasons = getAdvanceReasons(state, entry, advance);
     const hasMoved = !advance.out && advance.to > advance.from;
+    const isReachedOnError = advance.from === BATTER_BASE && entry.kind === 'result' && entry.result === 'error';
     const hasRun = entry.advances.some(({ to, out }) => to === HOME_BASE && !out);
     const updateAdvance = (changes: Partial<Advance>): void => onChange(setAdvance(state, entry, { ...advance, ...changes }));
     return (
@@ -55,14 +56,14 @@ function AdvanceDetails({ state, entry, choice: { advance }, onChange }: RunnerR
                 </>
             )}
             <View style={styles.chips}>
-                {hasMoved && advance.reason !== 'error' && (
+                {hasMoved && advance.reason !== 'error' && !isReachedOnError && (
                     <Toggle
                         label="Helped by an error"
                         isOn={advance.isErrorAdvance}
                         onChange={(isOn) => onChange(setErrorAdvance(state, entry, advance, isOn))}
                     />
                 )}
-                {advance.isErrorAdvance && (
+                {advance.isErrorAdvance && !isReachedOnError && (
                     <Toggle
                         label="Would have been out"
                         isOn={advance.isPutoutPrevented}
@@ -77,19 +78,6 @@ function AdvanceDetails({ state, entry, choice: { advance }, onChange }: RunnerR
                     />
                 )}
             </View>
-            {hasMoved && advance.to === HOME_BASE && !state.rules.isCoachPitch && (
-                <>
-                    <Text variant="caption" isMuted>
-                        Earned run
-                    </Text>
-                    <ChipGroup
-                        label="Earned run"
-                        options={EARNED_RUN_OPTIONS}
-                        value={advance.isEarned}
-                        onChange={(isEarned) => updateAdvance({ isEarned })}
-                    />
-                </>
-            )}
         </>
     );
 }
@@ -135,28 +123,18 @@ function RunnerRow(props: RunnerRowProps): ReactNode {
 }
 
 export function RunnerFields(props: EntryFieldsProps<MovementEntry>): ReactNode {
-    const { state, entry, onChange } = props;
-    const runCount = entry.advances.filter(({ to, out }) => to === HOME_BASE && !out).length;
-    const rbiOptions = Array.from({ length: runCount + 1 }, (_, value) => ({ value, label: String(value) }));
+    const choices = getRunnerChoices(props.state, props.entry).filter(
+        ({ from, destinations }) => from !== BATTER_BASE || destinations.length > 1
+    );
+    if (choices.length === 0) return null;
     return (
         <>
             <SectionHeader title="Runners" />
             <RowCard>
-                {getRunnerChoices(state, entry).map((choice) => (
+                {choices.map((choice) => (
                     <RunnerRow key={choice.from} {...props} choice={choice} />
                 ))}
             </RowCard>
-            {entry.kind === 'result' && (runCount > 0 || entry.rbi !== undefined) && (
-                <>
-                    <SectionHeader title="Runs batted in" />
-                    <ChipGroup
-                        label="Runs batted in"
-                        options={[{ value: undefined, label: 'By the rule book' }, ...rbiOptions]}
-                        value={entry.rbi}
-                        onChange={(rbi) => onChange({ ...entry, rbi })}
-                    />
-                </>
-            )}
         </>
     );
 }

@@ -1,11 +1,12 @@
 import type { Participant, PlayEntry } from '@homestand/shared/schemas/playEvent';
-import { getBattingSide } from '@homestand/shared/scoring/gameQueries';
+import { getBattingSide, getPitcherId } from '@homestand/shared/scoring/gameQueries';
 import { createParticipant, isPlaceholderId } from '@homestand/shared/scoring/participants';
 import type { Side } from '@homestand/shared/scoring/playTypes';
 import type { ReactNode } from 'react';
 import { formatPlayerLabel } from '../playerLabels';
 import { ChoiceSheet, createEntryChoice, type ChoiceGroup } from './ChoiceSheet';
 import { EditPlayerSheet } from './EditPlayerSheet';
+import { PitcherSheet } from './PitcherSheet';
 import { PlayerPickerSheet } from './PlayerPickerSheet';
 import type { SheetProps } from './useSheetHost';
 
@@ -30,6 +31,7 @@ export function BatterSheet(props: BatterSheetProps): ReactNode {
             title: `Who replaces ${player.firstName}?`,
             side,
             createEntry: (substitute) => ({ kind: 'substitution', side, battingIndex, player: substitute }),
+            onRecorded: player.id === getPitcherId(state) ? () => openSheet(PitcherSheet, { side }) : undefined,
         });
 
     const groups: ChoiceGroup[] = [

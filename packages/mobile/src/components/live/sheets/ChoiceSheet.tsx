@@ -57,7 +57,7 @@ function ChoiceGrid({
                     return (
                         <View key={label} style={[styles.cell, { flexBasis: `${100 / columnCount}%` }]}>
                             <Touchable style={[styles.choice, { backgroundColor }]} onPress={onPress}>
-                                <Text variant="label" color={color} style={styles.label}>
+                                <Text variant="label" color={color} style={[styles.label, columnCount === 4 && styles.narrowLabel]}>
                                     {label}
                                 </Text>
                             </Touchable>
@@ -93,9 +93,10 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         minHeight: 56,
         justifyContent: 'center',
-        paddingHorizontal: 2,
+        paddingHorizontal: 3,
         paddingVertical: spacing.xs,
         borderRadius: radius.button,
     },
     label: { textAlign: 'center' },
+    narrowLabel: { fontSize: 13, lineHeight: 17 },
 });

@@ -75,7 +75,7 @@ export function RunnerSheet(props: RunnerSheetProps): ReactNode {
             choices: [
                 createChoice(`Steals ${nextBase}`, 'stolenBase'),
                 createChoice('On an error', 'error'),
-                createChoice('Other advance', 'other'),
+                createChoice('Advances', 'other'),
             ],
         },
         {
