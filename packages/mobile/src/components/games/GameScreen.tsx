@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { memo, useState, type ReactNode } from 'react';
 import { useGameLog } from '../../state/game/useGameLog';
 import { useEvent } from '../../state/schedule/useEvents';
 import { Button } from '../common/Button';
@@ -10,17 +10,27 @@ import { Screen } from '../common/Screen';
 import { PregameView } from './PregameView';
 import { ScoredGameView } from './ScoredGameView';
 
+const MemoizedGameView = memo(ScoredGameView);
+
+/** This screen stays mounted under the scoring screen, where rebuilding its tables would slow every pitch. */
+function useValueWhileFocused<Value>(value: Value): Value {
+    const [heldValue, setHeldValue] = useState(value);
+    if (useIsFocused() && heldValue !== value) setHeldValue(value);
+    return heldValue;
+}
+
 export function GameScreen(): ReactNode {
     const { id } = useLocalSearchParams<{ id: string }>();
     const eventQuery = useEvent(id);
-    const { log, status, viewerCount, retry } = useGameLog(id);
+    const { log: latestLog, status, viewerCount, retry } = useGameLog(id);
+    const log = useValueWhileFocused(latestLog);
     const event = eventQuery.data;
 
     if (event && status === 'ready') {
         return log.state.status === 'notStarted' ? (
             <PregameView event={event} />
         ) : (
-            <ScoredGameView event={event} log={log} viewerCount={viewerCount} />
+            <MemoizedGameView event={event} log={log} viewerCount={viewerCount} />
         );
     }
     const errorState = (
