@@ -116,7 +116,7 @@ test('a file becomes the roster after the coach fixes one row and skips another'
     await getButton(page, 'Import from a spreadsheet').click();
     await chooseImportFile(page, 'roster.csv', 'Name,#,Pos\nMaya Reyes,7,P\nOwen Tran,,SS\nEli Kim,9,1B');
     await page.getByRole('checkbox', { name: 'Import #9 Eli K.' }).click();
-    await getButton(page, 'Finish 1 player').click();
+    await getButton(page, 'Fix 1 row').click();
     await getField(page, 'Jersey number').fill('2');
     await getButton(page, 'Save').click();
     await getButton(page, 'Import 2 players').click();
@@ -131,14 +131,14 @@ test('a league’s file becomes the schedule after the coach picks the team and 
     await chooseImportFile(page, 'league.csv', 'Date,Time,Home,Away\n4/5/2027,TBD,Reyes,Otters\n4/6/2027,6 PM,Bears,Otters');
     await chooseOption(page, 'Your team', 'Reyes');
     await expect(getText(page, 'Mon, April 5, 2027')).toBeVisible();
-    await getButton(page, 'Finish 1 event').click();
-    await getField(page, 'Starts').fill('09:30');
+    await getButton(page, 'Fix 1 row').click();
+    await getField(page, 'Starts').fill('17:30');
     await getButton(page, 'Save').click();
     await getButton(page, 'Import 1 event').click();
 
     await expect(page).toHaveURL('/schedule');
     expect(await callApi(coach, 'GET', `${coach.teamPath}/events`)).toMatchObject([
-        { opponent: 'Otters', start: '2027-04-05T14:30:00.000Z' },
+        { opponent: 'Otters', start: '2027-04-05T22:30:00.000Z', end: '2027-04-06T00:30:00.000Z' },
     ]);
 });
 

@@ -59,28 +59,28 @@ export const screens = [
         name: 'import-roster',
         async open(page) {
             await openImport(page, 'roster', 'roster-gamechanger-stats.csv');
-            await getButton(page, 'Finish 2 players').waitFor();
+            await getButton(page, 'Fix 2 rows').waitFor();
         },
     },
     {
         name: 'import-player-sheet',
         async open(page) {
             await openImport(page, 'roster', 'roster-sports-connect.csv');
-            await getButton(page, 'Finish 2 players').click();
+            await getButton(page, 'Fix 2 rows').click();
         },
     },
     {
         name: 'import-schedule',
         async open(page) {
             await openImport(page, 'schedule', 'league.csv', SCHEDULE_TEXT);
-            await getButton(page, 'Finish 1 event').waitFor();
+            await getButton(page, 'Fix 1 row').waitFor();
         },
     },
     {
         name: 'import-event-sheet',
         async open(page) {
             await openImport(page, 'schedule', 'league.csv', SCHEDULE_TEXT);
-            await getButton(page, 'Finish 1 event').click();
+            await getButton(page, 'Fix 1 row').click();
         },
     },
     { name: 'export', open: openAsCoach('/export') },

@@ -60,7 +60,8 @@ test.each([
     [{ Date: '17/04/2027' }, null, '“17/04/2027” isn’t a date with the month first, like 4/17/2027.'],
     [{ Date: 'Sat 4/17' }, START, '“Sat 4/17” has no year, so 2027 was assumed.'],
     [{ Time: '5:30' }, START, '“5:30” has no AM or PM, so PM was assumed.'],
-    [{ Time: 'TBD' }, null, 'No start time yet.'],
+    [{ Time: 'TBD' }, null, 'The file gives no time.'],
+    [{ Date: '4/17/2027 0:00', Time: '' }, null, 'The file gives no time.'],
     [{ End: '4:00 PM' }, START, '“4:00 PM” gives no end after the start. Check the end time.'],
 ])('names the row and the cause for %j', async (cells, start, warning) => {
     expect(await parseRow({ Date: '4/17/2027', Time: '5:30 PM', ...cells })).toMatchObject({

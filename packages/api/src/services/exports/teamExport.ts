@@ -29,6 +29,9 @@ async function loadTeamRecords(dependencies: Dependencies, actor: MemberActor): 
         players: await listPlayers(dependencies, actor),
         competitions: await database.selectFrom('competitions').selectAll().where('teamId', '=', teamId).execute(),
         events: await selectEvents(database, teamId, {}),
+        rsvps: await database.selectFrom('rsvps').selectAll().where('teamId', '=', teamId).execute(),
+        lineups: await database.selectFrom('lineups').select(['eventId', 'lineup']).where('teamId', '=', teamId).execute(),
+        outsideOutings: await database.selectFrom('outsideOutings').selectAll().where('teamId', '=', teamId).execute(),
     };
 }
 

@@ -2,15 +2,17 @@ import { EVENT_TYPE_NAMES, EVENT_TYPES, isGameType } from '@homestand/shared/for
 import { importedEventSchema } from '@homestand/shared/schemas/import';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
+import { useDeviceServices } from '../../services/device/context';
 import { applyEventTimes, convertEventValues, mergeEventInput, type EventValues } from '../../state/imports/scheduleDrafts';
 import { useTeam } from '../../state/teams/TeamContext';
 import { Notice } from '../common/Notice';
-import { FieldRow } from '../forms/FieldFrame';
+import { FieldFrame, FieldRow } from '../forms/FieldFrame';
 import { Form } from '../forms/Form';
 import { FormChoiceField } from '../forms/FormChoiceField';
 import { FormDateTimeField } from '../forms/FormDateTimeField';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitButton } from '../forms/SubmitButton';
+import { moveStart } from '../schedule/eventFormValues';
 import type { DraftFormProps } from './ImportReview';
 
 const TYPE_OPTIONS = EVENT_TYPES.map((value) => ({ value, label: EVENT_TYPE_NAMES[value] }));
@@ -19,10 +21,36 @@ const SIDE_OPTIONS = [
     { value: 'away', label: 'Away' },
 ];
 
+function TimeFields(): ReactNode {
+    const { DateTimePicker } = useDeviceServices();
+    const { values, errors, setValues } = useFormikContext<EventValues>();
+    const { date, startTime, endDate, endTime } = values;
+
+    function changeStart(nextDate: string, nextTime: string): void {
+        const range = moveStart({ startDate: date, start: startTime, endDate, end: endTime }, nextDate, nextTime);
+        void setValues({ ...values, date: range.startDate, startTime: range.start, endDate: range.endDate, endTime: range.end });
+    }
+
+    return (
+        <>
+            <FieldFrame label="Date" error={errors.start}>
+                <DateTimePicker label="Date" mode="date" value={date} onChange={(value) => changeStart(value, startTime)} />
+            </FieldFrame>
+            <FieldRow>
+                <FieldFrame label="Starts" flex={1}>
+                    <DateTimePicker label="Starts" mode="time" value={startTime} onChange={(value) => changeStart(date, value)} />
+                </FieldFrame>
+                <FormDateTimeField name="endTime" label="Ends" mode="time" flex={1} />
+            </FieldRow>
+            {(endDate !== date || errors.end) && <FormDateTimeField name="endDate" label="End date" mode="date" />}
+            {errors.end && <Notice tone="danger" message={errors.end} />}
+        </>
+    );
+}
+
 function EventFields(): ReactNode {
+    // The schema reports the name and the address under `location`, which has no field of its own.
     const { values, initialValues, errors } = useFormikContext<EventValues & { location: string }>();
-    // The schema reports these under names that have no field of their own.
-    const [timeError, locationError] = [errors.start ?? errors.end, errors.location];
     return (
         <>
             <FormChoiceField name="type" label="Type" options={TYPE_OPTIONS} />
@@ -32,16 +60,11 @@ function EventFields(): ReactNode {
                     <FormChoiceField name="homeAway" label="Home or away" options={SIDE_OPTIONS} />
                 </FieldRow>
             )}
-            <FormDateTimeField name="date" label="Date" mode="date" />
-            <FieldRow>
-                <FormDateTimeField name="startTime" label="Starts" mode="time" flex={1} />
-                <FormDateTimeField name="endTime" label="Ends" mode="time" flex={1} />
-            </FieldRow>
-            {timeError && <Notice tone="danger" message={timeError} />}
+            <TimeFields />
             <FormTextField isInSheet name="title" label="Title" placeholder="Optional" />
             <FormTextField isInSheet name="locationName" label="Location" placeholder="Optional" />
             {initialValues.locationAddress !== '' && <FormTextField isInSheet name="locationAddress" label="Address" />}
-            {locationError && <Notice tone="danger" message={locationError} />}
+            {errors.location && <Notice tone="danger" message={errors.location} />}
             {initialValues.competitionName !== '' && <FormTextField isInSheet name="competitionName" label="Competition" />}
         </>
     );

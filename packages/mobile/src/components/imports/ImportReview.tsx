@@ -90,7 +90,7 @@ export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNod
 
     function renderMainButton(): ReactNode {
         if (invalidDrafts.length > 0) {
-            const label = `Finish ${formatCount(invalidDrafts.length, noun)}`;
+            const label = `Fix ${formatCount(invalidDrafts.length, 'row')}`;
             return <Button variant="accent" label={label} onPress={() => setEditedDraft(invalidDrafts[0])} />;
         }
         if (includedDrafts.length === 0)

@@ -24,8 +24,8 @@ function formatSeasonDates({ startDate, endDate }: Season): string {
         .join(' – ');
 }
 
-function openStats({ id, isCurrent }: Season): void {
-    router.dismissTo({ pathname: '/stats', params: isCurrent ? {} : { season: id } });
+function openStats({ id }: Season): void {
+    router.dismissTo({ pathname: '/stats', params: { season: id } });
 }
 
 export function SeasonsScreen(): ReactNode {

@@ -14,7 +14,7 @@ const THROWING_TEXTS = { L: 'Throws left', R: 'Throws right' };
 /** The server sends notes and birth year only to staff. */
 export function PlayerProfileCard({ player }: { player: Schemas['Player'] }): ReactNode {
     const { id, jersey, primaryPos, secondaryPos, bats, throws, birthYear, notes } = player;
-    const details = [BATTING_TEXTS[bats], THROWING_TEXTS[throws], birthYear && `Born ${birthYear}`];
+    const details = [BATTING_TEXTS[bats], THROWING_TEXTS[throws], birthYear && `Born\u00A0${birthYear}`];
     const editButton = <IconButton icon="pencil-outline" label="Edit player" onPress={() => router.push(`/player/${id}/edit`)} />;
     return (
         <RowCard>

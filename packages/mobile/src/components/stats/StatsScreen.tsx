@@ -3,6 +3,7 @@ import { groupBy } from '@homestand/shared/stats/groupBy';
 import { STAT_CATEGORIES, type StatCategory } from '@homestand/shared/stats/statCategories';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useSeasons } from '../../state/seasons/useSeasons';
 import { useSeasonStats } from '../../state/stats/useStats';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { Button } from '../common/Button';
@@ -45,7 +46,10 @@ function EmptyStats({ isCurrentSeason }: { isCurrentSeason: boolean }): ReactNod
 
 export function StatsScreen(): ReactNode {
     const team = useTeam();
-    const { season = team.seasonId } = useLocalSearchParams<{ season?: string }>();
+    const { season: requestedSeason = team.seasonId } = useLocalSearchParams<{ season?: string }>();
+    // The parameter can outlast a change of team.
+    const isUnknownSeason = useSeasons().data?.every(({ id }) => id !== requestedSeason) && requestedSeason !== ALL_SEASONS;
+    const season = isUnknownSeason ? team.seasonId : requestedSeason;
     const [view, setView] = useState<(typeof VIEWS)[number]['value']>('team');
     const [category, setCategory] = useState<StatCategory>('batting');
     const [selectedCompetitionId, setCompetitionId] = useState<string>();

@@ -3,7 +3,8 @@ import { isGameType } from '@homestand/shared/format/eventTitle';
 import { importedEventSchema, type ImportedEvent } from '@homestand/shared/schemas/import';
 import { DateTime } from 'luxon';
 
-const DEFAULT_TIMES = { startTime: '10:00', endTime: '12:00' };
+const DEFAULT_START_HOUR = 10;
+const DEFAULT_DURATION = { hours: 2 };
 
 type Row = Schemas['ScheduleImportRow'];
 
@@ -13,21 +14,27 @@ export interface EventValues extends Omit<Row, 'date' | 'opponent' | 'locationNa
     hasDate: boolean;
     startTime: string;
     endTime: string;
-    /** Days from the start's date to the end's. */
-    endDayOffset: number;
+    endDate: string;
     opponent: string;
     locationName: string;
     competitionName: string;
 }
 
 export function createEventValues(row: Row, timeZone: string): EventValues {
-    const [start, end] = [row.start, row.end].map((instant) => (instant ? DateTime.fromISO(instant, { zone: timeZone }) : null));
+    const options = { zone: timeZone };
+    const defaultStart = (row.date ? DateTime.fromISO(row.date, options) : DateTime.local(options)).set({
+        hour: DEFAULT_START_HOUR,
+        minute: 0,
+    });
+    const start = row.start ? DateTime.fromISO(row.start, options) : defaultStart;
+    const end = row.end ? DateTime.fromISO(row.end, options) : start.plus(DEFAULT_DURATION);
     return {
         ...row,
-        date: start?.toISODate() ?? row.date ?? DateTime.now().setZone(timeZone).toFormat('yyyy-MM-dd'),
-        hasDate: Boolean(start ?? row.date),
-        ...(start && end ? { startTime: start.toFormat('HH:mm'), endTime: end.toFormat('HH:mm') } : DEFAULT_TIMES),
-        endDayOffset: start && end ? Math.round(end.startOf('day').diff(start.startOf('day'), 'days').days) : 0,
+        hasDate: Boolean(row.start ?? row.date),
+        date: start.toFormat('yyyy-MM-dd'),
+        startTime: start.toFormat('HH:mm'),
+        endDate: end.toFormat('yyyy-MM-dd'),
+        endTime: end.toFormat('HH:mm'),
         opponent: row.opponent ?? '',
         locationName: row.locationName ?? '',
         competitionName: row.competitionName ?? '',
@@ -36,9 +43,9 @@ export function createEventValues(row: Row, timeZone: string): EventValues {
 
 /** Applies the form's date and times to `start` and `end`. */
 export function applyEventTimes(values: EventValues, timeZone: string): EventValues {
-    const convertTime = (time: string, days: number): string | null =>
-        DateTime.fromISO(`${values.date}T${time}`, { zone: timeZone }).plus({ days }).toUTC().toISO();
-    return { ...values, start: convertTime(values.startTime, 0), end: convertTime(values.endTime, values.endDayOffset) };
+    const convertTime = (date: string, time: string): string | null =>
+        DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toUTC().toISO();
+    return { ...values, start: convertTime(values.date, values.startTime), end: convertTime(values.endDate, values.endTime) };
 }
 
 export function convertEventValues(values: EventValues): unknown {

@@ -1,17 +1,23 @@
 import { runInNewContext } from 'node:vm';
-import { MAX_IMPORT_ROW_COUNT } from '@homestand/shared/schemas/import';
 import { DateTime, Info } from 'luxon';
 import ical, { type EventInstance, type ParameterValue, type VEvent } from 'node-ical';
 import { ApiError } from '../../../errors';
-import { assertRowCount, convertParserError, createTooManyRowsError } from '../importErrors';
+import { assertRowCount, convertParserError } from '../importErrors';
+import { mapInBatches } from '../mapInBatches';
+import { decodeText } from './decodeText';
 import { cleanText } from './readTable';
 
 /** Stops rules that search for a long time and match nothing, such as every February 30. */
-const PARSE_TIMEOUT_MS = 8000;
+const RULE_TIMEOUT_MS = 3000;
+const CALENDAR_TIMEOUT_MS = 15_000;
+const SIGNATURE_BYTE_COUNT = 256;
 const EXPANSION_RANGE = { from: new Date('1970-01-01'), to: new Date('2200-01-01') };
-const MILLISECONDS_BY_FREQUENCY: Record<string, number> = { DAILY: 86_400_000, WEEKLY: 604_800_000 };
+const DAY_MS = 86_400_000;
+const DAYS_BY_FREQUENCY: Record<string, number> = { DAILY: 1, WEEKLY: 7, MONTHLY: 30, YEARLY: 365 };
 const SUB_DAILY_PATTERN = /FREQ=(HOURLY|MINUTELY|SECONDLY)|BY(HOUR|MINUTE|SECOND)=\d+,/;
 const FLOATING_TIME_PATTERN = /^(DTSTART|DTEND|EXDATE|RECURRENCE-ID)(?:;VALUE=DATE-TIME)?:(?=\d{8}T\d{6}(?!Z))/gm;
+
+type RuleOptions = { freq?: string; count?: number; until?: Date; interval?: number; byDay?: string[] };
 
 export interface CalendarOccurrence {
     /** The number of the calendar entry, which all occurrences of a series share. */
@@ -28,25 +34,35 @@ export interface CalendarOccurrence {
     hasExtraDates: boolean;
 }
 
-export function isCalendarText(text: string): boolean {
-    return /^\s*BEGIN:VCALENDAR/i.test(text);
+export function isCalendarFile(file: Buffer): boolean {
+    return /^\s*BEGIN:VCALENDAR/i.test(decodeText(file.subarray(0, SIGNATURE_BYTE_COUNT)));
 }
 
 function readText(value: ParameterValue | undefined): string {
     return cleanText(String((typeof value === 'object' ? value.val : value) ?? ''));
 }
 
-/** Refuses from the rule alone where it can, since expanding thousands of occurrences is slow. */
-function assertBoundedRule({ rrule, start, summary }: VEvent, rowNumber: number, earlierCount: number): void {
-    if (!rrule) return;
-    const { freq, count, until, interval = 1 } = rrule.options as { freq: string; count?: number; until?: Date; interval?: number };
+/** Estimates from the rule alone, since expanding thousands of occurrences is slow. Throws if the rule has no end. */
+function estimateOccurrenceCount({ rrule, start, summary }: VEvent, rowNumber: number): number {
+    if (!(start instanceof Date)) {
+        throw new ApiError(422, 'IMPORT_UNDATED_EVENT', `DTSTART of rowNumber=${rowNumber} is not a date`, { rowNumber });
+    }
+    if (!rrule) return 1;
+    const { freq = '', count, until, interval = 1, byDay } = rrule.options as RuleOptions;
     if (!count && !until) {
         const details = { rowNumber, title: readText(summary) };
         throw new ApiError(413, 'IMPORT_ENDLESS_EVENT', `RRULE of rowNumber=${rowNumber} has no COUNT or UNTIL`, details);
     }
-    if (SUB_DAILY_PATTERN.test(rrule.toString())) throw createTooManyRowsError();
-    const periodMs = (MILLISECONDS_BY_FREQUENCY[freq] ?? Infinity) * interval;
-    assertRowCount(earlierCount + (count ?? (Number(until) - Number(start)) / periodMs));
+    if (SUB_DAILY_PATTERN.test(rrule.toString())) return Infinity;
+    const periodCount = (Number(until) - Number(start)) / DAY_MS / (DAYS_BY_FREQUENCY[freq] ?? 1) / interval;
+    return count ?? Math.max(1, periodCount * (freq === 'WEEKLY' ? (byDay?.length ?? 1) : 1));
+}
+
+/** `vm` serves only as a timeout on synchronous code. It throws if `deadline` has passed. */
+function expandEvent(event: VEvent, deadline: number): EventInstance[] {
+    const expand = (): EventInstance[] => ical.expandRecurringEvent(event, EXPANSION_RANGE);
+    const timeout = Math.min(RULE_TIMEOUT_MS, deadline - Date.now());
+    return event.rrule ? runInNewContext('expand()', { expand }, { timeout }) : expand();
 }
 
 function createOccurrence(instance: EventInstance, rowNumber: number, timeZone: string): CalendarOccurrence {
@@ -70,38 +86,30 @@ function createOccurrence(instance: EventInstance, rowNumber: number, timeZone: 
     };
 }
 
-function expandCalendar(text: string, timeZone: string): CalendarOccurrence[] {
+async function parseEvents(text: string, timeZone: string): Promise<VEvent[]> {
     assertRowCount(text.match(/^BEGIN:VEVENT/gim)?.length ?? 0);
     // Lines are unfolded before they are trimmed, because a fold can follow a space that belongs to the value.
-    const lines = text
-        .replace(/\r\n?/g, '\n')
-        .replace(/\n[ \t]/g, '')
-        .split('\n')
-        .map((line) => line.trim());
+    const unfoldedText = text.replace(/\r\n?/g, '\n').replace(/\n[ \t]/g, '');
+    const lines = unfoldedText.split('\n').map((line) => line.trim());
     if (!lines.includes('END:VCALENDAR')) throw new Error('END:VCALENDAR is missing');
     // A time without a zone means the team's, where node-ical would assume the server's.
-    const calendar = ical.sync.parseICS(lines.join('\n').replace(FLOATING_TIME_PATTERN, `$1;TZID=${timeZone}:`));
-    const events = Object.values(calendar).filter((component) => component?.type === 'VEVENT');
-
-    const occurrences: CalendarOccurrence[] = [];
-    for (const [index, event] of events.entries()) {
-        const rowNumber = index + 1;
-        if (!(event.start instanceof Date)) {
-            throw new ApiError(422, 'IMPORT_UNDATED_EVENT', `DTSTART of rowNumber=${rowNumber} is not a date`, { rowNumber });
-        }
-        assertBoundedRule(event, rowNumber, occurrences.length);
-        assertRowCount(occurrences.length + (event.rrule?.all((_, count) => count <= MAX_IMPORT_ROW_COUNT).length ?? 1));
-        const instances = ical.expandRecurringEvent(event, EXPANSION_RANGE);
-        occurrences.push(...instances.map((instance) => createOccurrence(instance, rowNumber, timeZone)));
-    }
-    return occurrences;
+    const calendar = await ical.async.parseICS(lines.join('\n').replace(FLOATING_TIME_PATTERN, `$1;TZID=${timeZone}:`));
+    return Object.values(calendar).filter((component) => component?.type === 'VEVENT');
 }
 
 /** Returns each occurrence of each event, with times in `timeZone`. */
-export function readCalendar(text: string, timeZone: string): CalendarOccurrence[] {
+export async function readCalendar(text: string, timeZone: string): Promise<CalendarOccurrence[]> {
     try {
-        // `vm` serves only as a timeout on synchronous code.
-        return runInNewContext('expand()', { expand: () => expandCalendar(text, timeZone) }, { timeout: PARSE_TIMEOUT_MS });
+        const events = await parseEvents(text, timeZone);
+        assertRowCount(events.reduce((sum, event, index) => sum + estimateOccurrenceCount(event, index + 1), 0));
+        const deadline = Date.now() + CALENDAR_TIMEOUT_MS;
+        const occurrences: CalendarOccurrence[] = [];
+        for (const [index, event] of events.entries()) {
+            const instances = expandEvent(event, deadline);
+            assertRowCount(occurrences.length + instances.length);
+            occurrences.push(...(await mapInBatches(instances, (instance) => createOccurrence(instance, index + 1, timeZone))));
+        }
+        return occurrences;
     } catch (error) {
         throw convertParserError(error, 'iCalendar');
     }

@@ -1,11 +1,13 @@
 import Papa from 'papaparse';
 import { ApiError } from '../../../errors';
-import { assertRowCount } from '../importErrors';
+import { assertRowCount, createTooManyRowsError } from '../importErrors';
 import { decodeText } from './decodeText';
 import { readWorkbook } from './readWorkbook';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const MAX_HEADER_INDEX = 30;
+/** Includes empty lines. */
+const MAX_LINE_COUNT = 50_000;
 const MAX_COLUMN_COUNT = 300;
 /** Longer than any field allows, and short enough to bound the patterns that read a cell. */
 const MAX_CELL_LENGTH = 2100;
@@ -46,7 +48,8 @@ export function cleanText(text: string, maxLength: number = MAX_CELL_LENGTH): st
 function parseDelimitedText(text: string): string[][] {
     // Empty lines mislead the delimiter guess, but the row numbers need them.
     const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: true }).meta;
-    const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter });
+    const { data, errors, meta } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter, preview: MAX_LINE_COUNT });
+    if (meta.truncated) throw createTooManyRowsError();
     const quoteError = errors.find(({ code }) => code === 'MissingQuotes');
     if (quoteError) {
         const rowNumber = (quoteError.row ?? 0) + 1;

@@ -1,6 +1,7 @@
 import type { RosterPreview, RosterRow, SkippedRow } from '@homestand/shared/schemas/import';
 import { playerInputSchema } from '@homestand/shared/schemas/player';
 import { normalizeKey, readTable, type TableRow } from '../files/readTable';
+import { mapInBatches } from '../mapInBatches';
 import { parseDate } from '../parseDate';
 import { findOwnNames } from '../teamNames';
 import { getInitial, normalizeNameCase, splitFullName, type NameParts } from './parsePlayerName';
@@ -128,7 +129,7 @@ export async function parseRoster(file: Buffer, teamName: string): Promise<Roste
     });
     const ownTeamNames = findOwnNames(teamName, [...new Set(table.map((cells) => cells.teamName))]);
     const rowNumbersByIdentity = new Map<string, number>();
-    const rows: RosterRow[] = [];
+    const playerRows: Cells[] = [];
     const skipped: SkippedRow[] = [];
     for (const cells of table) {
         const { rowNumber, firstName, surname, lastInitial, fullName, jersey, birthDate } = cells;
@@ -139,8 +140,8 @@ export async function parseRoster(file: Buffer, teamName: string): Promise<Roste
             skipped.push({ rowNumber, reason });
         } else {
             rowNumbersByIdentity.set(identity, rowNumber);
-            rows.push(parseRow(cells));
+            playerRows.push(cells);
         }
     }
-    return { rows, skipped };
+    return { rows: await mapInBatches(playerRows, parseRow), skipped };
 }

@@ -18,6 +18,8 @@ const CLOCK_PATTERN =
     /^(\d{1,2})(?:[:.h]?([0-5]\d))?(?::\d\d(?:\.\d+)?)? ?(?:([ap])\.? ?m?\.?)?(?: ?(?:([ecmp])[sd]?t|(z|utc|gmt)|([+-]\d\d:?\d\d)))?$/i;
 const TIME_START_PATTERN = /(?:(?<=\d)T|,? (?:at |@ ?)?)(?=\d{1,2}(?::\d\d| ?[ap]\.?m\b))/i;
 const RANGE_SEPARATOR_PATTERN = / ?(?:[-–—]|\bto\b) ?/i;
+/** Spreadsheets append this to a date that has no time. */
+const MIDNIGHT_PATTERN = /^(0?0:00(:00)?|12:00(:00)? AM)$/i;
 const UNKNOWN_TIME_PATTERN = /^(tb[ad]|all day|)$/i;
 
 export interface TimeCells {
@@ -85,14 +87,14 @@ function readDate(text: string, today: DateTime, warnings: string[]): DateTime |
     if (date) return date;
     const nearestDate = parseYearlessDate(text, today);
     if (nearestDate) warnings.push(`“${text}” has no year, so ${nearestDate.year} was assumed.`);
-    else warnings.push(text ? `“${text}” isn’t a date with the month first, like 4/17/2027.` : 'No date yet.');
+    else warnings.push(text ? `“${text}” isn’t a date with the month first, like 4/17/2027.` : 'The file gives no date.');
     return nearestDate;
 }
 
 /** An exact end decides the start's half of the day, as in "5:30-7:00 PM". */
 function resolveStartClock(text: string, endClock: Clock | null, warnings: string[]): Clock | null {
     const clock = parseClock(text);
-    if (!clock) warnings.push(UNKNOWN_TIME_PATTERN.test(text) ? 'No start time yet.' : `“${text}” isn’t a time like 5:30 PM.`);
+    if (!clock) warnings.push(UNKNOWN_TIME_PATTERN.test(text) ? 'The file gives no time.' : `“${text}” isn’t a time like 5:30 PM.`);
     if (!clock || clock.isExact || clock.hour === 12) return clock;
     const afternoonClock = { ...clock, hour: clock.hour + 12 };
     if (endClock?.isExact) return afternoonClock.hour <= endClock.hour ? afternoonClock : clock;
@@ -112,7 +114,7 @@ export function parseEventTime(cells: TimeCells, today: DateTime<true>): EventTi
     const warnings: string[] = [];
     const [dateCellDate, dateCellTime] = splitDateTime(cells.date);
     const [timeCellDate, timeCellTime] = splitDateTime(cells.time);
-    const timeText = timeCellTime || (dateCellDate && dateCellTime);
+    const timeText = timeCellTime || (dateCellDate && dateCellTime.replace(MIDNIGHT_PATTERN, ''));
     const isOffset = parseClock(timeText) !== null && /:\d\d:\d\d[.\d]*[+-]|T\d/.test(cells.date + cells.time + timeText);
     const [startText = '', rangeEndText = ''] = isOffset ? [timeText] : timeText.split(RANGE_SEPARATOR_PATTERN);
     const [endCellDate, endCellTime] = splitDateTime(cells.endTime);

@@ -2,8 +2,9 @@
 import type { ScheduleRow } from '@homestand/shared/schemas/import';
 import type { DateTime } from 'luxon';
 import { decodeText } from '../files/decodeText';
-import { isCalendarText, readCalendar, type CalendarOccurrence } from '../files/readCalendar';
+import { isCalendarFile, readCalendar, type CalendarOccurrence } from '../files/readCalendar';
 import { normalizeKey, readTable, type TableRow } from '../files/readTable';
+import { mapInBatches } from '../mapInBatches';
 import type { EventDescription } from './classifyEvents';
 import { parseArrivalMinutes, parseEventTime, type EventTime } from './parseEventTime';
 
@@ -107,7 +108,7 @@ function convertOccurrence(occurrence: CalendarOccurrence): ScheduleEntry {
     const { rowNumber, summary, start, end, geo, isAllDay } = occurrence;
     const [locationName, ...addressParts] = occurrence.location.split(/ ?\n ?|, (?=\d)/);
     const warnings = [
-        isAllDay ? 'An all-day entry, with no start time yet.' : '',
+        isAllDay ? 'It’s an all-day entry.' : '',
         occurrence.hasUnknownTimeZone ? 'Its time zone isn’t known, so the team’s was assumed.' : '',
         occurrence.hasExtraDates ? 'It lists extra dates, which you’ll need to add yourself.' : '',
     ].filter(Boolean);
@@ -130,13 +131,12 @@ function convertOccurrence(occurrence: CalendarOccurrence): ScheduleEntry {
 
 /** `today` is in the team's time zone. */
 export async function readScheduleEntries(file: Buffer, today: DateTime<true>): Promise<ScheduleEntry[]> {
-    const text = decodeText(file);
-    if (isCalendarText(text)) return readCalendar(text, today.zoneName).map(convertOccurrence);
+    if (isCalendarFile(file)) return (await readCalendar(decodeText(file), today.zoneName)).map(convertOccurrence);
     const table = await readTable(file, {
         name: 'schedule',
         headers: HEADERS,
         keyFields: ['date', 'time'],
         freeTextFields: ['notes'],
     });
-    return table.map((cells) => convertTableRow(cells, today));
+    return mapInBatches(table, (cells) => convertTableRow(cells, today));
 }
