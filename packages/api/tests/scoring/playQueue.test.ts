@@ -56,6 +56,15 @@ test('a whole game scored offline arrives after a restart', async () => {
     expect(await getEventStatus()).toBe('final');
 });
 
+test('scoring continues after the cache is cleared', async () => {
+    const { device } = await startGame();
+    device.network = NETWORKS.offline;
+    await device.queue.clearCache();
+    await device.record(FOUL);
+    await device.restart();
+    expect(device.getGame().log.events).toHaveLength(2);
+});
+
 test('a lost response stores the pitch once', async () => {
     const { device, listEvents } = await startGame();
     device.network = NETWORKS.losingResponses;

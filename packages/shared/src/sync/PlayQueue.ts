@@ -126,9 +126,8 @@ export class PlayQueue {
         this.retries.forEach(({ timer }) => clearTimeout(timer));
     }
 
-    /** Stops, and removes the games that the server has in full. */
+    /** Removes from the storage the games that the server has in full. A game that changes later is written again whole. */
     clearCache(): Promise<void> {
-        this.stop();
         return this.options.storage.clearCache();
     }
 

@@ -20,7 +20,7 @@ export function getPlayQueue(): PlayQueue {
     return activeQueue;
 }
 
-/** For sign-out. Games with unsent events stay on the device until their user signs in again. */
+/** For signing out or leaving a team. Games with unsent events stay on the device. */
 export async function clearCachedGames(): Promise<void> {
     await activeQueue?.clearCache();
 }
