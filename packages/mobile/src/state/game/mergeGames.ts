@@ -37,7 +37,7 @@ export function mergeGames({ eventIds, fetchedGames, scoreUpdates, localGames }:
 
 /** Changes with every play except a plain pitch, and when the server acknowledges that play. */
 function getRowVersion({ log, acknowledgedSeq }: LocalGame): string {
-    const lastPlay = log.events.findLast(({ kind }) => kind !== 'pitch');
+    const lastPlay = [...log.events].reverse().find(({ kind }) => kind !== 'pitch');
     return lastPlay ? `${lastPlay.id}:${lastPlay.seq <= acknowledgedSeq}` : '';
 }
 
