@@ -133,6 +133,14 @@ test.describe('the viewer', () => {
         await expect(getText(page, 'Oldest')).toBeVisible();
     });
 
+    test('keeps its photo through a rotation', async ({ page }) => {
+        await page.setViewportSize({ width: 844, height: 390 });
+        const photo = page.getByRole('img', { name: 'Photo: Middle' });
+        await expect.poll(() => photo.boundingBox()).toMatchObject({ x: 0, width: 844 });
+        await getButton(page, 'Next').click();
+        await expect(page.getByRole('img', { name: 'Photo: Oldest' })).toBeInViewport({ ratio: 0.9 });
+    });
+
     test('zooms on a double tap', async ({ page }) => {
         const photo = page.getByRole('img', { name: 'Photo: Middle' });
         await photo.dblclick();

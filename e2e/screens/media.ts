@@ -1,8 +1,14 @@
-import { generatePhoto } from '../../packages/api/tests/support/mediaFiles';
+import { drawTeam, drawTrophy } from '../../packages/api/dev/seed/mediaPictures';
 import { createCoach, getDemoAccount } from '../support/accounts';
 import { API_URL } from '../support/addresses';
-import { getButton, getField, getText, openApp, openTab } from '../support/app';
-import { createPhotoFile, pickFiles, UPLOAD_URL } from '../support/media';
+import { getButton, getField, openApp, openTab } from '../support/app';
+import { pickFiles, UPLOAD_URL } from '../support/media';
+
+const [TEAM_PICTURE, TROPHY_PICTURE] = [drawTeam('day'), drawTrophy()].map((picture) => ({
+    name: 'picture.svg',
+    mimeType: 'image/svg+xml',
+    buffer: Buffer.from(picture),
+}));
 
 async function openDemoAlbum(page, role) {
     await openApp(page, await getDemoAccount(role), '/media');
@@ -19,7 +25,7 @@ async function startStalledUploads(page) {
     });
     await openApp(page, await getDemoAccount('parent'), '/media');
     await getButton(page, 'Upload').click();
-    await pickFiles(page, Array(3).fill(await createPhotoFile()));
+    await pickFiles(page, [TEAM_PICTURE, TROPHY_PICTURE, TEAM_PICTURE]);
     await getButton(page, 'Upload 3 items').click();
     await getButton(page, 'Uploading 1 of 2').waitFor();
 }
@@ -77,6 +83,15 @@ export const screens = [
         },
     },
     {
+        name: 'viewer-video',
+        async open(page) {
+            await openApp(page, await getDemoAccount('parent'), '/album/all');
+            await getButton(page, /^(Video|Photo)/)
+                .first()
+                .click();
+        },
+    },
+    {
         name: 'viewer-options',
         async open(page) {
             await openDemoAlbum(page, 'coach');
@@ -96,9 +111,9 @@ export const screens = [
         name: 'upload-form',
         async open(page) {
             await openApp(page, await getDemoAccount('parent'), '/upload');
-            const video = { name: 'hit.mp4', mimeType: 'video/mp4', buffer: await generatePhoto() };
-            await pickFiles(page, [await createPhotoFile(), video, await createPhotoFile(Buffer.alloc(21 * 1024 * 1024))]);
-            await getText(page, /left out/).waitFor();
+            await pickFiles(page, [TEAM_PICTURE, TROPHY_PICTURE, { ...TEAM_PICTURE, name: 'hit.mp4', mimeType: 'video/mp4' }]);
+            await getButton(page, 'Upload 3 items').waitFor();
+            await page.getByRole('checkbox', { name: '#7 Maya R.' }).click();
             await getField(page, 'Caption').fill('Rally in the fifth');
         },
     },

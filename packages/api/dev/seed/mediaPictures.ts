@@ -31,7 +31,7 @@ function drawPlayer(x: number, y: number, scale: number, index: number): string 
 function drawOutfield(sky: Sky): string {
     const lightColor = sky === 'day' ? '#E5E9EF' : '#FFF6C9';
     return `${repeatShape(10, (index) => `<circle cx="${index * 100}" cy="400" r="${55 + ((index * 37) % 40)}" fill="#1D5A3A"/>`)}
-        ${repeatShape(2, (index) => `<path d="M${146 + index * 600} 400V190h-36v-44h80v44h-36v210z" fill="${lightColor}"/>`)}
+        ${repeatShape(2, (index) => `<path d="M${226 + index * 440} 400V190h-36v-44h80v44h-36v210z" fill="${lightColor}"/>`)}
         <rect y="390" width="900" height="50" fill="#0B1F3A"/><rect y="386" width="900" height="7" fill="#F5A623"/>
         <rect y="440" width="900" height="460" fill="#2E7D4F"/>
         ${repeatShape(5, (index) => `<rect y="${460 + index * 90}" width="900" height="45" fill="#398659"/>`)}`;

@@ -1,7 +1,6 @@
 import { mkdir, utimes, writeFile } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { jobs } from '../../src/features';
-import { deleteUserMedia } from '../../src/services/media/media.service';
 import { processMedia } from '../../src/services/media/processing.service';
 import { createTestTeam } from '../support/factories';
 import { createTestMedia, getMediaPath, listStoredFiles, listTeamMedia, postMedia, waitUntilProcessed } from '../support/media';
@@ -39,18 +38,18 @@ describe('deletion', () => {
     });
 
     test('of the team removes its files', async () => {
-        await context.database.deleteFrom('teams').where('id', '=', team.id).execute();
+        await team.coach.delete(team.path).expect(204);
         expect(await countFilesAfterJobs(media)).toBe(0);
     });
 
-    test('of a user’s media removes those files and no others', async () => {
+    test('of an account with its uploads removes those files and no others', async () => {
         const coachMedia = await createTestMedia(context, team);
-        await deleteUserMedia(context.database, team.parent.userId);
+        await team.parent.delete('/me?uploads=delete').expect(204);
         expect([await countFilesAfterJobs(media), await countFilesAfterJobs(coachMedia)]).toEqual([0, 2]);
     });
 
-    test('of a user alone keeps their media without an uploader', async () => {
-        await context.database.deleteFrom('users').where('id', '=', team.parent.userId).execute();
+    test('of an account alone keeps its media without an uploader', async () => {
+        await team.parent.delete('/me').expect(204);
         expect((await team.coach.get(getMediaPath(media))).body).toMatchObject({ uploaderId: null, uploaderName: null });
         expect(await countFilesAfterJobs(media)).toBe(2);
     });
@@ -70,6 +69,13 @@ describe('after an interruption', () => {
         await expect(processMedia(context.dependencies, media.id, AbortSignal.abort())).rejects.toMatchObject({
             name: 'AbortError',
         });
+        expect((await waitUntilProcessed(context, team.coach, media)).status).toBe('ready');
+    });
+
+    test('a conversion that found the disk full runs again', async () => {
+        const { body: media } = await postMedia(team, team.coach, await generatePhoto());
+        jest.spyOn(context.mediaStorage, 'saveFile').mockRejectedValueOnce(new Error('No space left on device'));
+        await expect(processMedia(context.dependencies, media.id)).rejects.toThrow('No space');
         expect((await waitUntilProcessed(context, team.coach, media)).status).toBe('ready');
     });
 

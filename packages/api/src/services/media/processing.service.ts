@@ -34,7 +34,12 @@ function createVariants(
     });
 }
 
-/** Rejects if `signal` aborts at shutdown, so that the job runs again. Any other conversion error fails the item. */
+/** A failed system call or a full disk is not the file's fault. ffmpeg and sharp report the latter only as text. */
+function isServerFault(error: NodeJS.ErrnoException): boolean {
+    return error.syscall !== undefined || /no space left on device/i.test(error.message);
+}
+
+/** Rejects on a shutdown or a server fault, so that the original stays and the job runs again. */
 async function convertMedia(
     dependencies: Dependencies,
     media: Pick<Media, 'id' | 'kind'>,
@@ -45,6 +50,7 @@ async function convertMedia(
         return 'ready';
     } catch (error) {
         signal?.throwIfAborted();
+        if (isServerFault(error as NodeJS.ErrnoException)) throw error;
         dependencies.logger.warn({ err: error, mediaId: media.id }, 'media conversion failed');
         return 'failed';
     }

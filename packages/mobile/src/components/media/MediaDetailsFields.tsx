@@ -47,11 +47,7 @@ export function MediaDetailsFields({ hasVideo }: { hasVideo: boolean }): ReactNo
             <AlbumField />
             {hasVideo && (
                 <RowCard>
-                    <FormSwitchField
-                        name="isHighlight"
-                        label="Add to Highlights"
-                        hint="Videos play in the team’s highlight feed."
-                    />
+                    <FormSwitchField name="isHighlight" label="Add to Highlights" hint="Plays in the team’s video feed." />
                 </RowCard>
             )}
             <PlayerTagsField />

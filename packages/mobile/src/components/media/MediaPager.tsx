@@ -34,7 +34,9 @@ function SizedPager({ items, index, size, onSwipe, renderPage, ...listProps }: M
         listRef.current?.scrollToIndex({ index, animated: false });
     }, [index]);
 
-    function handleScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }: NativeSyntheticEvent<NativeScrollEvent>): void {
+        // An event from the middle of a resize has an offset that does not belong to `pageLength`.
+        if (Math.abs(layoutMeasurement.width - size.width) > 1 || Math.abs(layoutMeasurement.height - size.height) > 1) return;
         const scrolledIndex = Math.round((listProps.horizontal ? contentOffset.x : contentOffset.y) / pageLength);
         const media = items[scrolledIndex];
         if (!media || scrolledIndex === scrolledIndexRef.current) return;
@@ -47,6 +49,7 @@ function SizedPager({ items, index, size, onSwipe, renderPage, ...listProps }: M
             {...listProps}
             ref={listRef}
             data={items}
+            role="group"
             tabIndex={0}
             pagingEnabled
             showsHorizontalScrollIndicator={false}

@@ -8,6 +8,7 @@ import { SectionHeader } from '../common/SectionHeader';
 import { openUploadForm } from './mediaRoutes';
 import { MediaTile } from './MediaTile';
 import { SkeletonGrid, TileGrid } from './TileGrid';
+import { UploadStatusCard } from './UploadStatusCard';
 
 const COLUMN_COUNT = 3;
 
@@ -26,6 +27,7 @@ export function MediaPreviewSection({ title, filter, rowCount, emptyMessage, onS
     return (
         <>
             <SectionHeader title={title} action={items.length > 0 ? { label: 'See all', onPress: onSeeAll } : undefined} />
+            <UploadStatusCard />
             {items.length > 0 && (
                 <TileGrid columnCount={COLUMN_COUNT}>
                     {items.map((media) => (

@@ -52,7 +52,7 @@ export function UploadScreen(): ReactNode {
             return setStatus('Your phone couldn’t save these for uploading. Free up some space and try again.');
         }
         navigateBack();
-        showToast(`${formatCount(files.length, 'item')} on the way.`);
+        showToast(`${formatCount(files.length, 'item')} added to your uploads.`);
     }
 
     return (

@@ -24,7 +24,8 @@ function launchPicker(source: MediaSource): Promise<ImagePicker.ImagePickerResul
 
 /** The size is read from the file, because `fileSize` can be missing or describe the library's original. */
 function convertAsset({ uri, type, duration }: ImagePicker.ImagePickerAsset): PickedMedia {
-    const kind = type === 'video' ? 'video' : 'photo';
+    // Some Android content providers report no type.
+    const kind = type === 'video' || duration ? 'video' : 'photo';
     return { uri, kind, byteCount: new File(uri).size, durationSec: duration ? duration / 1000 : null };
 }
 
