@@ -2,17 +2,9 @@ import { callApi, createCoach, createEvent, createParent } from './support/accou
 import { expect, getButton, getText, openApp, test } from './support/app';
 import { getGamePath } from './support/games';
 import { expectScoreboard, startGame, startTestGame, tapInSheet, tapMenu, tapPitches, tapResults } from './support/scoring';
-import { createAssistant, createNetworkSwitch, listPitches, scoreOnOtherDevice } from './support/sync';
+import { createAssistant, createNetworkSwitch, listPitches, scoreOnOtherDevice, waitForCachedQueries } from './support/sync';
 
 const PLAYS_URL = '**/games/*/plays';
-
-/** Waits until the persisted query cache, which is written a moment after each fetch, holds each of `queryNames`. */
-function waitForCachedQueries(page, queryNames) {
-    return page.waitForFunction((names) => {
-        const queries = JSON.parse(localStorage.getItem('queryCache') ?? '{}').clientState?.queries ?? [];
-        return names.every((name) => queries.some(({ queryKey }) => queryKey.includes(name)));
-    }, queryNames);
-}
 
 async function startSwitchedGame(page) {
     const network = await createNetworkSwitch(page);

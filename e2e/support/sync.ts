@@ -32,6 +32,14 @@ export async function createNetworkSwitch(page) {
     };
 }
 
+/** Waits until the persisted query cache, which is written a moment after each fetch, holds each of `queryNames`. */
+export function waitForCachedQueries(page, queryNames) {
+    return page.waitForFunction((names) => {
+        const queries = JSON.parse(localStorage.getItem('queryCache') ?? '{}').clientState?.queries ?? [];
+        return names.every((name) => queries.some(({ queryKey }) => queryKey.includes(name)));
+    }, queryNames);
+}
+
 export async function createAssistant(coach, displayName = 'Marcus Bell') {
     const assistant = await createParent(coach, displayName);
     await callApi(coach, 'PUT', `${coach.teamPath}/members/${assistant.user.id}/role`, { role: 'assistant' });

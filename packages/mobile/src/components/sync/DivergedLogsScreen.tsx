@@ -27,7 +27,7 @@ export function DivergedLogsScreen({ gameId }: { gameId: string }): ReactNode {
     const choice = useMutation({
         mutationFn: (source: Source) =>
             source === 'device' ? getPlayQueue().keepDeviceLog(key) : getPlayQueue().keepServerLog(key),
-        onSuccess: () => showToast('Done. The other version is saved with this game.'),
+        onSuccess: () => showToast('Done. You can switch versions under the box score.'),
         onError: useErrorToast(),
     });
     if (!game?.divergedLog) return null;

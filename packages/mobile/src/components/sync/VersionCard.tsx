@@ -1,7 +1,7 @@
 import { formatCount } from '@homestand/shared/format/count';
 import { formatHalfInning } from '@homestand/shared/scoring/labels';
 import type { ScoreboardSummary } from '@homestand/shared/scoring/scoreboardSummary';
-import { palette, radius, spacing } from '@homestand/shared/theme/tokens';
+import { palette, spacing } from '@homestand/shared/theme/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../common/Card';
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     scoreboard: {
         paddingHorizontal: spacing.md,
         paddingVertical: spacing.sm,
-        borderRadius: radius.control,
+        marginHorizontal: -spacing.md,
         backgroundColor: palette.scoreboardPanel,
     },
 });
