@@ -42,7 +42,8 @@ test('acceptance check 3: a new game notifies the parent and shows a map preview
     await getButton(page, 'New event').click();
     await getField(page, 'Opponent').fill('Otters');
     await enterStart(page, `${NEXT_YEAR}-06-12`, '10:00');
-    await getField(page, 'Location').fill('round rok tx');
+    await getButton(page, 'Choose a location').click();
+    await getField(page, 'Search locations').fill('round rok tx');
     await getRow(page, /Round Rock, TX/).click({ timeout: 60_000 });
     await getField(page, 'Field name').fill('Old Settlers Park');
     await saveEvent(page);
@@ -124,6 +125,17 @@ test('a weekly practice is moved from its second date onward', async ({ page }) 
     await expect(getRow(page, /Practice.*PM/)).toHaveText([/5:30 PM/, /6:00 PM/, /6:00 PM/]);
 });
 
+test('a cancelled event is deleted', async ({ page }) => {
+    const coach = await createCoach();
+    const event = await createEvent(coach);
+    await callApi(coach, 'PUT', `${coach.teamPath}/events/${event.id}/cancellation`, { isCancelled: true });
+    await openApp(page, coach, '/schedule');
+    await getRow(page, /vs Otters/).click();
+    await getButton(page, 'Delete event').click();
+    await getButton(page, 'Yes, delete it').click();
+    await expect(getText(page, 'Plan your first event')).toBeVisible();
+});
+
 test('the form warns about an overlap', async ({ page }) => {
     const coach = await createCoach();
     await createEvent(coach, { start: GAME_START });
@@ -146,6 +158,7 @@ test('a competition is created from the form', async ({ page }) => {
 test('a field is pinned with the coach’s position and saved for next time', async ({ createPage }) => {
     const page = await createPage({ permissions: ['geolocation'], geolocation: PIN });
     await openApp(page, await createCoach(), '/event/new?type=practice');
+    await getButton(page, 'Choose a location').click();
     await getRow(page, /Add a field/).click();
     await getField(page, 'Field name').fill('Back diamond');
     await getButton(page, 'Use my location').click();
@@ -154,6 +167,7 @@ test('a field is pinned with the coach’s position and saved for next time', as
     await getText(page, 'Back diamond is saved for next time.').waitFor();
 
     await page.reload();
+    await getButton(page, 'Choose a location').click();
     await getRow(page, /^Back diamond/).click();
     await expect(page.getByTestId(`map:${PIN.latitude},${PIN.longitude}`)).toBeVisible();
 });
@@ -164,6 +178,7 @@ test('a typed address gets an approximate pin, and directions use the address', 
         window.open = (url) => void (window.openedUrl = url);
     });
     await openApp(page, await createCoach(), '/event/new?type=practice');
+    await getButton(page, 'Choose a location').click();
     await getRow(page, /Add a field/).click();
     await getField(page, 'Field name').fill('Old Settlers Park');
     await getField(page, 'Address').fill(address);

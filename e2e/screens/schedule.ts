@@ -66,9 +66,9 @@ export const screens = [
         name: 'location-search',
         async open(page) {
             await openApp(page, await getDemoAccount('coach'), '/event/new?type=practice');
-            await getField(page, 'Location').fill('chatam il');
+            await getButton(page, 'Choose a location').click();
+            await getField(page, 'Search locations').fill('chatam il');
             await getText(page, 'Chatham, IL').waitFor({ timeout: 60_000 });
-            await scrollTo(getText(page, 'Location'));
         },
     },
     {

@@ -65,5 +65,5 @@ CREATE INDEX ON places USING gin (words) WHERE kind IN ('town', 'zip');
 CREATE INDEX ON places USING gist (point(lng, lat)) WHERE kind = 'town';
 
 -- Every distinct word of places.words. Typos are corrected against this small table instead of against every place.
-CREATE TABLE place_words (word text PRIMARY KEY);
+CREATE TABLE place_words (word text COLLATE "C" PRIMARY KEY);
 CREATE INDEX ON place_words USING gin (word gin_trgm_ops);

@@ -77,9 +77,15 @@ test.each([
     ['sprinfield il', 'Springfield'],
     ['albequerque', 'Albuquerque'],
     ['jose oneil', 'José "Pepe" O\'Neil School'],
+    ['riverside prak', 'Riverside Park'],
+    ['round rok tx', 'Round Rock'],
     ['78664', 'Round Rock'],
 ])('finds "%s"', async (text, expectedName) => {
     expect((await searchPlaces(text)).map(({ location }) => location.name)).toContain(expectedName);
+});
+
+test('puts the closest spelling first', async () => {
+    expect((await searchPlaces('chatam il'))[0].location.name).toBe('Chatham');
 });
 
 test('finds a saved location despite a typo', async () => {

@@ -12,18 +12,17 @@ export function isBeforeToday({ end }: TimeRange, nowMs: number, timeZone: strin
 }
 
 function getSectionTitle(start: DateTime, today: DateTime): string {
-    const nextMonday = today.startOf('week').plus({ weeks: 1 });
     if (start.hasSame(today, 'day')) return 'Today';
-    if (start > today && start < nextMonday) return 'This week';
-    if (start > today && start < nextMonday.plus({ weeks: 1 })) return 'Next week';
+    if (start > today && start < today.plus({ weeks: 1 })) return 'This week';
+    if (start > today && start < today.plus({ weeks: 2 })) return 'Next week';
     if (start.hasSame(today, 'month')) return `${start < today ? 'Earlier' : 'Later'} in ${start.toFormat('MMMM')}`;
     return start.toFormat(start.hasSame(today, 'year') ? 'MMMM' : 'MMMM yyyy');
 }
 
-/** Groups events that are sorted by start: by week near today, and by month elsewhere. */
+/** Groups events that are sorted by start: in two runs of seven days from today, and by month elsewhere. */
 export function groupAgenda<Event extends TimeRange>(events: Event[], nowMs: number, timeZone: string): AgendaSection<Event>[] {
     const options = { zone: timeZone, locale: 'en-US' };
-    const today = DateTime.fromMillis(nowMs, options);
+    const today = DateTime.fromMillis(nowMs, options).startOf('day');
     const sections: AgendaSection<Event>[] = [];
     for (const event of events) {
         const title = getSectionTitle(DateTime.fromISO(event.start, options), today);

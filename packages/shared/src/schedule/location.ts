@@ -26,12 +26,6 @@ export function formatDestination(location: LocationFields): string {
 /** Returns the ZIP code or the "Town ST" that ends a US address, or an empty string. */
 export function extractTown(address: string): string {
     const zipCode = address.match(/[\s,](\d{5})(?:-\d{4})?\s*$/)?.[1];
-    return (
-        zipCode ??
-        address
-            .match(/(?:^|,)\s*([^,\d]{2,40}),?\s([a-z]{2})\s*$/i)
-            ?.slice(1)
-            .join(' ') ??
-        ''
-    );
+    const townMatch = address.match(/(?:^|,)\s*([^,\d]{2,40}),?\s([a-z]{2})\s*$/i);
+    return zipCode ?? townMatch?.slice(1).join(' ') ?? '';
 }

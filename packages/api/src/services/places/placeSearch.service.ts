@@ -5,15 +5,12 @@ import type { PlaceKind } from '../../database/schema.generated';
 import { loadBundledTowns } from './bundledTowns';
 import { convertSavedLocation } from './savedLocation.service';
 import { splitSearchWords } from './searchWords';
+import { listCorrections } from './spelling';
 
 const GROUP_RESULT_COUNT = 5;
 const MINIMUM_WORD_LENGTH = 2;
 const MAXIMUM_WORD_COUNT = 8;
-const CORRECTION_COUNT = 10;
-const MAXIMUM_EDIT_DISTANCE = 2;
 const SAVED_LOCATION_SIMILARITY = 0.4;
-/** Shorter words and numbers are too close to too many others to correct. */
-const CORRECTABLE_WORD_PATTERN = /^\p{L}{4,}$/u;
 const INDEX_GROUPS: PlaceKind[][] = [
     ['park', 'school'],
     ['town', 'zip'],
@@ -38,28 +35,19 @@ async function searchSavedLocations(database: Database, teamId: string, text: st
     return rows.map(convertSavedLocation);
 }
 
-/** Returns one tsquery term for each word: its prefix, or an indexed word within `MAXIMUM_EDIT_DISTANCE`. */
-async function createCorrectedTerms(database: Database, words: string[]): Promise<string[]> {
-    const { rows } = await sql<{ typedWord: string; word: string }>`
-        SELECT typed_word, word FROM unnest(${words.filter((word) => CORRECTABLE_WORD_PATTERN.test(word))}::text[]) AS typed_word,
-        LATERAL (
-            SELECT word FROM place_words
-            WHERE word % typed_word AND levenshtein(left(word, 255), left(typed_word, 255)) <= ${MAXIMUM_EDIT_DISTANCE}
-                AND word ~ '^[[:alnum:]]+$'
-            ORDER BY word <-> typed_word LIMIT ${CORRECTION_COUNT}) AS corrections`.execute(database);
-    return words.map((word) => {
-        const corrections = rows.filter(({ typedWord }) => typedWord === word).map((row) => `'${row.word}'`);
-        return `(${[`'${word}':*`, ...corrections].join(' | ')})`;
-    });
-}
-
-async function findPlaces(database: Database, kinds: PlaceKind[], terms: string[], order: RawBuilder<unknown>): Promise<Place[]> {
+/** Each term holds a typed word, which matches as a prefix, and then its corrections, which match whole. */
+async function findPlaces(database: Database, kinds: PlaceKind[], terms: string[][], order: RawBuilder<unknown>): Promise<Place[]> {
+    const textQuery = terms.map(([word, ...corrections]) => `(${[`${word}:*`, ...corrections].join(' | ')})`).join(' & ');
+    const namePatterns = terms[0]?.map((word) => `%${word}%`);
     const rows = await database
         .selectFrom('places')
         .select(['id', 'kind', 'name', 'address', 'lat', 'lng'])
         .where('kind', 'in', kinds)
-        .where(sql<boolean>`words @@ ${terms.join(' & ')}::tsquery`)
+        .where(sql<boolean>`words @@ ${textQuery}::tsquery`)
+        // A place that matches by name comes before one that matches only through its town or state.
+        .orderBy(sql`lower(name) LIKE ANY(${namePatterns})`, 'desc')
         .orderBy(order)
+        .orderBy('id')
         .limit(GROUP_RESULT_COUNT)
         .execute();
     return rows.map(({ id, kind, ...location }) => ({
@@ -77,11 +65,9 @@ async function searchIndex(database: Database, text: string, position?: Position
     if (words.length === 0) return [];
     await loadBundledTowns(database);
 
-    const typedTerms = words.map((word) => `'${word}':*`);
-    const correctedTerms = await createCorrectedTerms(database, words);
-    const relevanceOrder = sql`lower(name) <> lower(${text}), zip_count DESC, length(name)`;
-    // A place that matches only through its town or state comes after one that matches by name.
-    const order = sql`strpos(lower(name), ${words[0]}) = 0, ${position ? createDistanceOrder(position) : relevanceOrder}, id`;
+    const typedTerms = words.map((word) => [word]);
+    const correctedTerms = await Promise.all(words.map(async (word) => [word, ...(await listCorrections(database, word))]));
+    const order = position ? createDistanceOrder(position) : sql`lower(name) <> lower(${text}), zip_count DESC, length(name)`;
     const groups = await Promise.all(
         INDEX_GROUPS.map(async (kinds) => {
             const typedMatches = await findPlaces(database, kinds, typedTerms, order);

@@ -83,6 +83,7 @@ export function AttendanceSection({ eventId, canRemind }: { eventId: string; can
                 {(rsvps) => (
                     <Card>
                         <AttendanceGroups rsvps={rsvps} onPressPlayer={setPickedRsvp} />
+{rsvps.some(({ playerId }) => playerId) && <Text variant="caption" isMuted>Tap a player to answer for them.</Text>}
                         {canRemind && rsvps.some(({ answer }) => answer === null) && <ReminderButton eventId={eventId} />}
                     </Card>
                 )}

@@ -3,6 +3,7 @@ import { formatDateTime } from '@homestand/shared/format/dateTime';
 import { formatEventTitle } from '@homestand/shared/format/eventTitle';
 import { cancellationSchema } from '@homestand/shared/schemas/event';
 import { useState, type ReactNode } from 'react';
+import { useNow } from '../../hooks/useNow';
 import { useDeleteEvent, useSetCancellation } from '../../state/schedule/useEventMutations';
 import { useTeam } from '../../state/teams/TeamContext';
 import { Button } from '../common/Button';
@@ -18,12 +19,12 @@ import { SERIES_SCOPE_OPTIONS } from './seriesOptions';
 const ACTIONS = {
     cancel: {
         verb: 'Cancel',
-        consequence: 'The team is told unless it’s already over. You can restore it later.',
+        consequence: 'You can restore it later.',
         submitLabel: 'Yes, cancel it',
     },
     restore: {
         verb: 'Restore',
-        consequence: 'The team is told it’s back on unless it’s already over.',
+        consequence: 'It goes back on the schedule.',
         submitLabel: 'Yes, restore it',
     },
     delete: {
@@ -43,6 +44,7 @@ function ActionSheet({ event, hasPlays, action, onClose }: CancellationProps & {
     const { timeZone } = useTeam();
     const setCancellation = useSetCancellation(event.id);
     const deleteEvent = useDeleteEvent(event.id);
+    const isTeamNotified = Date.parse(event.end) > useNow() && action !== 'delete';
     const { verb, consequence, submitLabel } = ACTIONS[action];
     return (
         <Sheet title={`${verb} “${formatEventTitle(event)}”?`} onClose={onClose}>
@@ -57,11 +59,11 @@ function ActionSheet({ event, hasPlays, action, onClose }: CancellationProps & {
                 }}
             >
                 <Text variant="caption" isMuted>
-                    {formatDateTime(event.start, timeZone)}. {consequence}
+                    {formatDateTime(event.start, timeZone)}. {isTeamNotified && 'The team will be told. '}{consequence}
                     {hasPlays && action === 'cancel' && ' Its plays are kept, but won’t count in the record or stats.'}
                 </Text>
                 {action === 'cancel' && <FormTextField name="reason" label="Reason" placeholder="Optional, like Rain" isInSheet />}
-                {event.seriesId && <FormChoiceField name="scope" label={verb} options={SERIES_SCOPE_OPTIONS} />}
+                {event.seriesId && <FormChoiceField name="scope" label="Dates" options={SERIES_SCOPE_OPTIONS} />}
                 <SubmitButton label={submitLabel} variant={action === 'restore' ? 'accent' : 'danger'} />
             </Form>
         </Sheet>

@@ -42,6 +42,14 @@ function TypeFields(): ReactNode {
         <>
             <FormTextField name="opponent" label="Opponent" autoCapitalize="words" autoComplete="off" autoCorrect={false} />
             <FormChoiceField name="homeAway" label="Home or away" options={HOME_AWAY_OPTIONS} />
+        </>
+    );
+}
+
+function GameDetailFields(): ReactNode {
+    if (!isGameType(useFormikContext<EventFormValues>().values.type)) return null;
+    return (
+        <>
             <CompetitionField />
             <FormTextField name="title" label="Title" placeholder="Optional, like Semifinal" />
         </>
@@ -88,6 +96,7 @@ export function EventForm(props: { initialValues: EventFormValues; event?: Schem
                 <TypeFields />
                 <EventTimeFields event={event} />
                 <LocationField />
+                <GameDetailFields />
                 <FormTextField name="notes" label="Notes" placeholder="Uniform, snacks, parking…" multiline />
                 <SeasonField />
             </FormScreen>

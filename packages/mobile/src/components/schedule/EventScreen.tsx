@@ -57,7 +57,7 @@ function EventDetails({ event }: { event: TeamEvent }): ReactNode {
                 <Notice
                     tone="danger"
                     icon="calendar-remove"
-                    message={['This event is cancelled.', event.cancellationReason].join(' ').trim()}
+                    message={event.cancellationReason ? `Cancelled: ${event.cancellationReason}` : 'This event is cancelled.'}
                 />
             )}
             <RowCard>

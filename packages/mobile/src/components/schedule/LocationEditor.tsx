@@ -90,7 +90,7 @@ export function LocationEditor({ location, onChange }: LocationEditorProps): Rea
                         })
                     }
                 />
-                <Chip label="Pick another location" icon="magnify" onPress={() => onChange(null)} />
+                <Chip label="Clear location" icon="close" onPress={() => onChange(null)} />
             </View>
         </Card>
     );

@@ -1,29 +1,36 @@
 import type { Schemas } from '@homestand/shared/api/types';
-import { useFormikContext } from 'formik';
-import type { ReactNode } from 'react';
+import { useField } from 'formik';
+import { useState, type ReactNode } from 'react';
+import { RowCard } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { Sheet } from '../common/Sheet';
 import { FieldFrame } from '../forms/FieldFrame';
-import type { EventFormValues } from './eventFormValues';
 import { LocationEditor } from './LocationEditor';
 import { LocationSearch } from './LocationSearch';
 
-/** A search until a location is picked, then that location's name, address and pin. */
+/** The search opens in a sheet, which keeps its results above the keyboard. */
 export function LocationField(): ReactNode {
-    const { values, errors, submitCount, setValues, setFieldValue } = useFormikContext<EventFormValues>();
+    const [{ value: location }, meta, { setValue }] = useField<Schemas['Location'] | null>('location');
+    const [isSearching, setIsSearching] = useState(false);
 
-    function changeLocation(location: Schemas['Location'] | null): void {
-        void setValues((latestValues) => ({ ...latestValues, location, locationSearchText: '' }));
+    function pickLocation(pickedLocation: Schemas['Location']): void {
+        void setValue(pickedLocation);
+        setIsSearching(false);
     }
 
     return (
-        <FieldFrame label="Location" error={submitCount > 0 ? errors.location : undefined}>
-            {values.location ? (
-                <LocationEditor location={values.location} onChange={changeLocation} />
+        <FieldFrame label="Location" error={meta.touched ? meta.error : undefined}>
+            {location ? (
+                <LocationEditor location={location} onChange={setValue} />
             ) : (
-                <LocationSearch
-                    text={values.locationSearchText}
-                    onChangeText={(text) => setFieldValue('locationSearchText', text)}
-                    onPick={changeLocation}
-                />
+                <RowCard>
+                    <ListRow icon="map-marker-outline" title="Choose a location" onPress={() => setIsSearching(true)} />
+                </RowCard>
+            )}
+            {isSearching && (
+                <Sheet title="Location" onClose={() => setIsSearching(false)}>
+                    <LocationSearch onPick={pickLocation} />
+                </Sheet>
             )}
         </FieldFrame>
     );

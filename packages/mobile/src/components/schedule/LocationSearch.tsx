@@ -1,7 +1,7 @@
 import type { Schemas } from '@homestand/shared/api/types';
 import { MAXIMUM_SEARCH_LENGTH } from '@homestand/shared/schemas/location';
 import { spacing } from '@homestand/shared/theme/tokens';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useErrorToast, useToast } from '../../hooks/useToast';
 import { useDeviceServices } from '../../services/device/context';
@@ -25,12 +25,6 @@ const PLACE_ICONS: Record<Schemas['Place']['kind'], IconName> = {
     town: 'city-variant-outline',
     zip: 'city-variant-outline',
 };
-
-interface LocationSearchProps {
-    text: string;
-    onChangeText: (text: string) => void;
-    onPick: (location: Schemas['Location']) => void;
-}
 
 function ForgetLocationButton({ place }: { place: Schemas['Place'] }): ReactNode {
     const deleteLocation = useDeleteSavedLocation();
@@ -56,7 +50,8 @@ function ForgetLocationButton({ place }: { place: Schemas['Place'] }): ReactNode
     );
 }
 
-export function LocationSearch({ text, onChangeText, onPick }: LocationSearchProps): ReactNode {
+export function LocationSearch({ onPick }: { onPick: (location: Schemas['Location']) => void }): ReactNode {
+    const [text, setText] = useState('');
     const { hasLocationPermission } = useDeviceServices();
     const positionRequest = usePositionRequest('coarse');
     const requestPosition = positionRequest.mutate;
@@ -68,16 +63,17 @@ export function LocationSearch({ text, onChangeText, onPick }: LocationSearchPro
     }, [hasLocationPermission, requestPosition]);
 
     return (
-        <>
+        <View style={styles.content}>
             <TextInput
-                label="Location"
+                label="Search locations"
+ isInSheet
                 placeholder="Field, park, school, town or ZIP"
                 value={text}
                 maxLength={MAXIMUM_SEARCH_LENGTH}
                 autoCapitalize="words"
                 autoCorrect={false}
                 returnKeyType="search"
-                onChangeText={onChangeText}
+                onChangeText={setText}
             />
             {search.isError && <Notice message="Search isn’t working right now. You can still add the field by name." />}
             <RowCard>
@@ -105,7 +101,7 @@ export function LocationSearch({ text, onChangeText, onPick }: LocationSearchPro
             {typedName !== '' && (
                 <View style={styles.row}>
                     <Text variant="caption" isMuted style={styles.fill}>
-                        Places from GeoNames (CC BY 4.0)
+                        {search.isFetching ? 'Searching…' : 'Places from GeoNames, CC\u00a0BY\u00a04.0'}
                     </Text>
                     {!positionRequest.data && (
                         <Chip
@@ -118,11 +114,13 @@ export function LocationSearch({ text, onChangeText, onPick }: LocationSearchPro
                 </View>
             )}
             <PositionNotice request={positionRequest} alternative="Searching by name still works." />
-        </>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
+    // The minimum height keeps the search box from jumping as results come and go.
+    content: { minHeight: 400, gap: spacing.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     fill: { flex: 1 },
 });

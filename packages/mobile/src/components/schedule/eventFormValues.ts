@@ -29,8 +29,6 @@ export interface EventFormValues extends WallClockRange {
     isRepeating: boolean;
     repeatUntil: string;
     location: Schemas['Location'] | null;
-    /** Becomes the location's name if the coach saves without picking a result. */
-    locationSearchText: string;
     notes: string;
     scope: Schemas['SeriesScope'];
 }
@@ -69,7 +67,6 @@ export function createNewEventValues(team: Schemas['Team'], type: EventType): Ev
         isRepeating: false,
         repeatUntil: getDefaultRepeatUntil(start.toFormat(DATE_FORMAT)),
         location: null,
-        locationSearchText: '',
         notes: '',
         scope: 'single',
     };
@@ -105,7 +102,6 @@ export function moveStart(range: WallClockRange, startDate: string, startTime: s
 
 /** Returns the input of `eventFormSchema`, which drops the fields that only the form uses. */
 export function convertEventValues(values: EventFormValues, timeZone: string, event?: Schemas['TeamEvent']): Schemas['EventInput'] {
-    const typedName = values.locationSearchText.trim();
     return {
         ...values,
         start: convertToInstant(values.startDate, values.start, timeZone, event?.start),
@@ -113,6 +109,5 @@ export function convertEventValues(values: EventFormValues, timeZone: string, ev
         opponent: isGameType(values.type) ? values.opponent : null,
         competitionId: isGameType(values.type) ? values.competitionId : null,
         repeatUntil: values.isRepeating ? values.repeatUntil : null,
-        location: values.location ?? (typedName ? { name: typedName } : null),
     };
 }

@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection';
+
+const MAXIMUM_CORRECTION_COUNT = 30;
+const MINIMUM_TRIGRAM_WORD_LENGTH = 6;
+/** Shorter words and numbers are close to too many others. */
+const CORRECTABLE_WORD_PATTERN = /^[a-z]{3,40}$/;
+
+function listTranspositions(word: string): string[] {
+    return [...word.slice(1)].map((letter, index) => word.slice(0, index) + letter + word[index] + word.slice(index + 2));
+}
+
+/** Lists what `word` may have been meant as: the closest other indexed words, and its swaps of two letters. */
+export async function listCorrections(database: Database, word: string): Promise<string[]> {
+    if (!CORRECTABLE_WORD_PATTERN.test(word)) return [];
+    const distance = sql<number>`levenshtein(left(word, 255), ${word})`;
+    // One typo changes most of a short word's trigrams, so its candidates are found by their first letter.
+    const isCandidate =
+        word.length >= MINIMUM_TRIGRAM_WORD_LENGTH
+            ? sql<boolean>`word % ${word} AND ${distance} <= 2`
+            : sql<boolean>`word LIKE ${`${word[0]}%`} AND ${distance} <= 1`;
+    const rows = await database
+        .selectFrom('placeWords')
+        .select(['word', distance.as('distance')])
+        .where(isCandidate)
+        .where('word', '~', '^[a-z]+$')
+        .where('word', '<>', word)
+        .orderBy('distance')
+        .orderBy(sql`word <-> ${word}`)
+        .limit(MAXIMUM_CORRECTION_COUNT)
+        .execute();
+    const closestRows = rows.filter((row) => row.distance === rows[0]?.distance);
+    return [...closestRows.map((row) => row.word), ...listTranspositions(word)];
+}
