@@ -10,10 +10,11 @@ function listTranspositions(word: string): string[] {
     return [...word.slice(1)].map((letter, index) => word.slice(0, index) + letter + word[index] + word.slice(index + 2));
 }
 
-/** Lists what `word` may have been meant as: the closest other indexed words, and its swaps of two letters. */
+/** Lists what `word` may have been meant as: the closest other indexed words. A swap of two letters counts as one edit. */
 export async function listCorrections(database: Database, word: string): Promise<string[]> {
     if (!CORRECTABLE_WORD_PATTERN.test(word)) return [];
-    const distance = sql<number>`levenshtein(left(word, 255), ${word})`;
+    const isTransposition = sql`word = ANY(${listTranspositions(word)})`;
+    const distance = sql<number>`CASE WHEN ${isTransposition} THEN 1 ELSE levenshtein(left(word, 255), ${word}) END`;
     // One typo changes most of a short word's trigrams, so its candidates are found by their first letter.
     const isCandidate =
         word.length >= MINIMUM_TRIGRAM_WORD_LENGTH
@@ -22,13 +23,12 @@ export async function listCorrections(database: Database, word: string): Promise
     const rows = await database
         .selectFrom('placeWords')
         .select(['word', distance.as('distance')])
-        .where(isCandidate)
+        .where(sql<boolean>`(${isTransposition} OR ${isCandidate})`)
         .where('word', '~', '^[a-z]+$')
         .where('word', '<>', word)
         .orderBy('distance')
         .orderBy(sql`word <-> ${word}`)
         .limit(MAXIMUM_CORRECTION_COUNT)
         .execute();
-    const closestRows = rows.filter((row) => row.distance === rows[0]?.distance);
-    return [...closestRows.map((row) => row.word), ...listTranspositions(word)];
+    return rows.filter((row) => row.distance === rows[0]?.distance).map((row) => row.word);
 }

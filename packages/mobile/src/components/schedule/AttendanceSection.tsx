@@ -83,7 +83,11 @@ export function AttendanceSection({ eventId, canRemind }: { eventId: string; can
                 {(rsvps) => (
                     <Card>
                         <AttendanceGroups rsvps={rsvps} onPressPlayer={setPickedRsvp} />
-{rsvps.some(({ playerId }) => playerId) && <Text variant="caption" isMuted>Tap a player to answer for them.</Text>}
+                        {rsvps.some(({ playerId }) => playerId) && (
+                            <Text variant="caption" isMuted>
+                                Tap a player to answer for them.
+                            </Text>
+                        )}
                         {canRemind && rsvps.some(({ answer }) => answer === null) && <ReminderButton eventId={eventId} />}
                     </Card>
                 )}

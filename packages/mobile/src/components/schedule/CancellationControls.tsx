@@ -59,7 +59,8 @@ function ActionSheet({ event, hasPlays, action, onClose }: CancellationProps & {
                 }}
             >
                 <Text variant="caption" isMuted>
-                    {formatDateTime(event.start, timeZone)}. {isTeamNotified && 'The team will be told. '}{consequence}
+                    {formatDateTime(event.start, timeZone)}. {isTeamNotified && 'The team will be told. '}
+                    {consequence}
                     {hasPlays && action === 'cancel' && ' Its plays are kept, but won’t count in the record or stats.'}
                 </Text>
                 {action === 'cancel' && <FormTextField name="reason" label="Reason" placeholder="Optional, like Rain" isInSheet />}

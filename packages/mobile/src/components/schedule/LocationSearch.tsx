@@ -66,7 +66,7 @@ export function LocationSearch({ onPick }: { onPick: (location: Schemas['Locatio
         <View style={styles.content}>
             <TextInput
                 label="Search locations"
- isInSheet
+                isInSheet
                 placeholder="Field, park, school, town or ZIP"
                 value={text}
                 maxLength={MAXIMUM_SEARCH_LENGTH}

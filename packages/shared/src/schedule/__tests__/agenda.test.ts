@@ -27,7 +27,9 @@ test('counts this morning as today in the team’s time zone', () => {
 });
 
 test('back-to-back events do not overlap', () => {
-    expect(hasOverlap(buildRange('2027-04-17T09:00', '2027-04-17T11:00'), buildRange('2027-04-17T11:00', '2027-04-17T13:00'))).toBe(false);
+    expect(hasOverlap(buildRange('2027-04-17T09:00', '2027-04-17T11:00'), buildRange('2027-04-17T11:00', '2027-04-17T13:00'))).toBe(
+        false
+    );
 });
 
 test.each([
