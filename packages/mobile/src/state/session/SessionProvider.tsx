@@ -3,6 +3,7 @@ import { createContext, useCallback, useEffect, useMemo, useState, type PropsWit
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { useDeviceServices } from '../../services/device/context';
 import { setServerReachable } from '../../services/reachability';
+import { clearCachedGames } from '../game/playSession';
 import { clearDeviceNotifications } from '../notifications/deviceNotifications';
 import { clearQueryCache } from '../queryClient';
 import { loadSession, removeSession, saveSession, type StoredSession } from './sessionStorage';
@@ -12,7 +13,7 @@ interface SessionControls {
     session: StoredSession | null | undefined;
     api: ApiClient;
     setSession(session: StoredSession): Promise<void>;
-    /** Removes the session, the query cache and the reminders from the device. Queued entries stay. */
+    /** Removes the session, the cached data and the reminders from the device. Queued entries stay. */
     clearSession(): Promise<void>;
 }
 
@@ -51,7 +52,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
     const clearSession = useCallback(async () => {
         setSessionState(null);
-        await Promise.all([clearQueryCache(), removeSession(secureStorage), clearDeviceNotifications(notifier)]);
+        await Promise.all([clearQueryCache(), clearCachedGames(), removeSession(secureStorage), clearDeviceNotifications(notifier)]);
     }, [secureStorage, notifier]);
 
     const token = session?.token;
