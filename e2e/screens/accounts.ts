@@ -1,19 +1,52 @@
-import { createAccount, getDemoAccount } from '../support/accounts';
-import { getButton, getField, chooseOption, getText, openApp } from '../support/app';
+import { callApi, createAccount, createCoach, createParent, getDemoAccount } from '../support/accounts';
+import { getButton, getField, getText, openApp } from '../support/app';
+import { generatePhone } from '../support/mail';
+import { recordNotifications } from '../support/notifications';
+
+function createDemoScreen(name, role, path) {
+    return { name, open: async (page) => openApp(page, await getDemoAccount(role), path) };
+}
 
 export const screens = [
     { name: 'sign-in', open: (page) => page.goto('/') },
-    { name: 'no-teams', open: async (page) => openApp(page, await createAccount()) },
-    { name: 'teams', open: async (page) => openApp(page, await getDemoAccount('coach'), '/teams') },
     {
-        name: 'new-team',
+        name: 'phone-code',
         async open(page) {
-            await openApp(page, await createAccount());
-            await getButton(page, 'Create team').click();
-            await getField(page, 'Team name').fill('Hawks');
-            await chooseOption(page, 'Age group', '10U');
-            await getButton(page, 'Create team').click();
-            await getText(page, 'Schedule').waitFor();
+            await page.goto('/phone');
+            await getField(page, 'Mobile number').fill(generatePhone());
+            await getButton(page, 'Text me a code').click();
+            await getText(page, 'Check your texts').waitFor();
         },
     },
+    { name: 'no-teams', open: async (page) => openApp(page, await createAccount()) },
+    createDemoScreen('teams', 'coach', '/teams'),
+    createDemoScreen('more', 'coach', '/more'),
+    { name: 'more-new-parent', open: async (page) => openApp(page, await createParent(await createCoach({ playerCount: 1 })), '/more') },
+    createDemoScreen('members', 'coach', '/members'),
+    {
+        name: 'member-link-request',
+        async open(page) {
+            const coach = await createCoach({ playerCount: 1 });
+            const parent = await createParent(coach, 'Alexandria Montgomery-Whitfield');
+            await callApi(parent, 'PUT', `${coach.teamPath}/link-requests/${coach.players[0].id}`);
+            await openApp(page, coach, `/members/${parent.user.id}`);
+            await getButton(page, 'Approve').waitFor();
+        },
+    },
+    createDemoScreen('my-players', 'parent', '/members/my-players'),
+    createDemoScreen('inbox', 'coach', '/inbox'),
+    createDemoScreen('announcement', 'coach', '/announcement'),
+    {
+        name: 'notifications-denied',
+        async open(page) {
+            await recordNotifications(page, 'denied');
+            await page.addInitScript(() => localStorage.setItem('notifications.hasPrompted', 'true'));
+            await openApp(page, await getDemoAccount('parent'), '/settings/notifications');
+            await getButton(page, 'Open settings').waitFor();
+        },
+    },
+    createDemoScreen('team-settings', 'coach', '/settings/team'),
+    createDemoScreen('delete-team', 'coach', '/settings/delete-team'),
+    createDemoScreen('delete-account', 'parent', '/account/delete'),
+    createDemoScreen('delete-account-owner', 'coach', '/account/delete'),
 ];

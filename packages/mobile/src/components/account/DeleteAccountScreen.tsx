@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useErrorToast, useToast } from '../../hooks/useToast';
 import { useSession, useSessionControls } from '../../state/session/SessionProvider';
+import { removeUserQueues } from '../../state/session/sessionStorage';
 import { useUnsentItems } from '../../state/session/useUnsentItems';
 import { useOpenTeam, useTeams } from '../../state/teams/useTeams';
 import { Button } from '../common/Button';
@@ -52,6 +53,7 @@ function OwnedTeams({ teams }: { teams: Schemas['Team'][] }): ReactNode {
 }
 
 function DeletionOptions(): ReactNode {
+    const { user } = useSession();
     const { api, clearSession } = useSessionControls();
     const [shouldDeleteUploads, setShouldDeleteUploads] = useState(false);
     const unsentItems = useUnsentItems();
@@ -62,6 +64,7 @@ function DeletionOptions(): ReactNode {
             await api.DELETE('/me', { params: { query: { uploads: shouldDeleteUploads ? 'delete' : 'keep' } } });
             showToast('Your account is deleted.');
             await clearSession();
+            await removeUserQueues(user.id);
         },
         onError: useErrorToast({ TEAM_OWNER: OWNER_MESSAGE }),
     });

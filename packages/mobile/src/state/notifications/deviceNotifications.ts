@@ -13,6 +13,8 @@ interface DeliveryState {
     scheduledReminders: Notification[];
 }
 
+/** Empty at each start, so that every reminder is scheduled again: Android drops an app's alarms when it is force-stopped. */
+let scheduledContents = new Set<string>();
 let lastOperation: Promise<unknown> = Promise.resolve();
 
 /** The socket, the foreground and the background task all start operations on one stored state. */
@@ -35,6 +37,7 @@ function saveState({ shownIds, scheduledReminders }: DeliveryState): Promise<voi
 }
 
 async function resetDevice(notifier: Notifier): Promise<void> {
+    scheduledContents.clear();
     await notifier.clearNotifications();
     await AsyncStorage.removeItem(STATE_KEY);
 }
@@ -50,10 +53,10 @@ async function reconcileReminders(notifier: Notifier, state: DeliveryState, remi
     for (const { id } of previousReminders) {
         if (!scheduledReminders.some((reminder) => reminder.id === id)) await notifier.cancelReminder(id);
     }
-    const previousContents = new Set(previousReminders.map((reminder) => JSON.stringify(reminder)));
     for (const reminder of scheduledReminders) {
-        if (!previousContents.has(JSON.stringify(reminder))) await notifier.scheduleReminder(reminder);
+        if (!scheduledContents.has(JSON.stringify(reminder))) await notifier.scheduleReminder(reminder);
     }
+    scheduledContents = new Set(scheduledReminders.map((reminder) => JSON.stringify(reminder)));
     return { shownIds: [...state.shownIds, ...firedIds], scheduledReminders };
 }
 

@@ -23,3 +23,9 @@ export async function removeSession(secureStorage: SecureStorage): Promise<void>
     await AsyncStorage.removeItem(PROFILE_KEY);
     await secureStorage.removeItem(TOKEN_KEY);
 }
+
+/** Removes a deleted account's queues, which outlive a sign-out. Each has the user's id in its key. */
+export async function removeUserQueues(userId: string): Promise<void> {
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes(userId));
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}

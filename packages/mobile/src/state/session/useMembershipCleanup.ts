@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useToast } from '../../hooks/useToast';
+import { clearCachedGames } from '../game/playSession';
 import { INBOX_KEY } from '../notifications/useInbox';
 import { getTeamQueryKey } from '../teams/teamQuery';
 import { useTeams } from '../teams/useTeams';
@@ -19,6 +20,7 @@ export function useMembershipCleanup(): void {
             const queryKey = getTeamQueryKey(id);
             if (!team) {
                 queryClient.removeQueries({ queryKey });
+                void clearCachedGames();
                 void queryClient.resetQueries({ queryKey: INBOX_KEY });
                 showToast(`${name} is no longer one of your teams.`);
             } else if (team.role !== role) {

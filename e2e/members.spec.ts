@@ -1,0 +1,122 @@
+import { callApi, createAccount, createCoach, createParent } from './support/accounts';
+import { chooseOption, expect, getButton, getField, getText, openApp, openTab, test } from './support/app';
+import { generatePhone, readMailedCode } from './support/mail';
+
+test.describe.configure({ mode: 'parallel' });
+
+test('a parent joins with the shared code, and the coach is told', async ({ page, createPage }) => {
+    await openApp(page, await createCoach(), '/more');
+    await getButton(page, 'Share invite').click();
+    const [, joinCode] = (await page.evaluate(() => navigator.clipboard.readText())).match(/enter (\w{6})/);
+
+    const parentPage = await createPage();
+    await openApp(parentPage, await createAccount('Priya Raman'));
+    await getButton(parentPage, 'Join with code').click();
+    await getField(parentPage, 'Invite code').fill(joinCode.toLowerCase());
+    await getButton(parentPage, 'Join team').click();
+    await expect(parentPage.getByRole('tab', { name: 'More' })).toBeVisible();
+
+    await getButton(page, 'Inbox, 1 unread').click();
+    await getButton(page, /Priya Raman joined the team/).click();
+    await expect(getButton(page, 'Remove from team')).toBeVisible();
+});
+
+test('a parent is linked to their child after the coach approves', async ({ page, createPage }) => {
+    const coach = await createCoach({ playerCount: 2 });
+    const parent = await createParent(coach);
+    await openApp(page, parent, '/more');
+    await getButton(page, 'My players').click();
+    await getButton(page, 'My child: Maya R.').click();
+    await expect(getText(page, 'Waiting for a coach')).toBeVisible();
+
+    const coachPage = await createPage();
+    await openApp(coachPage, coach, '/members');
+    await getButton(coachPage, /Priya Raman.*Link request/).click();
+    await getButton(coachPage, 'Approve').click();
+    await expect(getText(page, 'Linked')).toBeVisible();
+});
+
+test('a change of role reaches an open app', async ({ page, createPage }) => {
+    const coach = await createCoach({ playerCount: 1 });
+    const parent = await createParent(coach);
+    const parentPage = await createPage();
+    await openApp(parentPage, parent, '/roster');
+    await expect(getText(parentPage, 'Maya R.')).toBeVisible();
+    await expect(getButton(parentPage, 'Add player')).toBeHidden();
+
+    await openApp(page, coach, `/members/${parent.user.id}`);
+    await chooseOption(page, 'Role', 'Assistant coach');
+    await getButton(page, 'Change role').click();
+    await expect(getButton(parentPage, 'Add player')).toBeVisible();
+});
+
+test('a removed member’s open app drops the team and its cached data', async ({ page, createPage }) => {
+    const coach = await createCoach({ playerCount: 1 });
+    const parent = await createParent(coach);
+    const parentPage = await createPage();
+    const readCache = () => parentPage.evaluate(() => localStorage.getItem('queryCache') ?? '');
+    await openApp(parentPage, parent, '/roster');
+    await expect.poll(readCache).toContain('Maya');
+
+    await openApp(page, coach, `/members/${parent.user.id}`);
+    await getButton(page, 'Remove from team').click();
+    await getButton(page, 'Remove').click();
+    await expect(getButton(parentPage, 'Join with code')).toBeVisible();
+    await expect.poll(readCache).not.toContain('Maya');
+});
+
+test('a parent leaves the team', async ({ page }) => {
+    await openApp(page, await createParent(await createCoach()), '/more');
+    await getButton(page, 'Leave team').click();
+    await getButton(page, 'Leave').click();
+    await expect(getText(page, 'Get on the field')).toBeVisible();
+});
+
+test('a new user signs in with a texted code', async ({ page }) => {
+    const phone = generatePhone();
+    await page.goto('/');
+    await getButton(page, 'Use my phone number').click();
+    await getField(page, 'Mobile number').fill(phone.replace(/(...)(...)/, '($1) $2-'));
+    await getButton(page, 'Text me a code').click();
+    await getField(page, '6-digit code').fill(await readMailedCode(`${phone}@sms.homestand.test`));
+    await getField(page, '6-digit code').press('Enter');
+    await getField(page, 'Your name').fill('Priya Raman');
+    await getButton(page, 'Create account').click();
+    await expect(getButton(page, 'Join with code')).toBeVisible();
+});
+
+async function deleteAccount(page) {
+    await getButton(page, 'Delete my account').click();
+    await getButton(page, 'Delete for good').click();
+    await expect(getButton(page, 'Sign in')).toBeVisible();
+}
+
+test('an owner transfers the team before deleting their account', async ({ page }) => {
+    const coach = await createCoach();
+    const parent = await createParent(coach);
+    await openApp(page, coach);
+    await openTab(page, 'More');
+    await getButton(page, 'Delete account').click();
+    await getButton(page, /Transfer Hawks/).click();
+    await getButton(page, /Priya Raman/).click();
+    await getButton(page, 'Make team owner').click();
+    await getButton(page, 'Transfer ownership').click();
+    await expect(getText(page, 'Priya Raman now owns the team.')).toBeVisible();
+
+    await page.goto('/account/delete');
+    await deleteAccount(page);
+    expect(await callApi(parent, 'GET', `${coach.teamPath}/members`)).toMatchObject([{ id: parent.user.id, role: 'coach' }]);
+});
+
+test('an owner deletes the team, then their account from the team picker', async ({ page }) => {
+    const coach = await createCoach();
+    await openApp(page, coach, '/more');
+    await getButton(page, 'Team settings').click();
+    await getButton(page, 'Delete team').click();
+    await getField(page, 'Type the team’s name to confirm').fill('hawks');
+    await getButton(page, 'Delete team for everyone').click();
+    await getButton(page, 'Account').click();
+    await getButton(page, 'Delete account').click();
+    await deleteAccount(page);
+    await expect(callApi(coach, 'GET', '/me')).rejects.toThrow('401');
+});
