@@ -48,5 +48,4 @@ export const screens = [
     createDemoScreen('team-settings', 'coach', '/settings/team'),
     createDemoScreen('delete-team', 'coach', '/settings/delete-team'),
     createDemoScreen('delete-account', 'parent', '/account/delete'),
-    createDemoScreen('delete-account-owner', 'coach', '/account/delete'),
 ];

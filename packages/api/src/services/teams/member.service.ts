@@ -101,4 +101,6 @@ export async function transferOwnership(dependencies: Dependencies, actor: Membe
         await transaction.updateTable('teams').set({ ownerId: userId }).where('id', '=', teamId).execute();
     });
     dependencies.realtime.disconnectRoom(`user:${userId}`);
+    const text = { title: 'You now own the team', body: 'You’re a coach, and only you can hand the team to someone else.' };
+    await dependencies.pushGateway.send(userId, { ...text, teamId, category: 'team', path: '/members' });
 }

@@ -80,7 +80,7 @@ export async function joinTeam(dependencies: Dependencies, userId: string, joinC
         realtime.disconnectRoom(`user:${userId}`);
         realtime.emit(`team:${teamId}`, 'team:changed', { teamId });
         const { displayName } = await getUser(dependencies, userId);
-        const text = { title: `${displayName} joined the team`, body: 'Link them to their player or change their role.' };
+        const text = { title: `${displayName} joined the team`, body: 'Link them to their player.' };
         await notifyStaff(dependencies, { ...text, teamId, category: 'team', path: `/members/${userId}` }, userId);
     }
     return getTeam(dependencies, userId, teamId);

@@ -4,10 +4,12 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useErrorToast, useToast } from '../../hooks/useToast';
+import { useDeviceServices } from '../../services/device/context';
 import { useSession, useSessionControls } from '../../state/session/SessionProvider';
 import { removeUserQueues } from '../../state/session/sessionStorage';
 import { useUnsentItems } from '../../state/session/useUnsentItems';
 import { useOpenTeam, useTeams } from '../../state/teams/useTeams';
+import { clearStoredUploads } from '../../state/uploads/uploadStorage';
 import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
@@ -16,7 +18,6 @@ import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { SwitchRow } from '../common/SwitchRow';
-import { Text } from '../common/Text';
 
 const OWNER_MESSAGE = 'You own a team. Make someone else its owner, or delete it, before you delete your account.';
 
@@ -54,6 +55,7 @@ function OwnedTeams({ teams }: { teams: Schemas['Team'][] }): ReactNode {
 
 function DeletionOptions(): ReactNode {
     const { user } = useSession();
+    const { uploadFiles } = useDeviceServices();
     const { api, clearSession } = useSessionControls();
     const [shouldDeleteUploads, setShouldDeleteUploads] = useState(false);
     const unsentItems = useUnsentItems();
@@ -64,6 +66,7 @@ function DeletionOptions(): ReactNode {
             await api.DELETE('/me', { params: { query: { uploads: shouldDeleteUploads ? 'delete' : 'keep' } } });
             showToast('Your account is deleted.');
             await clearSession();
+            await clearStoredUploads(uploadFiles, user.id);
             await removeUserQueues(user.id);
         },
         onError: useErrorToast({ TEAM_OWNER: OWNER_MESSAGE }),
@@ -79,10 +82,11 @@ function DeletionOptions(): ReactNode {
 
     return (
         <ScrollContent>
-            <Text>
-                You leave all your teams and are signed out on every phone. Games you scored stay with the team. This can’t be
-                undone.
-            </Text>
+            <RowCard>
+<ListRow icon="account-off-outline" title="You leave all your teams" subtitle="Games you scored stay with the team" />
+<ListRow icon="cellphone-off" title="You’re signed out everywhere" subtitle="Reminders and messages stop" />
+<ListRow icon="alert-outline" title="This can’t be undone" subtitle="To come back, you sign up and join again" />
+</RowCard>
             {unsentItems ? (
                 <Notice message={`This phone hasn’t sent ${unsentItems}. That is lost if you delete your account now.`} />
             ) : null}

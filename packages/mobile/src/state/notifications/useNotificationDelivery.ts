@@ -52,8 +52,10 @@ export function useNotificationDelivery(): void {
     const syncDevice = useCallback(() => void syncDeviceNotifications(api, notifier).catch(ignoreFailure), [api, notifier]);
 
     useEffect(() => {
-        if (isConnected) registerDevice(api).catch(ignoreFailure);
-    }, [api, isConnected]);
+        if (!isConnected) return;
+        registerDevice(api).catch(ignoreFailure);
+        void refreshInbox(queryClient);
+    }, [api, isConnected, queryClient]);
     useEffect(() => {
         if (permission) syncDevice();
     }, [syncDevice, permission, isConnected]);

@@ -19,19 +19,19 @@ interface SessionControls {
 
 export const SessionContext = createContext<SessionControls | null>(null);
 
-/** Calls `onRevoked` once, so that a late refusal of this token does not end the next session. */
-function createSessionClient(baseUrl: string, token: string | undefined, onRevoked: () => Promise<void>): ApiClient {
-    let isRevoked = false;
-    return createApiClient({
+/** Both act on one token. `removeData` runs once, so that a late refusal of that token does not end the next session. */
+function createTokenControls(baseUrl: string, token: string | undefined, removeData: () => Promise<void>): Pick<SessionControls, 'api' | 'clearSession'> {
+    let removal: Promise<void> | undefined;
+    const clearSession = (): Promise<void> => (removal ??= removeData());
+    const api = createApiClient({
         baseUrl,
         token,
         onSettled(error) {
             setServerReachable(!isUnreachableError(error));
-            if (isRevoked || !hasErrorCode(error, 'UNAUTHENTICATED')) return;
-            isRevoked = true;
-            void onRevoked();
+            if (hasErrorCode(error, 'UNAUTHENTICATED')) void clearSession();
         },
     });
+    return { api, clearSession };
 }
 
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
@@ -50,15 +50,15 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
         [secureStorage]
     );
 
-    const clearSession = useCallback(async () => {
+    const removeData = useCallback(async () => {
         setSessionState(null);
         await Promise.all([clearQueryCache(), clearCachedGames(), removeSession(secureStorage), clearDeviceNotifications(notifier)]);
     }, [secureStorage, notifier]);
 
     const token = session?.token;
-    const api = useMemo(() => createSessionClient(apiUrl, token, clearSession), [apiUrl, token, clearSession]);
+    const tokenControls = useMemo(() => createTokenControls(apiUrl, token, removeData), [apiUrl, token, removeData]);
 
-    const controls = useMemo(() => ({ session, api, setSession, clearSession }), [session, api, setSession, clearSession]);
+    const controls = useMemo(() => ({ session, setSession, ...tokenControls }), [session, setSession, tokenControls]);
     return <SessionContext value={controls}>{children}</SessionContext>;
 }
 

@@ -2,12 +2,14 @@ import { formatCount } from '@homestand/shared/format/count';
 import { selectUnsentEntryCount } from '../game/gameSlice';
 import { useUnsentLineupCount } from '../lineups/lineupDrafts';
 import { useAppSelector } from '../store';
+import { selectUnsentUploadCount } from '../uploads/uploadsSlice';
 
 /** Names what this phone has not sent yet, such as "3 scoring entries and 1 upload". Empty when everything is sent. */
 export function useUnsentItems(): string {
     const queues: [count: number, singular: string, plural?: string][] = [
         [useAppSelector(selectUnsentEntryCount), 'scoring entry', 'scoring entries'],
         [useUnsentLineupCount(), 'lineup'],
+        [useAppSelector(selectUnsentUploadCount), 'upload'],
     ];
     return queues
         .filter(([count]) => count > 0)
