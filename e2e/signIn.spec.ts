@@ -22,12 +22,22 @@ async function openCachedRoster(page, coach) {
     await expect.poll(() => readStorage(page)).toContain('Maya');
 }
 
-/** Fails every request and socket to the API, while the preview itself still loads. Returns the function that ends this. */
+/** From the next page load, fails every request and socket to the API. Returns the function that ends this. */
 async function blockServer(page) {
-    let isBlocked = true;
-    await page.route(`${API_URL}/**`, (route) => (isBlocked ? route.abort() : route.continue()));
-    await page.routeWebSocket(/socket\.io/, (socket) => (isBlocked ? socket.close() : socket.connectToServer()));
-    return () => (isBlocked = false);
+    await page.route(`${API_URL}/**`, (route) => route.abort());
+    // A routed socket would close without an error event. The preview's server refuses the upgrade, which raises one.
+    await page.addInitScript(() => {
+        window.isServerBlocked = true;
+        window.WebSocket = class extends WebSocket {
+            constructor(url) {
+                super(window.isServerBlocked ? `ws://${location.host}` : url);
+            }
+        };
+    });
+    return async () => {
+        await page.unrouteAll();
+        await page.evaluate(() => (window.isServerBlocked = false));
+    };
 }
 
 test('sign-up leads to the team picker', async ({ page }) => {
@@ -65,10 +75,11 @@ test('the app opens on the cached session while the server is unreachable, then 
     await openCachedRoster(page, coach);
     const unblockServer = await blockServer(page);
     await page.reload();
+    await expect(getText(page, /^Offline/)).toBeVisible();
     await expect(getText(page, 'Maya R.')).toBeVisible();
 
     await callApi(coach, 'POST', `${coach.teamPath}/players`, { firstName: 'Ruby', lastInitial: 'J', jersey: 40, primaryPos: 'C' });
-    unblockServer();
+    await unblockServer();
     await expect(getText(page, 'Ruby J.')).toBeVisible();
 });
 
@@ -89,7 +100,10 @@ test('signing out warns about an unsent entry and keeps it on the device', async
     const storageKey = `plays/v1/${coach.user.id}/${coach.team.id}/${game.id}/1`;
     await page.route(`${API_URL}/**/plays`, (route) => route.abort());
     await openApp(page, coach, '/more');
-    await page.evaluate(([key, value]) => localStorage.setItem(key, value), [storageKey, JSON.stringify({ isQueued: true, event })]);
+    await page.evaluate(
+        ([key, value]) => localStorage.setItem(key, value),
+        [storageKey, JSON.stringify({ isQueued: true, event })]
+    );
     await Promise.all([page.waitForRequest(/\/plays$/), page.reload()]);
 
     await getButton(page, 'Sign out').click();

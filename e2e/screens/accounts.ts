@@ -21,7 +21,10 @@ export const screens = [
     { name: 'no-teams', open: async (page) => openApp(page, await createAccount()) },
     createDemoScreen('teams', 'coach', '/teams'),
     createDemoScreen('more', 'coach', '/more'),
-    { name: 'more-new-parent', open: async (page) => openApp(page, await createParent(await createCoach({ playerCount: 1 })), '/more') },
+    {
+        name: 'more-new-parent',
+        open: async (page) => openApp(page, await createParent(await createCoach({ playerCount: 1 })), '/more'),
+    },
     createDemoScreen('members', 'coach', '/members'),
     {
         name: 'member-link-request',

@@ -15,7 +15,10 @@ beforeEach(async () => {
 describe('account deletion', () => {
     test.each(['memberships', 'sessions', 'deviceTokens'])('removes the user’s %s', async (tableName) => {
         const { userId } = team.parent;
-        await context.database.insertInto('deviceTokens').values({ userId, token: randomUUID(), platform: 'ios', prefs: {} }).execute();
+        await context.database
+            .insertInto('deviceTokens')
+            .values({ userId, token: randomUUID(), platform: 'ios', prefs: {} })
+            .execute();
         await team.parent.delete('/me').expect(204);
         expect(await context.database.selectFrom(tableName).selectAll().where('userId', '=', userId).execute()).toEqual([]);
     });

@@ -29,7 +29,10 @@ test('requests that succeed or are refused log nothing', async () => {
 test('a database failure is logged without the body, the row or the token', async () => {
     const input = { email: 'priya@homestand.test', password: 'correct-horse-9', displayName: 'Rejected Name' };
     const { body: session } = await createTestClient(context).post('/auth/signup', { ...input, displayName: 'Priya' });
-    await context.database.schema.alterTable('users').addCheckConstraint('test', sql`display_name <> 'Rejected Name'`).execute();
+    await context.database.schema
+        .alterTable('users')
+        .addCheckConstraint('test', sql`display_name <> 'Rejected Name'`)
+        .execute();
 
     await createTestClient(context, session.token).put('/me', input).expect(500);
     expect(logLines).toEqual([expect.stringContaining('request failed')]);

@@ -89,7 +89,10 @@ describe('ownership', () => {
     });
 
     test('a transfer that races with the recipient leaving keeps the owner a member', async () => {
-        await Promise.all([team.coach.put(`${team.path}/owner`, { userId: team.parent.userId }), team.parent.delete(`${team.path}/membership`)]);
+        await Promise.all([
+            team.coach.put(`${team.path}/owner`, { userId: team.parent.userId }),
+            team.parent.delete(`${team.path}/membership`),
+        ]);
         const { ownerId } = (await team.coach.get(team.path)).body;
         expect((await getMember({ userId: ownerId })).role).toBe('coach');
     });
@@ -117,7 +120,8 @@ describe('player links', () => {
     });
 
     test('approving twice links the player once', async () => {
-        for (const staff of [team.coach, team.assistant]) await staff.put(`${getMemberPath(team.parent)}/players/${player.id}`).expect(204);
+        for (const staff of [team.coach, team.assistant])
+            await staff.put(`${getMemberPath(team.parent)}/players/${player.id}`).expect(204);
         expect(await getMember(team.parent)).toMatchObject({ linkedPlayerIds: [player.id], requestedPlayerIds: [] });
     });
 

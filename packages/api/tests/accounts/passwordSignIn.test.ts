@@ -98,12 +98,16 @@ describe('rate limit', () => {
 
 describe('password reset', () => {
     test('replaces the password', async () => {
-        await anonymous.post('/auth/password/reset', { email, code: await requestResetCode(), password: 'new-password' }).expect(200);
+        await anonymous
+            .post('/auth/password/reset', { email, code: await requestResetCode(), password: 'new-password' })
+            .expect(200);
         expect([(await signIn(PASSWORD)).status, (await signIn('new-password')).status]).toEqual([401, 200]);
     });
 
     test('revokes earlier sessions', async () => {
-        await anonymous.post('/auth/password/reset', { email, code: await requestResetCode(), password: 'new-password' }).expect(200);
+        await anonymous
+            .post('/auth/password/reset', { email, code: await requestResetCode(), password: 'new-password' })
+            .expect(200);
         expect((await createTestClient(context, session.token).get('/me')).status).toBe(401);
         expect(context.realtime.disconnectedRooms).toContain(`user:${session.user.id}`);
     });

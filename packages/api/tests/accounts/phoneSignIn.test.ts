@@ -87,7 +87,9 @@ describe('with an SMS gateway', () => {
     });
 
     test('sends codes to 40 families at one network address', async () => {
-        const requests = Array.from({ length: 40 }, (_value, index) => post('/auth/code/request', { phone: `773555${2000 + index}` }));
+        const requests = Array.from({ length: 40 }, (_value, index) =>
+            post('/auth/code/request', { phone: `773555${2000 + index}` })
+        );
         expect(new Set((await Promise.all(requests)).map(({ status }) => status))).toEqual(new Set([204]));
     });
 });

@@ -41,7 +41,10 @@ async function listMailAfterJobs(address = team.parent.email) {
 describe('inbox', () => {
     test('stores a notification as unread and emits it to the user', async () => {
         await notifyParent();
-        expect(await getInbox()).toMatchObject({ unreadCount: 1, notifications: [{ teamName: 'Hawks', path: '/schedule', isRead: false }] });
+        expect(await getInbox()).toMatchObject({
+            unreadCount: 1,
+            notifications: [{ teamName: 'Hawks', path: '/schedule', isRead: false }],
+        });
         expect(context.realtime.listPayloads(`user:${team.parent.userId}`, 'notification:new')).toMatchObject([{ body: 'Rain' }]);
     });
 
@@ -102,7 +105,11 @@ describe('preferences', () => {
     test('a new device takes over the preferences', async () => {
         await registerDevice({ ...ALL_PREFERENCES, media: false });
         await registerDevice();
-        const devices = await context.database.selectFrom('deviceTokens').select('prefs').where('userId', '=', team.parent.userId).execute();
+        const devices = await context.database
+            .selectFrom('deviceTokens')
+            .select('prefs')
+            .where('userId', '=', team.parent.userId)
+            .execute();
         expect(devices.map(({ prefs }) => prefs.media)).toEqual([false, false]);
     });
 });
@@ -110,13 +117,21 @@ describe('preferences', () => {
 describe('urgent mail', () => {
     test('goes to the account’s e-mail address', async () => {
         await notifyParent({ isUrgent: true });
-        expect(await listMailAfterJobs()).toMatchObject([{ subject: 'Hawks: Cancelled: vs Otters', text: expect.stringContaining('Rain') }]);
+        expect(await listMailAfterJobs()).toMatchObject([
+            { subject: 'Hawks: Cancelled: vs Otters', text: expect.stringContaining('Rain') },
+        ]);
     });
 
     test('goes to a phone account as a text', async () => {
-        await context.database.updateTable('users').set({ email: null, phone: '+13125550142' }).where('id', '=', team.parent.userId).execute();
+        await context.database
+            .updateTable('users')
+            .set({ email: null, phone: '+13125550142' })
+            .where('id', '=', team.parent.userId)
+            .execute();
         await notifyParent({ isUrgent: true });
-        expect(await listMailAfterJobs('3125550142@sms.homestand.test')).toMatchObject([{ text: 'Hawks: Cancelled: vs Otters\nRain' }]);
+        expect(await listMailAfterJobs('3125550142@sms.homestand.test')).toMatchObject([
+            { text: 'Hawks: Cancelled: vs Otters\nRain' },
+        ]);
     });
 
     test('is not sent for an ordinary notification', async () => {

@@ -21,7 +21,9 @@ beforeEach(async () => {
 });
 
 async function listJobTimes() {
-    const { rows } = await sql`SELECT run_at FROM graphile_worker.jobs WHERE key = ${`reminder:${event.id}`}`.execute(context.database);
+    const { rows } = await sql`SELECT run_at FROM graphile_worker.jobs WHERE key = ${`reminder:${event.id}`}`.execute(
+        context.database
+    );
     return rows.map(({ runAt }) => runAt);
 }
 
@@ -85,7 +87,9 @@ describe('on the server', () => {
 
 describe('for the device', () => {
     test('is due 2 hours before the event', async () => {
-        expect(await listDeviceReminders()).toMatchObject([{ time: getFutureInstant(70).toISOString(), body: expect.stringContaining('Riverside Park') }]);
+        expect(await listDeviceReminders()).toMatchObject([
+            { time: getFutureInstant(70).toISOString(), body: expect.stringContaining('Riverside Park') },
+        ]);
     });
 
     test('has the id of the server’s reminder', async () => {
@@ -107,13 +111,23 @@ describe('for the device', () => {
     });
 
     test('stays below the 64 that iOS keeps', async () => {
-        const row = { teamId: team.id, seasonId: team.seasonId, type: 'practice', start: getFutureInstant(80), end: getFutureInstant(81) };
+        const row = {
+            teamId: team.id,
+            seasonId: team.seasonId,
+            type: 'practice',
+            start: getFutureInstant(80),
+            end: getFutureInstant(81),
+        };
         await context.database.insertInto('events').values(Array(70).fill(row)).execute();
         expect(await listDeviceReminders()).toHaveLength(48);
     });
 
     test('is omitted when reminders are off', async () => {
-        await team.parent.put('/me/device', { token: randomUUID(), platform: 'ios', prefs: { reminders: false, changes: true, media: true } });
+        await team.parent.put('/me/device', {
+            token: randomUUID(),
+            platform: 'ios',
+            prefs: { reminders: false, changes: true, media: true },
+        });
         expect(await listDeviceReminders()).toEqual([]);
     });
 });

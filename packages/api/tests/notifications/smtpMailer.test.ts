@@ -43,5 +43,7 @@ test('a line break in the subject adds no header', async () => {
 });
 
 test('rejects when the server refuses the recipient', async () => {
-    await expect(mailer.sendMail({ to: REFUSED_ADDRESS, subject: 'Homestand', text: 'Rain delay' })).rejects.toThrow('no such mailbox');
+    await expect(mailer.sendMail({ to: REFUSED_ADDRESS, subject: 'Homestand', text: 'Rain delay' })).rejects.toThrow(
+        'no such mailbox'
+    );
 });

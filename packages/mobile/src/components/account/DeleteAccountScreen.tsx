@@ -83,10 +83,14 @@ function DeletionOptions(): ReactNode {
     return (
         <ScrollContent>
             <RowCard>
-<ListRow icon="account-off-outline" title="You leave all your teams" subtitle="Games you scored stay with the team" />
-<ListRow icon="cellphone-off" title="You’re signed out everywhere" subtitle="Reminders and messages stop" />
-<ListRow icon="alert-outline" title="This can’t be undone" subtitle="To come back, you sign up and join again" />
-</RowCard>
+                <ListRow
+                    icon="account-off-outline"
+                    title="You leave all your teams"
+                    subtitle="Games you scored stay with the team"
+                />
+                <ListRow icon="cellphone-off" title="You’re signed out everywhere" subtitle="Reminders and messages stop" />
+                <ListRow icon="alert-outline" title="This can’t be undone" subtitle="To come back, you sign up and join again" />
+            </RowCard>
             {unsentItems ? (
                 <Notice message={`This phone hasn’t sent ${unsentItems}. That is lost if you delete your account now.`} />
             ) : null}

@@ -20,7 +20,11 @@ interface SessionControls {
 export const SessionContext = createContext<SessionControls | null>(null);
 
 /** Both act on one token. `removeData` runs once, so that a late refusal of that token does not end the next session. */
-function createTokenControls(baseUrl: string, token: string | undefined, removeData: () => Promise<void>): Pick<SessionControls, 'api' | 'clearSession'> {
+function createTokenControls(
+    baseUrl: string,
+    token: string | undefined,
+    removeData: () => Promise<void>
+): Pick<SessionControls, 'api' | 'clearSession'> {
     let removal: Promise<void> | undefined;
     const clearSession = (): Promise<void> => (removal ??= removeData());
     const api = createApiClient({
@@ -52,7 +56,12 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
     const removeData = useCallback(async () => {
         setSessionState(null);
-        await Promise.all([clearQueryCache(), clearCachedGames(), removeSession(secureStorage), clearDeviceNotifications(notifier)]);
+        await Promise.all([
+            clearQueryCache(),
+            clearCachedGames(),
+            removeSession(secureStorage),
+            clearDeviceNotifications(notifier),
+        ]);
     }, [secureStorage, notifier]);
 
     const token = session?.token;

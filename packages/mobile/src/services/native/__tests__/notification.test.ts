@@ -29,7 +29,14 @@ const { notifier } = nativeNotificationServices;
 const [[taskName, runTask]] = TaskManager.defineTask.mock.calls;
 const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
 const target = { id: 'reminder-1', teamId: 'team-1', path: '/event/event-1' };
-const notification = { ...target, category: 'reminders', title: 'Coming up', body: '5:30 PM', teamName: 'Hawks', time: '2030-04-17T20:30:00.000Z' };
+const notification = {
+    ...target,
+    category: 'reminders',
+    title: 'Coming up',
+    body: '5:30 PM',
+    teamName: 'Hawks',
+    time: '2030-04-17T20:30:00.000Z',
+};
 const tapResponse = { notification: { request: { content: { data: target } } } };
 
 beforeEach(() => jest.clearAllMocks());
@@ -45,7 +52,12 @@ test.each([
 
 test('creates a channel for each category', async () => {
     await notifier.enableDelivery();
-    expect(Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id)).toEqual(['reminders', 'changes', 'media', 'team']);
+    expect(Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id)).toEqual([
+        'reminders',
+        'changes',
+        'media',
+        'team',
+    ]);
 });
 
 test('shows a notification at once on its category’s channel', async () => {
