@@ -7,7 +7,7 @@ import { Server } from 'socket.io';
 
 const pool = new Pool({ connectionString: process.env.DATABASE_URL, max: 20 });
 const app = express();
-const httpServer = createServer(app);
+const httpServer = createServer({ keepAliveTimeout: 75_000 }, app);
 const socketServer = new Server(httpServer, { transports: ['websocket'] });
 
 socketServer.on('connection', (socket) => socket.join(socket.handshake.auth.token));

@@ -16,6 +16,9 @@ import { createSocketEmitter, createSocketServer } from './websocket/socketServe
 
 /** Allows a 500 MB upload over a slow mobile connection. Node's default is 5 minutes. */
 const REQUEST_TIMEOUT_MS = 2 * 60 * 60_000;
+/** Outlasts the pause between pitches and the idle timeout of common proxies. Node's default is 5 seconds. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+const IDLE_SWEEP_INTERVAL_MS = 100;
 
 interface ServerOptions extends Pick<Dependencies, 'config' | 'clock' | 'logger' | 'mailer'> {
     /** Runs before the server accepts requests. */
@@ -42,7 +45,10 @@ export async function startServer({ beforeListen, ...options }: ServerOptions): 
     };
     const dependencies = { ...baseDependencies, pushGateway: createDatabasePushGateway(baseDependencies) };
 
-    const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, createApp(dependencies));
+    const httpServer = createServer(
+        { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+        createApp(dependencies)
+    );
     socketServer.attach(httpServer);
     authenticateSockets(dependencies, socketServer);
     const stopFunctions: StopFeature[] = [];
@@ -57,7 +63,10 @@ export async function startServer({ beforeListen, ...options }: ServerOptions): 
     });
 
     async function stop(): Promise<void> {
+        // A connection whose request is in flight now would otherwise stay open for KEEP_ALIVE_TIMEOUT_MS afterwards.
+        const idleSweep = setInterval(() => httpServer.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS);
         await socketServer.close();
+        clearInterval(idleSweep);
         await worker.stop();
         for (const stopFeature of stopFunctions) await stopFeature();
         await pool.end();

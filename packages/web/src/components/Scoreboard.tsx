@@ -77,7 +77,7 @@ export function Scoreboard({ summary }: { summary: ScoreboardSummary }): ReactNo
                         </Team>
                     ))}
                 </Teams>
-                {isFinal ? <Inning>FINAL</Inning> : <Situation {...summary} />}
+                {isFinal ? <FinalLabel>FINAL</FinalLabel> : <Situation {...summary} />}
             </Board>
             <MutedText>{describeBatter(summary)}</MutedText>
         </ScorePanel>
@@ -108,6 +108,7 @@ const TeamName = styled.span({ ...displayText, ...truncatedText, fontSize: '1.5r
 const BattingDot = styled.span({ flexShrink: 0, width: 7, height: 7, borderRadius: '50%', background: palette.amber });
 const Runs = styled.span({ ...displayText, marginLeft: 'auto', fontSize: '2.125rem', lineHeight: 1 });
 const Inning = styled.span({ ...displayText, display: 'flex', alignItems: 'center', color: palette.amber, fontSize: '1.875rem' });
+const FinalLabel = styled(Inning)({ paddingLeft: spacing.xl });
 const LightRow = styled.div({
     ...overlineText,
     display: 'flex',
