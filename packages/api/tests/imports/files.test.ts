@@ -20,6 +20,7 @@ test.each([
     ['Windows-1252', encode(ROSTER_TEXT, 'windows-1252')],
     ['UTF-16 with tabs', encode(ROSTER_TEXT.replaceAll(',', '\t'), 'utf-16')],
     ['semicolons under a title', `Hawks, spring\n\n${ROSTER_TEXT.replaceAll(',', ';')}`],
+    ['tabs with commas in the title and names', 'Hawks, 10U, spring\nName\tNumber\nÁlvarez, José\t12\nNúñez, Zoë\t4\n'],
     ['a separator hint', `sep=;\n${ROSTER_TEXT.replaceAll(',', ';')}`],
     ['uppercase', ROSTER_TEXT.toUpperCase()],
     ['empty rows', ROSTER_TEXT.replaceAll('\r\n', '\r\n,,\r\n\r\n')],

@@ -69,3 +69,7 @@ test('returns no surname or birth date', async () => {
     const preview = await parseLines('Name,Birthdate', 'Maya Reyes,3/14/2017', '"Tran, Owen",3/14/nope');
     expect(JSON.stringify(preview)).not.toMatch(/Reyes|Tran|3\/14/);
 });
+
+test('reads a single column of names that start with the surname', async () => {
+    expect((await parseLines('Players', 'Reyes, Maya')).rows).toMatchObject([{ firstName: 'Maya', lastInitial: 'R' }]);
+});

@@ -89,7 +89,7 @@ function createOccurrence(instance: EventInstance, rowNumber: number, timeZone: 
 async function parseEvents(text: string, timeZone: string): Promise<VEvent[]> {
     assertRowCount(text.match(/^BEGIN:VEVENT/gim)?.length ?? 0);
     // Lines are unfolded before they are trimmed, because a fold can follow a space that belongs to the value.
-    const unfoldedText = text.replace(/\r\n?/g, '\n').replace(/\n[ \t]/g, '');
+    const unfoldedText = text.replace(/\n[ \t]/g, '');
     const lines = unfoldedText.split('\n').map((line) => line.trim());
     if (!lines.includes('END:VCALENDAR')) throw new Error('END:VCALENDAR is missing');
     // A time without a zone means the team's, where node-ical would assume the server's.

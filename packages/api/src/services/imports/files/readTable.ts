@@ -5,6 +5,8 @@ import { decodeText } from './decodeText';
 import { readWorkbook } from './readWorkbook';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
+/** The first applies to a file with one column. */
+const DELIMITERS = ['\t', ',', ';', '|'];
 const MAX_HEADER_INDEX = 30;
 /** Includes empty lines. */
 const MAX_LINE_COUNT = 50_000;
@@ -22,6 +24,12 @@ export interface TableLayout<Field extends string> {
     freeTextFields: readonly NoInfer<Field>[];
     /** A header row has at least one of these. */
     keyFields: readonly NoInfer<Field>[];
+}
+
+interface Header<Field> {
+    index: number;
+    cellCount: number;
+    columns: Map<Field, number>;
 }
 
 /** A field whose column is missing is empty. */
@@ -45,19 +53,6 @@ export function cleanText(text: string, maxLength: number = MAX_CELL_LENGTH): st
         .trim();
 }
 
-function parseDelimitedText(text: string): string[][] {
-    // Empty lines mislead the delimiter guess, but the row numbers need them.
-    const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: true }).meta;
-    const { data, errors, meta } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter, preview: MAX_LINE_COUNT });
-    if (meta.truncated) throw createTooManyRowsError();
-    const quoteError = errors.find(({ code }) => code === 'MissingQuotes');
-    if (quoteError) {
-        const rowNumber = (quoteError.row ?? 0) + 1;
-        throw new ApiError(422, 'IMPORT_UNCLOSED_QUOTE', `rowNumber=${rowNumber} has an unclosed quote`, { rowNumber });
-    }
-    return data;
-}
-
 function findColumns<Field extends string>(cells: string[], { headers }: TableLayout<Field>): Map<Field, number> {
     const keys = cells.slice(0, MAX_COLUMN_COUNT).map((cell) =>
         normalizeKey(
@@ -75,12 +70,33 @@ function findColumns<Field extends string>(cells: string[], { headers }: TableLa
 }
 
 /** The header is the first of the rows with the most known columns, so a title above it is ignored. */
-function readSheetRows<Field extends string>(sheet: string[][], layout: TableLayout<Field>): TableRow<Field>[] | null {
-    const [header] = sheet
+function findHeader<Field extends string>(sheet: string[][], layout: TableLayout<Field>): Header<Field> | undefined {
+    return sheet
         .slice(0, MAX_HEADER_INDEX)
-        .map((cells, index) => ({ index, columns: findColumns(cells, layout) }))
+        .map((cells, index) => ({ index, cellCount: cells.length, columns: findColumns(cells, layout) }))
         .filter(({ columns }) => layout.keyFields.some((field) => columns.has(field)))
-        .sort((first, second) => second.columns.size - first.columns.size);
+        .sort((first, second) => second.columns.size - first.columns.size)[0];
+}
+
+/** The delimiter is the header's. Papa Parse's own guess takes the commas of a title or of "Reyes, Maya". */
+function parseDelimitedText<Field extends string>(text: string, layout: TableLayout<Field>): string[][] {
+    const rateDelimiter = (delimiter: string): number => {
+        const header = findHeader(Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_INDEX }).data, layout);
+        return header?.cellCount ?? 0;
+    };
+    const [delimiter] = [...DELIMITERS].sort((first, second) => rateDelimiter(second) - rateDelimiter(first));
+    const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, preview: MAX_LINE_COUNT });
+    if (meta.truncated) throw createTooManyRowsError();
+    const quoteError = errors.find(({ code }) => code === 'MissingQuotes');
+    if (quoteError) {
+        const rowNumber = (quoteError.row ?? 0) + 1;
+        throw new ApiError(422, 'IMPORT_UNCLOSED_QUOTE', `rowNumber=${rowNumber} has an unclosed quote`, { rowNumber });
+    }
+    return data;
+}
+
+function readSheetRows<Field extends string>(sheet: string[][], layout: TableLayout<Field>): TableRow<Field>[] | null {
+    const header = findHeader(sheet, layout);
     if (!header) return null;
 
     const headerText = sheet[header.index]?.join();
@@ -102,7 +118,7 @@ function readSheetRows<Field extends string>(sheet: string[][], layout: TableLay
 /** Reads delimited text, or the first sheet of an XLSX workbook that has the layout's columns. */
 export async function readTable<Field extends string>(file: Buffer, layout: TableLayout<Field>): Promise<TableRow<Field>[]> {
     const isWorkbook = file.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
-    const sheets = isWorkbook ? await readWorkbook(file) : [parseDelimitedText(decodeText(file))];
+    const sheets = isWorkbook ? await readWorkbook(file) : [parseDelimitedText(decodeText(file), layout)];
     for (const sheet of sheets) {
         const rows = readSheetRows(sheet, layout);
         if (rows) return rows;
