@@ -6,7 +6,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Config } from '../config/env';
 import type { Dependencies } from '../dependencies';
-import { getRecordingDirectory, insertSegment, SEGMENT_DURATION_SEC } from '../services/streaming/segment.service';
+import { getRecordingDirectory, insertSegment } from '../services/streaming/segment.service';
 import { getMediaMtxPassword, LOOPBACK_ADDRESS } from './mediaMtxConfig';
 
 /** Copies the video, converts Opus to the AAC that Safari needs, and prints `fileName,startSec,endSec` for each finished file. */
@@ -16,7 +16,8 @@ function createFfmpegArguments(config: Config, gameId: string, directory: string
         ['-nostdin', '-loglevel', 'quiet', '-rtsp_transport', 'tcp', '-timeout', '10000000', '-analyzeduration', '10000000'],
         ['-i', `rtsp://${credentials}@${LOOPBACK_ADDRESS}:${config.MEDIAMTX_RTSP_PORT}/${gameId}`],
         ['-c:v', 'copy', '-c:a', 'aac', '-b:a', '96k', '-af', 'aresample=async=1'],
-        ['-f', 'segment', '-segment_time', String(SEGMENT_DURATION_SEC), '-segment_format', 'mpegts'],
+        // A file ends at the first keyframe after this time, which in effect is every keyframe.
+        ['-f', 'segment', '-segment_time', '0.1', '-segment_format', 'mpegts'],
         ['-segment_list', 'pipe:1', '-segment_list_type', 'csv', path.join(directory, `${randomUUID()}-%d.ts`)],
     ].flat();
 }
@@ -35,7 +36,8 @@ export async function recordSource(dependencies: Dependencies, gameId: string, s
     for await (const line of createInterface({ input: child.stdout })) {
         const [fileName = '', startSec, endSec] = line.split(',');
         const [startMs, endMs] = [Number(startSec) * 1000, Number(endSec) * 1000];
-        if (!(endMs > startMs)) continue;
+        // The first file starts with sound but no picture, which stalls HLS players.
+        if (!(startMs > 0 && endMs > startMs)) continue;
         // A file is never reported before its last frame was captured, so the earliest estimate is the most accurate.
         originMs = Math.min(originMs, clock.now().getTime() - endMs);
         const startedAt = new Date(originMs + startMs).toISOString();

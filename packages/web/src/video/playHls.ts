@@ -1,8 +1,8 @@
 import { TYPICAL_HLS_DELAY_MS } from '@homestand/shared/streaming/limits';
 
 const RETRY_DELAY_MS = 2_000;
-/** hls.js measures from the end of the newest segment, which on average is this far behind the camera. */
-const SEGMENT_DELAY_MS = 2_000;
+/** hls.js measures from when it first saw the newest segment, which on average is this long after its capture. */
+const PLAYLIST_DELAY_MS = 1_000;
 
 /** Plays a live playlist, and starts again after an error, such as the 404 before the first segment. Returns the stop function. */
 export function playHls(video: HTMLVideoElement, url: string, onDelayChange: (delayMs: number) => void): () => void {
@@ -29,7 +29,7 @@ export function playHls(video: HTMLVideoElement, url: string, onDelayChange: (de
         const hls = new Hls({ liveSyncDurationCount: 2, liveMaxLatencyDurationCount: 6, backBufferLength: 10 });
         destroyPlayer = () => hls.destroy();
         hls.on(Hls.Events.ERROR, (_event, { fatal }) => fatal && scheduleRetry());
-        hls.on(Hls.Events.FRAG_CHANGED, () => onDelayChange(Math.round(hls.latency) * 1000 + SEGMENT_DELAY_MS));
+        hls.on(Hls.Events.FRAG_CHANGED, () => onDelayChange(Math.round(hls.latency) * 1000 + PLAYLIST_DELAY_MS));
         hls.loadSource(url);
         hls.attachMedia(video);
     }

@@ -6,6 +6,7 @@ import { registerHighlightVideo } from '../media/highlight.service';
 import { deleteMediaRows } from '../media/media.service';
 import { emitClips, enqueueClipCut } from './clip.service';
 import { getRecordingDirectory, getSegmentEndMs, listSegments, SEGMENT_DURATION_SEC, type Segment } from './segment.service';
+import { STALL_TIMEOUT_MS } from './streamStatus.service';
 
 const ENCODING_TIMEOUT_MS = 5 * 60_000;
 /** How long after a clip's end the recording may still catch up with it. */
@@ -28,6 +29,11 @@ async function encodeSegments(dependencies: Dependencies, gameId: string, segmen
     await runFfmpeg(dependencies.config, [...inputArguments, ...outputArguments, outputPath], ENCODING_TIMEOUT_MS);
 }
 
+async function isRecording({ database, clock }: Dependencies, gameId: string): Promise<boolean> {
+    const stream = await database.selectFrom('streams').select('lastVideoAt').where('gameId', '=', gameId).executeTakeFirst();
+    return stream !== undefined && clock.now().getTime() - Date.parse(stream.lastVideoAt) < STALL_TIMEOUT_MS;
+}
+
 /** Turns a clip's time range into a video in Highlights. It reads finished files only, so it cannot stall the stream. */
 export async function cutClip(dependencies: Dependencies, { clipId }: { clipId: string }): Promise<void> {
     const { database, clock, mediaStorage } = dependencies;
@@ -39,7 +45,7 @@ export async function cutClip(dependencies: Dependencies, { clipId }: { clipId: 
     const [nowMs, endMs] = [clock.now().getTime(), Date.parse(clip.endedAt)];
     const segments = await listSegments(database, gameId, Date.parse(clip.startedAt), endMs);
     const isRecordedToEnd = segments.some((segment) => getSegmentEndMs(segment) >= endMs);
-    if (!isRecordedToEnd && nowMs < endMs + RECORDING_LAG_TIMEOUT_MS) {
+    if (!isRecordedToEnd && nowMs < endMs + RECORDING_LAG_TIMEOUT_MS && (await isRecording(dependencies, gameId))) {
         return enqueueClipCut(database, clipId, new Date(nowMs + SEGMENT_DURATION_SEC * 1000));
     }
     if (segments.length === 0) return;

@@ -4,7 +4,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { createNotFoundError } from '../../errors';
 
-/** A segment ends at the first keyframe after this duration. MediaMTX requests a keyframe every two seconds. */
+/** A segment runs from one keyframe to the next, and MediaMTX requests keyframes at this interval. */
 export const SEGMENT_DURATION_SEC = 2;
 export const RECORDINGS_KEY = 'recordings';
 
