@@ -41,8 +41,8 @@ export function BroadcastScreen(): ReactNode {
         }
         if (permission === 'checking') return <LoadingState />;
         if (permission === 'denied') {
-            const message = 'Homestand needs both to stream the game. Turn them on in Settings, then come back.';
-            return <PermissionDenied title="Camera or microphone is off" message={message} />;
+            const message = 'Homestand needs the camera and the microphone to stream the game. Turn both on in Settings, then come back.';
+            return <PermissionDenied title="Allow the camera" message={message} />;
         }
         const message = 'Homestand needs your camera and microphone. Nothing is sent until you tap Go live.';
         return (
