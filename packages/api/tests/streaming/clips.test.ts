@@ -130,3 +130,9 @@ test("the Clip button saves the last 20 s, which only this game's link can read"
     await game.anonymous.get(`${game.watchPath}/clips/${clip.mediaId}`).expect(200).expect('Content-Type', 'video/mp4');
     await game.anonymous.get(`${otherGame.watchPath}/clips/${clip.mediaId}`).expect(404);
 });
+
+test('the Clip button is refused when the last 20 s hold no video', async () => {
+    context.clock.advanceTime(30_000);
+    const { body } = await game.team.coach.post(`${game.gamePath}/clips`).expect(409);
+    expect(body.code).toBe('NOTHING_RECORDED');
+});

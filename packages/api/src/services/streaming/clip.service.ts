@@ -10,6 +10,7 @@ import { ApiError, createNotFoundError } from '../../errors';
 import { enqueueJob, type JobType } from '../../jobs/queue';
 import type { MemberActor } from '../actors';
 import { getEvent } from '../schedule/event.service';
+import { listSegments } from './segment.service';
 import { assertIsBroadcaster } from './stream.service';
 
 const MAXIMUM_MANUAL_CLIP_COUNT = 100;
@@ -64,12 +65,16 @@ export async function createManualClip({ database, clock }: Dependencies, actor:
         throw new ApiError(409, 'TOO_MANY_CLIPS', `gameId=${gameId} has MAXIMUM_MANUAL_CLIP_COUNT=${MAXIMUM_MANUAL_CLIP_COUNT}`);
     }
     const now = clock.now();
+    const startMs = now.getTime() - MANUAL_CLIP_DURATION_SEC * 1000;
+    if ((await listSegments(database, gameId, startMs)).length === 0) {
+        throw new ApiError(409, 'NOTHING_RECORDED', `gameId=${gameId} has no segment in the last ${MANUAL_CLIP_DURATION_SEC} s`);
+    }
     const clipId = await insertClip(database, {
         teamId: actor.teamId,
         gameId,
         creatorId: actor.userId,
         caption: `Highlight · ${formatEventTitle(await getEvent(database, actor.teamId, gameId))}`,
-        startedAt: new Date(now.getTime() - MANUAL_CLIP_DURATION_SEC * 1000).toISOString(),
+        startedAt: new Date(startMs).toISOString(),
         endedAt: now.toISOString(),
     });
     await enqueueClipCut(database, clipId, now);

@@ -1,9 +1,10 @@
 import type { Schemas } from '@homestand/shared/api/types';
 import { formatPlayerName } from '@homestand/shared/format/playerName';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useErrorToast } from '../../hooks/useToast';
 import { useClipPreferences, useSetClipPreference } from '../../state/streaming/useClips';
-import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
+import { useTeam } from '../../state/teams/TeamContext';
 import { RowCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
@@ -33,12 +34,8 @@ function PreferenceSwitch({ preference }: { preference: ClipPreference }): React
 
 function PreferenceList({ preferences }: { preferences: ClipPreference[] }): ReactNode {
     const { linkedPlayerIds } = useTeam();
-    const isStaff = useIsStaff();
     const linkedPlayers = preferences.filter(({ playerId }) => linkedPlayerIds.includes(playerId));
     const otherPlayers = preferences.filter((preference) => !linkedPlayers.includes(preference));
-    const unlinkedMessage = isStaff
-        ? 'Each family decides for its own player. Link parents to players on the Members screen.'
-        : 'Ask a coach to link you to your player. Then you can turn their clips on or off here.';
     return (
         <ScrollContent>
             <Text isMuted>
@@ -46,7 +43,11 @@ function PreferenceList({ preferences }: { preferences: ClipPreference[] }): Rea
                 Highlights, and so does anyone with that game’s watch link.
             </Text>
             {linkedPlayers.length === 0 ? (
-                <Notice tone="neutral" message={unlinkedMessage} />
+                <Notice
+                    tone="neutral"
+                    message="Each family decides for its own player. Pick yours to turn clips on or off."
+                    action={{ label: 'Pick', onPress: () => router.push('/members/my-players') }}
+                />
             ) : (
                 <>
                     <SectionHeader title="Your players" />

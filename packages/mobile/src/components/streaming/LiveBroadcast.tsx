@@ -36,7 +36,10 @@ export function LiveBroadcast({ gameId, frame, facing, viewerCount, onEnded }: L
     const navigation = useNavigation();
     const confirm = useConfirm();
     const showToast = useToast();
-    const onError = useErrorToast({ TOO_MANY_CLIPS: 'This game has all the clips it can hold.' });
+    const onError = useErrorToast({
+        NOTHING_RECORDED: 'There’s no video to clip yet. Try again in a few seconds.',
+        TOO_MANY_CLIPS: 'This game has all the clips it can hold.',
+    });
 
     usePreventRemove(true, async ({ data }) => {
         if (await confirm(END_QUESTION)) navigation.dispatch(data.action);
