@@ -73,7 +73,8 @@ export async function createManualClip({ database, clock }: Dependencies, actor:
         teamId: actor.teamId,
         gameId,
         creatorId: actor.userId,
-        caption: `Highlight · ${formatEventTitle(await getEvent(database, actor.teamId, gameId))}`,
+        // Spectators see the caption, so it names the opponent and leaves out the coach's own title.
+        caption: `Highlight ${formatEventTitle({ ...(await getEvent(database, actor.teamId, gameId)), title: '' })}`,
         startedAt: new Date(startMs).toISOString(),
         endedAt: now.toISOString(),
     });

@@ -45,8 +45,8 @@ function PreferenceList({ preferences }: { preferences: ClipPreference[] }): Rea
             {linkedPlayers.length === 0 ? (
                 <Notice
                     tone="neutral"
-                    message="Each family decides for its own player. Pick yours to turn clips on or off."
-                    action={{ label: 'Pick', onPress: () => router.push('/members/my-players') }}
+                    message="Each family decides for its own player. Choose yours to turn clips on or off."
+                    action={{ label: 'Choose', onPress: () => router.push('/members/my-players') }}
                 />
             ) : (
                 <>
