@@ -60,6 +60,8 @@ test('a missing program is logged by name and does not fail the server', async (
 
 test('only the WebRTC port listens beyond loopback', () => {
     const settings = Object.entries(createMediaMtxConfig(parseConfig(DEVELOPMENT_ENV)));
-    const publicListeners = settings.filter(([name, value]) => name.endsWith('Address') && value && !value.startsWith('127.0.0.1:'));
+    const publicListeners = settings.filter(
+        ([name, value]) => name.endsWith('Address') && value && !value.startsWith('127.0.0.1:')
+    );
     expect(publicListeners).toEqual([['webrtcLocalTCPAddress', ':8189']]);
 });

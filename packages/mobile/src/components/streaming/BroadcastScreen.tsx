@@ -41,7 +41,8 @@ export function BroadcastScreen(): ReactNode {
         }
         if (permission === 'checking') return <LoadingState />;
         if (permission === 'denied') {
-            const message = 'Homestand needs the camera and the microphone to stream the game. Turn both on in Settings, then come back.';
+            const message =
+                'Homestand needs the camera and the microphone to stream the game. Turn both on in Settings, then come back.';
             return <PermissionDenied title="Allow the camera" message={message} />;
         }
         const message = 'Homestand needs your camera and microphone. Nothing is sent until you tap Go live.';
