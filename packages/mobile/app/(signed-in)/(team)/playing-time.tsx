@@ -1,0 +1,1 @@
+export { PlayingTimeScreen as default } from '../../../src/components/lineup/PlayingTimeScreen';

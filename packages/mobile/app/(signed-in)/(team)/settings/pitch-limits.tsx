@@ -1,0 +1,1 @@
+export { PitchLimitsScreen as default } from '../../../../src/components/pitching/PitchLimitsScreen';
