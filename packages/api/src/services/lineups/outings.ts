@@ -15,7 +15,7 @@ export interface DateRange {
 
 /** Stat lines do not exist for a live game, and do not split a resumed one by day. */
 const NEEDS_REPLAY = sql<SqlBool>`games.status = 'live' OR EXISTS (
-    SELECT FROM play_events WHERE play_events.game_id = games.game_id AND event ->> 'kind' = 'resume')`;
+    SELECT FROM play_events WHERE play_events.game_id = games.game_id AND kind = 'resume')`;
 
 async function listGameOutings(database: Database, teamId: string, { startDate, endDate, timeZone }: DateRange): Promise<Outing[]> {
     // The bounds are a day wider than any UTC offset. A game that started earlier can have been resumed since.

@@ -1,16 +1,34 @@
-import { useUpcomingLineups, usePlayingTime } from '../../state/lineups/lineupQueries';
+import type { ReactNode } from 'react';
+import { usePlayingTime, useUpcomingLineups } from '../../state/lineups/lineupQueries';
 import { usePitchingHistory } from '../../state/pitching/pitchingQueries';
 import { usePlayers } from '../../state/roster/usePlayers';
 import { useTeamRules } from '../../state/rules/useTeamRules';
 import { useEvents } from '../../state/schedule/useEvents';
+import { useRsvps } from '../../state/schedule/useRsvps';
+import { useIsStaff } from '../../state/teams/TeamContext';
 
-/** Keeps what editing a lineup and starting a game need in the persisted cache, whichever screens were opened. */
-export function GameDayPrefetch(): null {
+/** Enough for a doubleheader. */
+const RSVP_GAME_COUNT = 2;
+
+function RsvpPrefetch({ eventId }: { eventId: string }): null {
+    useRsvps(eventId);
+    return null;
+}
+
+function StaffPrefetch(): ReactNode {
     usePlayers();
-    useEvents();
     useTeamRules();
-    useUpcomingLineups();
     usePitchingHistory();
     usePlayingTime();
-    return null;
+    const events = useEvents().data ?? [];
+    const lineups = useUpcomingLineups().data ?? [];
+    return events
+        .filter(({ id, status }) => status === 'scheduled' && lineups.some(({ eventId }) => eventId === id))
+        .slice(0, RSVP_GAME_COUNT)
+        .map(({ id }) => <RsvpPrefetch key={id} eventId={id} />);
+}
+
+/** Keeps what staff need to edit a lineup and start a game in the persisted cache, whichever screens were opened. */
+export function GameDayPrefetch(): ReactNode {
+    return useIsStaff() && <StaffPrefetch />;
 }

@@ -33,14 +33,22 @@ export function createPitchRulesValues({ ageBands, inningLimits, ...rules }: Pit
     };
 }
 
+export function parseAgeBandValues({ maximumAge, dailyPitchLimit, restThresholds }: PitchRulesValues['ageBands'][number]): unknown {
+    return { maximumAge, dailyPitchLimit: parseNumberText(dailyPitchLimit), restThresholds: restThresholds.map(parseNumberText) };
+}
+
+/** Returns "Up to 8", "9–10" or "15+". */
+export function formatAgeBand(ageBands: readonly { maximumAge: number }[], index: number): string {
+    const previousAge = ageBands[index - 1]?.maximumAge;
+    const maximumAge = ageBands[index]?.maximumAge;
+    if (previousAge === undefined) return `Up to ${maximumAge}`;
+    return index === ageBands.length - 1 ? `${previousAge + 1}+` : `${previousAge + 1}–${maximumAge}`;
+}
+
 export function parsePitchRulesValues({ ageBands, inningLimits, ...values }: PitchRulesValues): unknown {
     return {
         ...values,
-        ageBands: ageBands.map(({ maximumAge, dailyPitchLimit, restThresholds }) => ({
-            maximumAge,
-            dailyPitchLimit: parseNumberText(dailyPitchLimit),
-            restThresholds: restThresholds.map(parseNumberText),
-        })),
+        ageBands: ageBands.map(parseAgeBandValues),
         inningLimits: inningLimits && {
             withoutRest: parseNumberText(inningLimits.withoutRest),
             daily: parseNumberText(inningLimits.daily),

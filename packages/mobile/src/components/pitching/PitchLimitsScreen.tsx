@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { usePitchingHistory } from '../../state/pitching/pitchingQueries';
+import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { Screen } from '../common/Screen';
+import { PitchRulesForm } from './PitchRulesForm';
+import { PitchRulesSummary } from './PitchRulesSummary';
+
+export function PitchLimitsScreen(): ReactNode {
+    const team = useTeam();
+    const isStaff = useIsStaff();
+    const historyQuery = usePitchingHistory();
+    if (isStaff && historyQuery.data) return <PitchRulesForm rules={historyQuery.data.rules} />;
+    return (
+        <Screen title="Pitch limits" subtitle={team.name} hasBackButton>
+            <QueryBoundary query={historyQuery}>{({ rules }) => <PitchRulesSummary rules={rules} />}</QueryBoundary>
+        </Screen>
+    );
+}
