@@ -14,13 +14,30 @@ test('the shared dugout card lists order, numbers and positions on one page', as
 
     const [card] = await Promise.all([page.waitForEvent('popup'), getButton(page, 'Share dugout card').click()]);
 
-    await expect(card.getByRole('row', { name: /Owen/ }).getByRole('cell')).toHaveText(['2', '2', 'Owen T.', 'SS', 'Sit', '', '', '', '']);
+    await expect(card.getByRole('row', { name: /Owen/ }).getByRole('cell')).toHaveText([
+        '2',
+        '2',
+        'Owen T.',
+        'SS',
+        'Sit',
+        '',
+        '',
+        '',
+        '',
+    ]);
     expect(await countPdfPages(card)).toBe(1);
 });
 
 test('the dugout card of 30 players with long names and nine innings is one page', async ({ page }) => {
-    const players = Array.from({ length: 30 }, (_, jersey) => ({ id: `p${jersey}`, jersey, firstName: 'W'.repeat(30), lastInitial: 'W' }));
+    const players = Array.from({ length: 30 }, (_, jersey) => ({
+        id: `p${jersey}`,
+        jersey,
+        firstName: 'W'.repeat(30),
+        lastInitial: 'W',
+    }));
     const lineup = { battingOrder: players.map(({ id }) => id), bench: [], absent: [], defense: Array(9).fill({ P: 'p0' }) };
-    await page.setContent(createDugoutCardHtml({ title: 'Hawks '.repeat(15), subtitle: 'Riverside Park '.repeat(15), players, lineup }));
+    await page.setContent(
+        createDugoutCardHtml({ title: 'Hawks '.repeat(15), subtitle: 'Riverside Park '.repeat(15), players, lineup })
+    );
     expect(await countPdfPages(page)).toBe(1);
 });

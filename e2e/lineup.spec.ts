@@ -37,7 +37,9 @@ async function dragHandle(page, sourceName, targetName) {
     await page.mouse.down();
     await page.waitForTimeout(DRAG_START_DELAY_MS);
     await page.mouse.move(target.x + target.width / 2, target.y, { steps: 30 });
-    await expect(async () => expect((await getButton(page, `Drag ${targetName}`).boundingBox()).y).toBeGreaterThan(target.y + 20)).toPass();
+    await expect(async () =>
+        expect((await getButton(page, `Drag ${targetName}`).boundingBox()).y).toBeGreaterThan(target.y + 20)
+    ).toPass();
     await page.mouse.up();
 }
 

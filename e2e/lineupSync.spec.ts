@@ -1,6 +1,14 @@
 import { API_URL } from './support/addresses';
 import { expect, getButton, getText, openApp, openTab, test } from './support/app';
-import { assignSlot, createCoachWithGame, createPitcherConflict, fetchLineup, openLineup, saveLineup, waitUntilSaved } from './support/lineups';
+import {
+    assignSlot,
+    createCoachWithGame,
+    createPitcherConflict,
+    fetchLineup,
+    openLineup,
+    saveLineup,
+    waitUntilSaved,
+} from './support/lineups';
 
 const PREFETCHED_KEYS = ['"upcoming"', '"pitching"', '"players"', '"rules"', '"events"'];
 

@@ -1,6 +1,14 @@
 import { callApi, createCoach, getDemoAccount } from '../support/accounts';
 import { getButton, getField, getText, openApp } from '../support/app';
-import { createCoachWithGame, createPitcherConflict, declineGame, getSlot, openLineup, recordLongOuting, saveLineup } from '../support/lineups';
+import {
+    createCoachWithGame,
+    createPitcherConflict,
+    declineGame,
+    getSlot,
+    openLineup,
+    recordLongOuting,
+    saveLineup,
+} from '../support/lineups';
 
 async function openDemoLineup(page, role, tabName) {
     const account = await getDemoAccount(role);
@@ -34,7 +42,9 @@ export const screens = [
         async open(page) {
             const { coach, event } = await createCoachWithGame(12, { ageGroup: '8U' });
             const positions = ['P', 'C', '1B', '2B', '3B', 'SS', 'LF', 'CF', 'SF'];
-            await saveLineup(coach, event, { defense: [Object.fromEntries(positions.map((position, index) => [position, coach.players[index].id]))] });
+            await saveLineup(coach, event, {
+                defense: [Object.fromEntries(positions.map((position, index) => [position, coach.players[index].id]))],
+            });
             await openLineup(page, coach, event, 'Defense');
         },
     },

@@ -44,7 +44,10 @@ export function getSlot(page, positionName) {
 
 export async function assignSlot(page, positionName, playerName) {
     await getSlot(page, positionName).click();
-    await page.getByRole('dialog').getByRole('button', { name: new RegExp(`^\\d+ ${playerName}`) }).click();
+    await page
+        .getByRole('dialog')
+        .getByRole('button', { name: new RegExp(`^\\d+ ${playerName}`) })
+        .click();
     await expect(getButton(page, `${positionName}: ${playerName}`)).toBeVisible();
 }
 

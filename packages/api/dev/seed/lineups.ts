@@ -18,10 +18,18 @@ async function seedNextLineup({ dependencies, team, coach, players }: DemoTeam):
     const game = events.find(({ type, status }) => type === 'game' && status === 'scheduled');
     if (!game) return;
 
-    const availabilities = computeTeamAvailability(await getPitchingHistory(dependencies, coach), getCalendarDate(game.start, team.timeZone));
+    const availabilities = computeTeamAvailability(
+        await getPitchingHistory(dependencies, coach),
+        getCalendarDate(game.start, team.timeZone)
+    );
     const playingTimes = await listPlayingTime(dependencies.database, team.id, team.seasonId);
     const { innings: inningCount, fielderCount, isCoachPitch } = await getTeamRules(dependencies, team.id);
-    const declinedRsvps = await dependencies.database.selectFrom('rsvps').select('playerId').where('eventId', '=', game.id).where('answer', '=', 'no').execute();
+    const declinedRsvps = await dependencies.database
+        .selectFrom('rsvps')
+        .select('playerId')
+        .where('eventId', '=', game.id)
+        .where('answer', '=', 'no')
+        .execute();
     const rotationPlayers = players
         .filter(({ id }) => !declinedRsvps.some(({ playerId }) => playerId === id))
         .map((player) => ({
@@ -31,7 +39,14 @@ async function seedNextLineup({ dependencies, team, coach, players }: DemoTeam):
         }));
     const defense = fillFairly({ players: rotationPlayers, inningCount, fielderCount, isCoachPitch }, []);
     const { battingOrder, bench, absent, version } = await getLineup(dependencies, team.id, game.id);
-    await saveLineup(dependencies, coach, game.id, { battingOrder, bench, absent, defense, baseVersion: version, draftId: randomUUID() });
+    await saveLineup(dependencies, coach, game.id, {
+        battingOrder,
+        bench,
+        absent,
+        defense,
+        baseVersion: version,
+        draftId: randomUUID(),
+    });
 }
 
 export async function seedLineups(demo: DemoTeam): Promise<void> {

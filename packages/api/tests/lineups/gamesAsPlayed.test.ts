@@ -33,7 +33,11 @@ describe('outings', () => {
 
     test('a final game and a live scrimmage of one day are both listed, in order', async () => {
         const first = await createScoredGame(team, { players, event: { start: '2026-04-13T15:00:00Z' } });
-        const second = await createScoredGame(team, { players, event: { type: 'scrimmage', start: '2026-04-13T19:00:00Z' }, shouldStop: isThirdInning });
+        const second = await createScoredGame(team, {
+            players,
+            event: { type: 'scrimmage', start: '2026-04-13T19:00:00Z' },
+            shouldStop: isThirdInning,
+        });
         expect(await fetchOutings(players[0])).toMatchObject(
             [first, second].map(({ event, log }) => ({
                 sourceId: event.id,
@@ -51,10 +55,15 @@ describe('outings', () => {
 
 describe('playing time', () => {
     test('sums a final and a live game as played', async () => {
-        const games = [await createScoredGame(team, { players }), await createScoredGame(team, { players, shouldStop: isThirdInning })];
+        const games = [
+            await createScoredGame(team, { players }),
+            await createScoredGame(team, { players, shouldStop: isThirdInning }),
+        ];
         const states = games.map(({ log }) => findPlayerState(log, players[8]));
         const sumInnings = (positions) =>
-            states.flatMap((state) => positions.map((position) => state.inningsByPosition[position] ?? 0)).reduce((sum, count) => sum + count);
+            states
+                .flatMap((state) => positions.map((position) => state.inningsByPosition[position] ?? 0))
+                .reduce((sum, count) => sum + count);
         expect((await fetchPlayingTime())[8]).toEqual({
             playerId: players[8].id,
             gameCount: 2,

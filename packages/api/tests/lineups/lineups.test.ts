@@ -98,7 +98,11 @@ describe('roster changes', () => {
     test('an archived player leaves a future lineup and does not return once the game has passed', async () => {
         await saveLineup().expect(200);
         await setArchived(playerIds[0], true);
-        await context.database.updateTable('events').set({ start: getStart(-2), end: getStart(-1) }).where('id', '=', game.id).execute();
+        await context.database
+            .updateTable('events')
+            .set({ start: getStart(-2), end: getStart(-1) })
+            .where('id', '=', game.id)
+            .execute();
         expect(await fetchLineup(game)).toMatchObject({ battingOrder: playerIds.slice(1), defense: [{}] });
     });
 

@@ -9,7 +9,8 @@ let playerPath;
 let player;
 
 const fetchHistory = async (user = team.coach, query = '') => (await user.get(`${team.path}/pitching${query}`).expect(200)).body;
-const recordOuting = (user, overrides = {}) => user.post(`${playerPath}/outings`, { date: '2027-04-12', pitchCount: 40, ...overrides });
+const recordOuting = (user, overrides = {}) =>
+    user.post(`${playerPath}/outings`, { date: '2027-04-12', pitchCount: 40, ...overrides });
 
 beforeEach(async () => {
     // April 12 at 9 PM in the team's time zone.
@@ -37,7 +38,11 @@ describe('limits', () => {
     test('follow edited rules', async () => {
         const ageBands = [{ maximumAge: 12, dailyPitchLimit: 40, restThresholds: [15] }];
         await team.assistant.put(`${team.path}/pitch-rules`, { ...PITCH_PRESETS.littleLeague, ageBands }).expect(200);
-        expect((await fetchHistory()).players[0].limits).toMatchObject({ dailyPitchLimit: 40, restThresholds: [15], mayFinishBatter: true });
+        expect((await fetchHistory()).players[0].limits).toMatchObject({
+            dailyPitchLimit: 40,
+            restThresholds: [15],
+            mayFinishBatter: true,
+        });
     });
 
     test('reach a parent without an age, and are the same for any date', async () => {
@@ -65,7 +70,9 @@ describe('pitches for another team', () => {
     test('are recorded by a linked parent', async () => {
         const linkedParent = await createTestMember(context, team.id, { role: 'parent', linkedPlayerIds: [player.id] });
         await recordOuting(linkedParent, { teamName: 'Travel' }).expect(201);
-        expect((await fetchHistory()).outings).toMatchObject([{ playerId: player.id, isOutside: true, pitchCount: 40, teamName: 'Travel' }]);
+        expect((await fetchHistory()).outings).toMatchObject([
+            { playerId: player.id, isOutside: true, pitchCount: 40, teamName: 'Travel' },
+        ]);
     });
 
     test('are removed by staff', async () => {

@@ -1,4 +1,9 @@
-import { findFairnessWarnings, findInningWarnings, findPitchLimitWarnings, isDefenseComplete } from '@homestand/shared/lineup/warnings';
+import {
+    findFairnessWarnings,
+    findInningWarnings,
+    findPitchLimitWarnings,
+    isDefenseComplete,
+} from '@homestand/shared/lineup/warnings';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { LineupEditor } from '../../state/lineups/useLineupEditor';

@@ -70,7 +70,12 @@ export function BatterRow({ editor, playerId, isDragging, onDrag, onPress }: Bat
                         >
                             {content}
                         </Touchable>
-                        <IconButton icon="drag-horizontal-variant" label={`Drag ${name}`} style={styles.handle} onPressIn={onDrag} />
+                        <IconButton
+                            icon="drag-horizontal-variant"
+                            label={`Drag ${name}`}
+                            style={styles.handle}
+                            onPressIn={onDrag}
+                        />
                     </>
                 ) : (
                     <View tabIndex={0} style={styles.content}>

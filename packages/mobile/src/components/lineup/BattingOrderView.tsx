@@ -33,13 +33,20 @@ function BattingNotices({ editor }: { editor: LineupEditor }): ReactNode {
     const { lineup, declinedIds, event, getName } = editor;
     const [declinedMessage] = describeSubjects(declinedIds.map(getName), 'answered no.', 'answered no.');
     const benchNames = editor.hasMandatoryPlay ? lineup.bench.map(getName) : [];
-    const [atBatMessage] = describeSubjects(benchNames, 'needs an at-bat for mandatory play.', 'need an at-bat for mandatory play.');
-    const removeDeclined = (): void => editor.editLineup(declinedIds.reduce((result, playerId) => movePlayer(result, playerId, 'absent'), lineup));
+    const [atBatMessage] = describeSubjects(
+        benchNames,
+        'needs an at-bat for mandatory play.',
+        'need an at-bat for mandatory play.'
+    );
+    const removeDeclined = (): void =>
+        editor.editLineup(declinedIds.reduce((result, playerId) => movePlayer(result, playerId, 'absent'), lineup));
     const notices = [
         (event.status === 'live' || event.status === 'final') && (
             <Notice key="started" tone="neutral" message="This game has started, so changes here don’t affect its scoring." />
         ),
-        declinedMessage && <Notice key="declined" message={declinedMessage} action={{ label: 'Take out', onPress: removeDeclined }} />,
+        declinedMessage && (
+            <Notice key="declined" message={declinedMessage} action={{ label: 'Take out', onPress: removeDeclined }} />
+        ),
         atBatMessage && <Notice key="atBat" tone="neutral" message={atBatMessage} />,
     ].filter(Boolean);
     return notices.length > 0 && <View style={styles.notices}>{notices}</View>;
@@ -53,13 +60,24 @@ export function BattingOrderView({ editor }: { editor: LineupEditor }): ReactNod
     function handleDragEnd({ data, from, to }: DragEndParams<ListItem>): void {
         const playerId = data[to]?.playerId;
         if (!playerId || from === to) return;
-        const headingIndex = data.slice(0, to).map((item) => item.playerId).lastIndexOf(undefined);
+        const headingIndex = data
+            .slice(0, to)
+            .map((item) => item.playerId)
+            .lastIndexOf(undefined);
         editor.editLineup(movePlayer(lineup, playerId, data[headingIndex]?.group ?? 'battingOrder', to - headingIndex - 1));
     }
 
     function renderItem({ item: { group, playerId }, drag, isActive }: RenderItemParams<ListItem>): ReactNode {
         if (playerId) {
-            return <BatterRow editor={editor} playerId={playerId} isDragging={isActive} onDrag={drag} onPress={() => setSelectedPlayerId(playerId)} />;
+            return (
+                <BatterRow
+                    editor={editor}
+                    playerId={playerId}
+                    isDragging={isActive}
+                    onDrag={drag}
+                    onPress={() => setSelectedPlayerId(playerId)}
+                />
+            );
         }
         return (
             <View style={styles.heading}>
@@ -89,7 +107,9 @@ export function BattingOrderView({ editor }: { editor: LineupEditor }): ReactNod
                 contentContainerStyle={contentContainerStyle}
                 ListHeaderComponent={canEdit ? <BattingNotices editor={editor} /> : null}
             />
-            {selectedPlayerId && <BatterSheet editor={editor} playerId={selectedPlayerId} onClose={() => setSelectedPlayerId(null)} />}
+            {selectedPlayerId && (
+                <BatterSheet editor={editor} playerId={selectedPlayerId} onClose={() => setSelectedPlayerId(null)} />
+            )}
         </>
     );
 }

@@ -40,7 +40,11 @@ export function ConflictSheet({ draft, part, getName, onClose }: ConflictSheetPr
     ].map((version) => ({ ...version, lines: describePart(version.lineup, part, getName) }));
 
     function chooseVersion(source: Lineup): void {
-        setLineupDraft(draft.base.eventId, { ...draft, lineup: replacePart(draft.lineup, source, part), conflicts: remainingConflicts });
+        setLineupDraft(draft.base.eventId, {
+            ...draft,
+            lineup: replacePart(draft.lineup, source, part),
+            conflicts: remainingConflicts,
+        });
         if (remainingConflicts.length === 0) onClose();
     }
 
@@ -56,7 +60,10 @@ export function ConflictSheet({ draft, part, getName, onClose }: ConflictSheetPr
                         <View style={styles.lines}>
                             {lines.length === 0 && <Text variant="caption">Empty</Text>}
                             {lines.map((line) => (
-                                <Text key={line} variant={versions.every((version) => version.lines.includes(line)) ? 'caption' : 'label'}>
+                                <Text
+                                    key={line}
+                                    variant={versions.every((version) => version.lines.includes(line)) ? 'caption' : 'label'}
+                                >
                                     {line}
                                 </Text>
                             ))}

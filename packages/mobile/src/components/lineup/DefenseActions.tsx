@@ -5,6 +5,7 @@ import { spacing } from '@homestand/shared/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToast } from '../../hooks/useToast';
+import { useFillRotation } from '../../state/lineups/useFillRotation';
 import type { LineupEditor } from '../../state/lineups/useLineupEditor';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -21,6 +22,7 @@ interface DefenseActionsProps {
 export function DefenseActions({ editor, inningIndex }: DefenseActionsProps): ReactNode {
     const { lineup, rotation, undoableEdit, editLineup } = editor;
     const showToast = useToast();
+    const getFillRotation = useFillRotation(editor);
     const [unmetRules, setUnmetRules] = useState<string[]>([]);
     const closeSheet = (): void => setUnmetRules([]);
     const isDefenseEmpty = lineup.defense.every((defense) => Object.keys(defense).length === 0);
@@ -30,7 +32,7 @@ export function DefenseActions({ editor, inningIndex }: DefenseActionsProps): Re
             showToast('Every position is set. Take players out, or clear all, to fill again.');
             return;
         }
-        const defense = fillFairly(rotation, lineup.defense);
+        const defense = fillFairly(getFillRotation(), lineup.defense);
         const warnings = findRotationWarnings(rotation, defense, editor.getName, editor.hasMandatoryPlay);
         editLineup({ defense }, warnings.length === 0 ? 'Filled fairly.' : 'Filled as fairly as possible.');
         setUnmetRules(warnings);
@@ -46,7 +48,9 @@ export function DefenseActions({ editor, inningIndex }: DefenseActionsProps): Re
         : { label: 'Clear all', icon: 'eraser' as const, onPress: () => editLineup({ defense: [] }, 'Cleared every inning.') };
     return (
         <>
-            {undoableEdit && <Notice tone="success" message={undoableEdit.message} action={{ label: 'Undo', onPress: undoableEdit.undo }} />}
+            {undoableEdit && (
+                <Notice tone="success" message={undoableEdit.message} action={{ label: 'Undo', onPress: undoableEdit.undo }} />
+            )}
             <View style={styles.buttons}>
                 <Button {...secondaryAction} variant="outline" disabled={isDefenseEmpty} style={styles.button} />
                 <Button variant="accent" icon="auto-fix" label="Fill fairly" style={styles.button} onPress={fillDefense} />

@@ -39,7 +39,15 @@ interface DefenseDiamondProps {
     onPressSlot?: (position: FieldPosition) => void;
 }
 
-function SlotContent({ position, player, canEdit }: { position: FieldPosition; player?: Schemas['Player']; canEdit: boolean }): ReactNode {
+function SlotContent({
+    position,
+    player,
+    canEdit,
+}: {
+    position: FieldPosition;
+    player?: Schemas['Player'];
+    canEdit: boolean;
+}): ReactNode {
     return (
         <>
             {player ? (
@@ -85,8 +93,22 @@ export function DefenseDiamond({ defense, fielderCount, playersById, onPressSlot
 const styles = StyleSheet.create({
     field: { alignSelf: 'center', paddingBottom: spacing.sm },
     slot: { position: 'absolute', width: SLOT_WIDTH, alignItems: 'center' },
-    badge: { width: BADGE_SIZE, height: BADGE_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, borderWidth: 2 },
+    badge: {
+        width: BADGE_SIZE,
+        height: BADGE_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.round,
+        borderWidth: 2,
+    },
     filledBadge: { backgroundColor: palette.navy, borderColor: palette.white },
     emptyBadge: { backgroundColor: lightColors.warningBackground, borderColor: lightColors.warningText, borderStyle: 'dashed' },
-    label: { maxWidth: SLOT_WIDTH, marginTop: -2, paddingHorizontal: 5, overflow: 'hidden', borderRadius: 6, backgroundColor: palette.white },
+    label: {
+        maxWidth: SLOT_WIDTH,
+        marginTop: -2,
+        paddingHorizontal: 5,
+        overflow: 'hidden',
+        borderRadius: 6,
+        backgroundColor: palette.white,
+    },
 });

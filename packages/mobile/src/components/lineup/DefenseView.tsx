@@ -26,7 +26,9 @@ interface DefenseViewProps {
 function InningBench({ editor, inningIndex }: Omit<DefenseViewProps, 'onSelectInning'>): ReactNode {
     const { colors } = useAppTheme();
     const { defense } = editor.lineup;
-    const benchIds = editor.rotation.players.map(({ id }) => id).filter((playerId) => !findPosition(defense[inningIndex] ?? {}, playerId));
+    const benchIds = editor.rotation.players
+        .map(({ id }) => id)
+        .filter((playerId) => !findPosition(defense[inningIndex] ?? {}, playerId));
     const earlierInnings = defense.slice(0, inningIndex).filter((inningDefense) => Object.keys(inningDefense).length > 0);
     if (benchIds.length === 0) return null;
     return (
@@ -36,7 +38,10 @@ function InningBench({ editor, inningIndex }: Omit<DefenseViewProps, 'onSelectIn
                 {benchIds.map((playerId) => {
                     const benchCount = earlierInnings.filter((inningDefense) => !findPosition(inningDefense, playerId)).length;
                     return (
-                        <View key={playerId} style={[styles.benchPlayer, { backgroundColor: colors.card, borderColor: colors.border }]}>
+                        <View
+                            key={playerId}
+                            style={[styles.benchPlayer, { backgroundColor: colors.card, borderColor: colors.border }]}
+                        >
                             <Text variant="label" style={styles.benchName}>
                                 {editor.playersById.get(playerId)?.jersey} {editor.getName(playerId)}
                             </Text>

@@ -19,13 +19,25 @@ export function DraftNotice({ editor }: { editor: LineupEditor }): ReactNode {
                     message={`${draft.base.editorName ?? 'Another coach'} changed this lineup while you were editing. Both versions are kept until you choose.`}
                     action={{ label: 'Compare', onPress: () => setIsComparing(true) }}
                 />
-                {isComparing && <ConflictSheet draft={draft} part={conflict} getName={editor.getName} onClose={() => setIsComparing(false)} />}
+                {isComparing && (
+                    <ConflictSheet draft={draft} part={conflict} getName={editor.getName} onClose={() => setIsComparing(false)} />
+                )}
             </>
         );
     }
     if (draft.isRefused) {
         const action = { label: 'Discard', onPress: () => setLineupDraft(editor.event.id, null) };
-        return <Notice tone="danger" message="These changes are only on this phone. They couldn’t be saved for the team." action={action} />;
+        return (
+            <Notice
+                tone="danger"
+                message="These changes are only on this phone. They couldn’t be saved for the team."
+                action={action}
+            />
+        );
     }
-    return hasStorageError && <Notice tone="danger" message="This phone couldn’t store your changes. Keep the app open until they’re saved." />;
+    return (
+        hasStorageError && (
+            <Notice tone="danger" message="This phone couldn’t store your changes. Keep the app open until they’re saved." />
+        )
+    );
 }

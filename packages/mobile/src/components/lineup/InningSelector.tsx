@@ -17,7 +17,10 @@ export function InningSelector({ inningCount, inningIndex, onSelect }: InningSel
         <View role="radiogroup" aria-label="Inning" style={[styles.selector, inningCount > 6 && styles.compact]}>
             {Array.from({ length: inningCount }, (_, index) => {
                 const isSelected = index === inningIndex;
-                const surface = { backgroundColor: isSelected ? colors.primary : colors.card, borderColor: isSelected ? colors.primary : colors.border };
+                const surface = {
+                    backgroundColor: isSelected ? colors.primary : colors.card,
+                    borderColor: isSelected ? colors.primary : colors.border,
+                };
                 return (
                     <Touchable
                         key={index}

@@ -56,7 +56,9 @@ export function LineupScreen(): ReactNode {
                     <DraftNotice editor={loadedEditor} />
                 </View>
                 {view === 'batting' && <BattingOrderView editor={loadedEditor} />}
-                {view === 'defense' && <DefenseView editor={loadedEditor} inningIndex={inningIndex} onSelectInning={setInningIndex} />}
+                {view === 'defense' && (
+                    <DefenseView editor={loadedEditor} inningIndex={inningIndex} onSelectInning={setInningIndex} />
+                )}
                 {view === 'allInnings' && <AllInningsView editor={loadedEditor} />}
             </>
         );
@@ -75,7 +77,11 @@ export function LineupScreen(): ReactNode {
                     </>
                 )
             }
-            footer={hasPlayers && editor.canEdit && view !== 'batting' && <DefenseActions editor={editor} inningIndex={view === 'defense' ? inningIndex : null} />}
+            footer={
+                hasPlayers &&
+                editor.canEdit &&
+                view !== 'batting' && <DefenseActions editor={editor} inningIndex={view === 'defense' ? inningIndex : null} />
+            }
         >
             <QueryBoundary query={editorQuery}>{renderEditor}</QueryBoundary>
         </Screen>

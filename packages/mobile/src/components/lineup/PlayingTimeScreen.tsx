@@ -52,7 +52,9 @@ function PlayerPlayingTime({ row }: { row: PlayingTimeRow }): ReactNode {
                     </Text>
                 </View>
                 <View style={styles.bar}>
-                    {SEGMENTS.map(({ key, color }) => row[key] > 0 && <View key={key} style={{ flex: row[key], backgroundColor: color }} />)}
+                    {SEGMENTS.map(
+                        ({ key, color }) => row[key] > 0 && <View key={key} style={{ flex: row[key], backgroundColor: color }} />
+                    )}
                 </View>
                 <View style={styles.line}>
                     {SEGMENTS.map(({ key, label, color }) => (
@@ -66,7 +68,13 @@ function PlayerPlayingTime({ row }: { row: PlayingTimeRow }): ReactNode {
     );
 }
 
-function PlayingTimeList({ playingTimes, players }: { playingTimes: Schemas['PlayingTime'][]; players: Schemas['Player'][] }): ReactNode {
+function PlayingTimeList({
+    playingTimes,
+    players,
+}: {
+    playingTimes: Schemas['PlayingTime'][];
+    players: Schemas['Player'][];
+}): ReactNode {
     const [sortOrder, setSortOrder] = useState<SortOrder>('mostBench');
     const rows = playingTimes.flatMap((playingTime) => {
         const player = players.find(({ id }) => id === playingTime.playerId);
@@ -74,7 +82,10 @@ function PlayingTimeList({ playingTimes, players }: { playingTimes: Schemas['Pla
     });
     if (rows.every(({ gameCount }) => gameCount === 0)) {
         return (
-            <EmptyState title="No innings yet" message="Set a defense and score a game. Each player’s infield, outfield and bench innings add up here.">
+            <EmptyState
+                title="No innings yet"
+                message="Set a defense and score a game. Each player’s infield, outfield and bench innings add up here."
+            >
                 <Button label="Open the schedule" onPress={() => router.navigate('/schedule')} />
             </EmptyState>
         );
@@ -113,7 +124,11 @@ export function PlayingTimeScreen(): ReactNode {
                     )}
                 </QueryBoundary>
             ) : (
-                <EmptyState icon="lock-outline" title="For coaches" message="Each game’s lineup shows where your player is in every inning." />
+                <EmptyState
+                    icon="lock-outline"
+                    title="For coaches"
+                    message="Each game’s lineup shows where your player is in every inning."
+                />
             )}
         </Screen>
     );

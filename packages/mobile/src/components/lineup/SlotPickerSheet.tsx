@@ -31,7 +31,10 @@ export function SlotPickerSheet({ editor, inningIndex, position, onPick, onClose
         .sort((first, second) => Number(playsPosition(second, position)) - Number(playsPosition(first, position)));
     const sections = [
         { title: 'On the bench', players: candidates.filter(({ id }) => !findPosition(defense, id)) },
-        { title: holderId ? `Swap ${editor.getName(holderId)} with` : 'Move from', players: candidates.filter(({ id }) => findPosition(defense, id)) },
+        {
+            title: holderId ? `Swap ${editor.getName(holderId)} with` : 'Move from',
+            players: candidates.filter(({ id }) => findPosition(defense, id)),
+        },
     ].filter(({ players }) => players.length > 0);
 
     function renderStatus(playerId: string): ReactNode {
@@ -48,7 +51,9 @@ export function SlotPickerSheet({ editor, inningIndex, position, onPick, onClose
 
     return (
         <Sheet title={`${POSITION_NAMES[position]}, inning ${inningIndex + 1}`} onClose={onClose}>
-            {holderId && <Button variant="outline" label={`Take ${editor.getName(holderId)} out`} onPress={() => onPick(undefined)} />}
+            {holderId && (
+                <Button variant="outline" label={`Take ${editor.getName(holderId)} out`} onPress={() => onPick(undefined)} />
+            )}
             {sections.map(({ title, players }) => (
                 <Fragment key={title}>
                     <SectionHeader title={title} />

@@ -19,7 +19,8 @@ function AgeBandRow({ index }: { index: number }): ReactNode {
     if (!band) return null;
 
     const ages = formatAgeBand(values.ageBands, index);
-    const issue = submitCount > 0 ? pitchRulesSchema.shape.ageBands.element.safeParse(parseAgeBandValues(band)).error?.issues[0] : undefined;
+    const issue =
+        submitCount > 0 ? pitchRulesSchema.shape.ageBands.element.safeParse(parseAgeBandValues(band)).error?.issues[0] : undefined;
     const renderInput = (name: string, label: string, value: string): ReactNode => (
         <TextInput
             label={`Ages ${ages}, ${label}`}
@@ -68,7 +69,13 @@ export function AgeBandFields(): ReactNode {
             </Text>
             <View style={styles.row}>
                 {COLUMN_TITLES.map((title, index) => (
-                    <Text key={title} variant="badge" isMuted maxFontSizeMultiplier={1.3} style={[styles.column, index > 0 && styles.centered]}>
+                    <Text
+                        key={title}
+                        variant="badge"
+                        isMuted
+                        maxFontSizeMultiplier={1.3}
+                        style={[styles.column, index > 0 && styles.centered]}
+                    >
                         {title}
                     </Text>
                 ))}

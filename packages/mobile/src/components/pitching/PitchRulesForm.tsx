@@ -36,7 +36,10 @@ function PitchRulesFields(): ReactNode {
                     onChange={(preset) => setValues(createPitchRulesValues(PITCH_PRESETS[preset]))}
                 />
             </FieldFrame>
-            <Notice tone="neutral" message={`Leagues often lower the ${PITCH_PRESET_NAMES[values.preset]} numbers. Check them against your league’s rules.`} />
+            <Notice
+                tone="neutral"
+                message={`Leagues often lower the ${PITCH_PRESET_NAMES[values.preset]} numbers. Check them against your league’s rules.`}
+            />
             {values.ageBands.length > 0 && (
                 <>
                     <SectionHeader title="Pitches and rest" />
@@ -55,11 +58,23 @@ function PitchRulesFields(): ReactNode {
             <FormChoiceField name="maximumConsecutiveDays" label="Most days in a row" options={CONSECUTIVE_DAY_OPTIONS} />
             <SectionHeader title="League rules" />
             <RowCard>
-                <FormSwitchField name="mayFinishBatter" label="May finish the batter" hint="Rest follows the first pitch to the last batter." />
-                <FormSwitchField name="hasMandatoryPlay" label="Mandatory play" hint="Six outs in the field and one at-bat for everyone." />
+                <FormSwitchField
+                    name="mayFinishBatter"
+                    label="May finish the batter"
+                    hint="Rest follows the first pitch to the last batter."
+                />
+                <FormSwitchField
+                    name="hasMandatoryPlay"
+                    label="Mandatory play"
+                    hint="Six outs in the field and one at-bat for everyone."
+                />
             </RowCard>
             <FormTextField name="noCatchingPitchCount" label="No catching after this many pitches" {...OPTIONAL_NUMBER_FIELD} />
-            <FormTextField name="noPitchingCatcherInnings" label="No pitching after this many innings caught" {...OPTIONAL_NUMBER_FIELD} />
+            <FormTextField
+                name="noPitchingCatcherInnings"
+                label="No pitching after this many innings caught"
+                {...OPTIONAL_NUMBER_FIELD}
+            />
             <FormTextField name="noReturnMaximumAge" label="No return to the mound through age" {...OPTIONAL_NUMBER_FIELD} />
         </>
     );

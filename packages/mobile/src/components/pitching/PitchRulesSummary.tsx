@@ -23,7 +23,8 @@ function listRuleSentences({ inningLimits, ...rules }: PitchRules): string[] {
         `No pitching ${rules.maximumConsecutiveDays + 1} days in a row.`,
         rules.mayFinishBatter && 'A pitcher may finish the batter. Rest follows the first pitch to that batter.',
         rules.noCatchingPitchCount && `No catching that day after ${rules.noCatchingPitchCount} or more pitches.`,
-        rules.noPitchingCatcherInnings && `No pitching that day after catching in ${formatCount(rules.noPitchingCatcherInnings, 'inning')}.`,
+        rules.noPitchingCatcherInnings &&
+            `No pitching that day after catching in ${formatCount(rules.noPitchingCatcherInnings, 'inning')}.`,
         rules.noReturnMaximumAge && `No return to the mound at ${rules.noReturnMaximumAge} and under.`,
         rules.hasMandatoryPlay && 'Everyone gets six outs in the field and one at-bat.',
         'Scrimmages and pitches for other teams count too.',
@@ -34,7 +35,10 @@ function listRuleSentences({ inningLimits, ...rules }: PitchRules): string[] {
 export function PitchRulesSummary({ rules }: { rules: PitchRules }): ReactNode {
     return (
         <ScrollContent>
-            <Notice tone="neutral" message={`Based on ${PITCH_PRESET_NAMES[rules.preset]}. Your coaches can adjust these limits.`} />
+            <Notice
+                tone="neutral"
+                message={`Based on ${PITCH_PRESET_NAMES[rules.preset]}. Your coaches can adjust these limits.`}
+            />
             {rules.ageBands.length > 0 && (
                 <RowCard>
                     {rules.ageBands.map(({ maximumAge, dailyPitchLimit, restThresholds }, index) => (

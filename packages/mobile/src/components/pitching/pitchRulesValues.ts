@@ -4,7 +4,10 @@ import { parseNumberText } from '../forms/parseNumberText';
 type PitchRules = Schemas['PitchRules'];
 
 /** The form's fields. Numbers are text, and empty text turns a rule off. */
-export interface PitchRulesValues extends Pick<PitchRules, 'preset' | 'mayFinishBatter' | 'hasMandatoryPlay' | 'maximumConsecutiveDays'> {
+export interface PitchRulesValues extends Pick<
+    PitchRules,
+    'preset' | 'mayFinishBatter' | 'hasMandatoryPlay' | 'maximumConsecutiveDays'
+> {
     ageBands: { maximumAge: number; dailyPitchLimit: string; restThresholds: string[] }[];
     inningLimits: Record<keyof NonNullable<PitchRules['inningLimits']>, string> | null;
     noCatchingPitchCount: string;

@@ -57,7 +57,10 @@ export function useLineupEditor(eventId: string): DerivedQuery<LineupEditor> {
     const [lastEdit, setLastEdit] = useState<RecordedEdit | null>(null);
 
     const queries = [eventQuery, lineupQuery, playersQuery, rulesQuery, pitchingQuery];
-    const status = { error: queries.find(({ error }) => error)?.error ?? null, refetch: () => queries.map((query) => query.refetch()) };
+    const status = {
+        error: queries.find(({ error }) => error)?.error ?? null,
+        refetch: () => queries.map((query) => query.refetch()),
+    };
     if (!eventQuery.data || !lineupQuery.data || !playersQuery.data || !rulesQuery.data || !pitchingQuery.data) {
         return { ...status, data: undefined };
     }

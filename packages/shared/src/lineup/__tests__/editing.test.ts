@@ -9,15 +9,29 @@ const BASE = { battingOrder: ['a', 'b', 'c'], bench: ['d'], absent: ['e'], defen
 
 describe('batting order', () => {
     test('a default lineup keeps the previous order and bench, and bats returning and new players last', () => {
-        expect(createDefaultLineup(BASE, ['f', 'e', 'd', 'c', 'a'])).toEqual({ battingOrder: ['a', 'c', 'f', 'e'], bench: ['d'], absent: [], defense: [] });
+        expect(createDefaultLineup(BASE, ['f', 'e', 'd', 'c', 'a'])).toEqual({
+            battingOrder: ['a', 'c', 'f', 'e'],
+            bench: ['d'],
+            absent: [],
+            defense: [],
+        });
     });
 
     test('reconciling drops an archived player and benches a new one', () => {
-        expect(reconcileLineup(BASE, ['b', 'c', 'd', 'e', 'f'])).toEqual({ battingOrder: ['b', 'c'], bench: ['d', 'f'], absent: ['e'], defense: [{}, {}] });
+        expect(reconcileLineup(BASE, ['b', 'c', 'd', 'e', 'f'])).toEqual({
+            battingOrder: ['b', 'c'],
+            bench: ['d', 'f'],
+            absent: ['e'],
+            defense: [{}, {}],
+        });
     });
 
     test('a player moved to the bench keeps their positions', () => {
-        expect(movePlayer(BASE, 'a', 'bench', 0)).toMatchObject({ battingOrder: ['b', 'c'], bench: ['a', 'd'], defense: BASE.defense });
+        expect(movePlayer(BASE, 'a', 'bench', 0)).toMatchObject({
+            battingOrder: ['b', 'c'],
+            bench: ['a', 'd'],
+            defense: BASE.defense,
+        });
     });
 
     test('an absent player leaves the defense', () => {

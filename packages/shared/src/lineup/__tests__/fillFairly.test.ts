@@ -1,6 +1,7 @@
 import { computeAvailability, createEmptyWorkload } from '../../pitching/availability';
 import { getPitchLimits, PITCH_PRESETS } from '../../pitching/presets';
 import { fillFairly } from '../fillFairly';
+import { applyPlannedGames } from '../plannedWorkload';
 import { getBatteryLimits } from '../rotation';
 import { findRotationWarnings } from '../warnings';
 import { createRotation, listBenchInnings, listInnings } from './rotationFixtures';
@@ -21,14 +22,26 @@ describe('fillFairly', () => {
     test('a fielder plays a primary or secondary position in most innings', () => {
         const rotation = createRotation();
         const defense = fillFairly(rotation, []);
-        const preferredInnings = rotation.players.flatMap(({ id, primaryPos, secondaryPos }) => listInnings(defense, id, [primaryPos, secondaryPos]));
+        const preferredInnings = rotation.players.flatMap(({ id, primaryPos, secondaryPos }) =>
+            listInnings(defense, id, [primaryPos, secondaryPos])
+        );
         expect(preferredInnings.length).toBeGreaterThan(0.75 * 54);
     });
 
     test('extra bench innings go to those who have sat least this season', () => {
         const playerOverrides = Array.from({ length: 12 }, (_, index) => ({ seasonBenchInnings: index }));
         const defense = fillFairly(createRotation({ playerOverrides }), []);
-        expect(playerOverrides.map((_, index) => listBenchInnings(defense, `p${index}`).length)).toEqual([2, 2, 2, 2, 2, 2, 1, 1, 1, 1, 1, 1]);
+        expect(playerOverrides.map((_, index) => listBenchInnings(defense, `p${index}`).length)).toEqual([
+            2, 2, 2, 2, 2, 2, 1, 1, 1, 1, 1, 1,
+        ]);
+    });
+
+    test('the pitchers planned for the day before are rested', () => {
+        const rotation = createRotation();
+        const players = rotation.players.map(({ id }) => ({ playerId: id, limits: getPitchLimits(PITCH_PRESETS.pitchSmart, 10) }));
+        const saturday = { date: '2027-04-17', defense: fillFairly(rotation, []) };
+        const sundayDefense = fillFairly(applyPlannedGames(rotation, { players, outings: [] }, '2027-04-18', [saturday]), []);
+        expect(new Set([...saturday.defense, ...sundayDefense].map(({ P }) => P)).size).toBe(6);
     });
 
     test('eight players leave right field empty', () => {
@@ -64,7 +77,9 @@ describe('findRotationWarnings', () => {
 
     test('names a set pitcher who exceeds the remaining pitches', () => {
         const rotation = createRotation({ playerOverrides: [{ maximumPitchingInnings: 1 }] });
-        expect(listWarnings(rotation, [{ P: 'p0' }, { P: 'p0' }])).toEqual(['p0 can pitch only 1 inning, at about 20 pitches each.']);
+        expect(listWarnings(rotation, [{ P: 'p0' }, { P: 'p0' }])).toEqual([
+            'p0 can pitch only 1 inning, at about 20 pitches each.',
+        ]);
     });
 
     test('names a set pitcher whose innings are not consecutive', () => {
@@ -86,6 +101,10 @@ test.each([
     { preset: 'usssa', today: { outs: 13 }, expectedInnings: 1 },
 ])('$preset allows $expectedInnings innings after $today', ({ preset, today, expectedInnings }) => {
     const date = '2027-04-12';
-    const availability = computeAvailability(getPitchLimits(PITCH_PRESETS[preset], 10), [{ ...createEmptyWorkload(date), ...today }], date);
+    const availability = computeAvailability(
+        getPitchLimits(PITCH_PRESETS[preset], 10),
+        [{ ...createEmptyWorkload(date), ...today }],
+        date
+    );
     expect(getBatteryLimits(availability).maximumPitchingInnings).toBe(expectedInnings);
 });

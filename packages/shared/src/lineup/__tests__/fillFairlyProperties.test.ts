@@ -44,7 +44,12 @@ test('priorities 1 to 3 are met around set slots that are known to allow it', ()
     fc.assert(
         fc.property(rotationArbitrary, slotMaskArbitrary, (rotation, slotMask) => {
             // Other preferences give a solution that the fill under test would not choose by itself.
-            const otherPlayers = rotation.players.map((player) => ({ ...player, primaryPos: 'DH', secondaryPos: null, seasonBenchInnings: 0 }));
+            const otherPlayers = rotation.players.map((player) => ({
+                ...player,
+                primaryPos: 'DH',
+                secondaryPos: null,
+                seasonBenchInnings: 0,
+            }));
             const knownSolution = fillFairly({ ...rotation, players: otherPlayers.reverse() }, []);
             expect(listViolations(rotation, knownSolution)).toEqual([]);
             expect(listViolations(rotation, fillFairly(rotation, selectSlots(knownSolution, slotMask)))).toEqual([]);
@@ -55,7 +60,9 @@ test('priorities 1 to 3 are met around set slots that are known to allow it', ()
 
 test('set slots are kept, also those that break the rules', () => {
     const playerIdArbitrary = fc.nat(15).map((index) => `p${index}`);
-    const inningArbitrary = fc.dictionary(fc.constantFrom('P', 'C', '1B', 'SS', 'LF', 'RF'), playerIdArbitrary, { noNullPrototype: true });
+    const inningArbitrary = fc.dictionary(fc.constantFrom('P', 'C', '1B', 'SS', 'LF', 'RF'), playerIdArbitrary, {
+        noNullPrototype: true,
+    });
     fc.assert(
         fc.property(rotationArbitrary, fc.array(inningArbitrary, { minLength: 7, maxLength: 7 }), (rotation, innings) => {
             const setDefense = innings.slice(0, rotation.inningCount);

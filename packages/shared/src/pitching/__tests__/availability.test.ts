@@ -1,7 +1,18 @@
 import { computeAvailability } from '../availability';
 import { countDaysBetween } from '../calendarDates';
 import { getDefaultLeagueAge, getPitchLimits, PITCH_PRESETS } from '../presets';
-import { createWorkload, FRIDAY, LITTLE_LEAGUE, MONDAY, PITCH_SMART, SATURDAY, THURSDAY, TUESDAY, USSSA, WEDNESDAY } from './outingFixtures';
+import {
+    createWorkload,
+    FRIDAY,
+    LITTLE_LEAGUE,
+    MONDAY,
+    PITCH_SMART,
+    SATURDAY,
+    THURSDAY,
+    TUESDAY,
+    USSSA,
+    WEDNESDAY,
+} from './outingFixtures';
 
 function countRestDays(limits, ...mondayCounts) {
     const outings = mondayCounts.map((counts) => createWorkload(MONDAY, counts));
@@ -47,11 +58,16 @@ describe('rest', () => {
 
     test('a doubleheader shares one daily total', () => {
         const outings = [20, 18].map((pitchCount) => createWorkload(MONDAY, { pitchCount }));
-        expect(computeAvailability(PITCH_SMART, outings, MONDAY)).toMatchObject({ remainingPitchCount: 37, nextEligibleDate: THURSDAY });
+        expect(computeAvailability(PITCH_SMART, outings, MONDAY)).toMatchObject({
+            remainingPitchCount: 37,
+            nextEligibleDate: THURSDAY,
+        });
     });
 
     test('a later outing does not affect an earlier date', () => {
-        expect(computeAvailability(PITCH_SMART, [createWorkload(TUESDAY, { pitchCount: 70 })], MONDAY).nextEligibleDate).toBe(TUESDAY);
+        expect(computeAvailability(PITCH_SMART, [createWorkload(TUESDAY, { pitchCount: 70 })], MONDAY).nextEligibleDate).toBe(
+            TUESDAY
+        );
     });
 
     test('a short outing during a rest does not shorten it', () => {
@@ -75,7 +91,9 @@ describe('Little League', () => {
         [35, 1],
         [36, 2],
     ])('a last batter started on pitch %i gives %i rest days', (firstPitchNumber, expectedRestDayCount) => {
-        expect(countRestDays(LITTLE_LEAGUE, { pitchCount: 40, finishingPitchCount: 40 - firstPitchNumber })).toBe(expectedRestDayCount);
+        expect(countRestDays(LITTLE_LEAGUE, { pitchCount: 40, finishingPitchCount: 40 - firstPitchNumber })).toBe(
+            expectedRestDayCount
+        );
     });
 
     test('Pitch Smart counts the pitches that finish a batter', () => {
@@ -83,14 +101,18 @@ describe('Little League', () => {
     });
 
     test('only the last batter of a doubleheader is exempt', () => {
-        expect(countRestDays(LITTLE_LEAGUE, { pitchCount: 24, finishingPitchCount: 5 }, { pitchCount: 14, finishingPitchCount: 2 })).toBe(2);
+        expect(
+            countRestDays(LITTLE_LEAGUE, { pitchCount: 24, finishingPitchCount: 5 }, { pitchCount: 14, finishingPitchCount: 2 })
+        ).toBe(2);
     });
 
     test.each([
         [40, true],
         [41, false],
     ])('after %i pitches, canCatch is %s that day', (pitchCount, expectedCanCatch) => {
-        expect(computeAvailability(LITTLE_LEAGUE, [createWorkload(MONDAY, { pitchCount })], MONDAY).canCatch).toBe(expectedCanCatch);
+        expect(computeAvailability(LITTLE_LEAGUE, [createWorkload(MONDAY, { pitchCount })], MONDAY).canCatch).toBe(
+            expectedCanCatch
+        );
     });
 
     test.each([
@@ -105,7 +127,8 @@ describe('Little League', () => {
 });
 
 describe('USSSA', () => {
-    const createOutings = (...outCounts) => outCounts.map((outs, index) => createWorkload([MONDAY, TUESDAY, WEDNESDAY][index], { outs }));
+    const createOutings = (...outCounts) =>
+        outCounts.map((outs, index) => createWorkload([MONDAY, TUESDAY, WEDNESDAY][index], { outs }));
 
     test.each([
         [9, 0],
@@ -115,7 +138,10 @@ describe('USSSA', () => {
     });
 
     test('six innings are the most in a day', () => {
-        expect(computeAvailability(USSSA, createOutings(18), MONDAY)).toMatchObject({ restriction: 'inningLimit', remainingOutCount: 0 });
+        expect(computeAvailability(USSSA, createOutings(18), MONDAY)).toMatchObject({
+            restriction: 'inningLimit',
+            remainingOutCount: 0,
+        });
     });
 
     test('after 3 and 0 innings, 5 remain on day three', () => {

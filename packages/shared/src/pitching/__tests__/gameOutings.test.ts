@@ -26,7 +26,11 @@ test('a catcher’s innings are recorded', () => {
 });
 
 test('the pitches of a resumed game count on the day of the resumption', () => {
-    const game = new TestGame().recordPitches('ball', 'ball').append({ kind: 'suspend' }).append({ kind: 'resume' }).recordPitches('ball');
+    const game = new TestGame()
+        .recordPitches('ball', 'ball')
+        .append({ kind: 'suspend' })
+        .append({ kind: 'resume' })
+        .recordPitches('ball');
     expect(listPitchingOutings(game)).toMatchObject([
         { date: '2026-04-13', pitchCount: 2 },
         { date: '2026-04-18', pitchCount: 1 },

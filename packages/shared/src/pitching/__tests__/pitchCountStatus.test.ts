@@ -7,7 +7,12 @@ function getStatus(limits, counts, overrides = {}) {
 }
 
 test('shows the count against the limit without a warning far from a threshold', () => {
-    expect(getStatus(PITCH_SMART, { pitchCount: 15 })).toEqual({ label: '15 of 75', usedFraction: 0.2, warning: null, isAtLimit: false });
+    expect(getStatus(PITCH_SMART, { pitchCount: 15 })).toEqual({
+        label: '15 of 75',
+        usedFraction: 0.2,
+        warning: null,
+        isAtLimit: false,
+    });
 });
 
 test.each([
@@ -24,7 +29,12 @@ test('keeps counting past the limit', () => {
 });
 
 test('warns when a resting pitcher is on the mound', () => {
-    const pitcher = { firstName: 'Maya', limits: PITCH_SMART, outings: [createWorkload(MONDAY, { pitchCount: 68 })], isFacingBatter: false };
+    const pitcher = {
+        firstName: 'Maya',
+        limits: PITCH_SMART,
+        outings: [createWorkload(MONDAY, { pitchCount: 68 })],
+        isFacingBatter: false,
+    };
     expect(getPitchCountStatus(pitcher, TUESDAY).warning).toBe('Maya: Resting. Can pitch again Saturday.');
 });
 
@@ -35,7 +45,9 @@ test('Little League lets a pitcher at the limit finish the batter', () => {
 });
 
 test('Little League charges a threshold passed during a batter only with the next batter', () => {
-    expect(getStatus(LITTLE_LEAGUE, { pitchCount: 37, finishingPitchCount: 3 }).warning).toBe('One more batter and Maya can’t pitch until Tuesday.');
+    expect(getStatus(LITTLE_LEAGUE, { pitchCount: 37, finishingPitchCount: 3 }).warning).toBe(
+        'One more batter and Maya can’t pitch until Tuesday.'
+    );
 });
 
 test('Little League warns before a pitcher loses the right to catch', () => {
