@@ -37,9 +37,7 @@ async function dragHandle(page, sourceName, targetName) {
     await page.mouse.down();
     await page.waitForTimeout(DRAG_START_DELAY_MS);
     await page.mouse.move(target.x + target.width / 2, target.y, { steps: 30 });
-    await expect(async () =>
-        expect((await getButton(page, `Drag ${targetName}`).boundingBox()).y).toBeGreaterThan(target.y + 20)
-    ).toPass();
+    await expect.poll(async () => (await getButton(page, `Drag ${targetName}`).boundingBox()).y).toBeGreaterThan(target.y + 20);
     await page.mouse.up();
 }
 

@@ -19,7 +19,12 @@ function estimateWorkload({ date, defense }: PlannedGame, playerId: string): Wor
 }
 
 /** Returns `rotation` with the limits on `date` as if `plannedGames`, which come earlier, went as planned. */
-export function applyPlannedGames(rotation: Rotation, history: PitchingHistory, date: string, plannedGames: readonly PlannedGame[]): Rotation {
+export function applyPlannedGames(
+    rotation: Rotation,
+    history: PitchingHistory,
+    date: string,
+    plannedGames: readonly PlannedGame[]
+): Rotation {
     if (rotation.isCoachPitch) return rotation;
     const players = rotation.players.map((player) => {
         const limits = history.players.find(({ playerId }) => playerId === player.id)?.limits;

@@ -22,6 +22,10 @@ const GROUP_HEADINGS: Partial<Record<PlayerGroup, { title: string; hint: string 
     absent: { title: 'Not playing', hint: 'Players here are left out of the defense and the dugout card.' },
 };
 
+// The scroll and drag gestures compete for a vertical move. `enabled` is the scroll gesture's, and `activationDistance` the drag's.
+const SCROLL_GESTURE_PROPS = { enabled: true, activationDistance: 20 };
+const DRAG_GESTURE_PROPS = { enabled: false, activationDistance: 1 };
+
 function listItems({ lineup, canEdit }: LineupEditor): ListItem[] {
     return PLAYER_GROUPS.flatMap((group) => {
         const hasHeading = group in GROUP_HEADINGS && (canEdit || lineup[group].length > 0);
@@ -56,8 +60,10 @@ export function BattingOrderView({ editor }: { editor: LineupEditor }): ReactNod
     const { lineup, canEdit } = editor;
     const { contentContainerStyle } = useScrollProps();
     const [selectedPlayerId, setSelectedPlayerId] = useState<string | null>(null);
+    const [isDragging, setIsDragging] = useState(false);
 
     function handleDragEnd({ data, from, to }: DragEndParams<ListItem>): void {
+        setIsDragging(false);
         const playerId = data[to]?.playerId;
         if (!playerId || from === to) return;
         const headingIndex = data
@@ -100,7 +106,8 @@ export function BattingOrderView({ editor }: { editor: LineupEditor }): ReactNod
                 keyExtractor={({ group, playerId }) => playerId ?? group}
                 renderItem={renderItem}
                 onDragEnd={handleDragEnd}
-                activationDistance={5}
+                onDragBegin={() => setIsDragging(true)}
+                {...(isDragging ? DRAG_GESTURE_PROPS : SCROLL_GESTURE_PROPS)}
                 initialNumToRender={24}
                 containerStyle={styles.list}
                 style={styles.list}

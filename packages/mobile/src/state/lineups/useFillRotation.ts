@@ -21,7 +21,9 @@ export function useFillRotation({ event, rotation }: LineupEditor): () => Rotati
         const plannedGames = events.flatMap(({ id, start, status }) => {
             const isUnplayed = status === 'scheduled' && !day.history.outings.some(({ sourceId }) => sourceId === id);
             const lineup = drafts[id]?.lineup ?? lineups.find(({ eventId }) => eventId === id);
-            return isUnplayed && lineup && start < event.start ? { date: getCalendarDate(start, timeZone), defense: lineup.defense } : [];
+            return isUnplayed && lineup && start < event.start
+                ? { date: getCalendarDate(start, timeZone), defense: lineup.defense }
+                : [];
         });
         return applyPlannedGames(rotation, day.history, day.date, plannedGames);
     };
