@@ -73,22 +73,19 @@ export function ImportFlow<Preview>({ text, preview, renderReview }: ImportFlowP
     const errorMessage = hasErrorCode(error, 'IMPORT_NO_HEADER')
         ? text.missingHeaderMessage
         : getErrorMessage(error, IMPORT_ERROR_MESSAGES);
-    const footer = (
-        <>
-            {error && <Notice tone="danger" message={errorMessage} />}
-            <Button
-                variant="accent"
-                icon="file-upload-outline"
-                label="Choose a file"
-                isLoading={preview.isPending}
-                onPress={chooseFile}
-            />
-        </>
-    );
     return (
-        <Screen title={title} subtitle={team.name} hasBackButton footer={footer}>
+        <Screen title={title} subtitle={team.name} hasBackButton>
             <ScrollContent isRefreshable={false}>
-                <EmptyState icon="file-table-outline" title={text.heading} message={text.introduction} />
+                <EmptyState icon="file-table-outline" title={text.heading} message={text.introduction}>
+                    {error && <Notice tone="danger" message={errorMessage} />}
+                    <Button
+                        variant="accent"
+                        icon="file-upload-outline"
+                        label="Choose a file"
+                        isLoading={preview.isPending}
+                        onPress={chooseFile}
+                    />
+                </EmptyState>
                 <RowCard>
                     {text.tips.map((tip) => (
                         <ListRow key={tip.title} {...tip} />
