@@ -5,7 +5,7 @@ import { getFieldPositions } from './positionGroups';
 import { countAssignments, listAssignments, type Rotation } from './rotation';
 import { countPitchLimitViolations } from './rotationCost';
 
-const MAX_ATTEMPT_COUNT = 6;
+const MAX_ATTEMPT_COUNT = 3;
 
 interface Slot {
     inningIndex: number;

@@ -1,6 +1,7 @@
 import { countAssignments, playsPosition, type Assignment, type AssignmentCounts, type RotationPlayer } from './rotation';
 
 const DEFAULT_PITCHING_INNINGS = 2;
+const DEFAULT_CATCHING_INNINGS = 3;
 
 /** The cost of one departure from each rule, in order of priority. */
 export const COSTS = {
@@ -14,6 +15,7 @@ export const COSTS = {
     shortPitchingStint: 350,
     /** Multiplies a player's bench innings and `seasonBenchRank`. */
     seasonBench: 250,
+    longCatchingStint: 6,
     pitchingAndCatching: 6,
     catchingStint: 3,
     unfamiliarPosition: 2,
@@ -56,6 +58,7 @@ export function computePlayerCost(player: RankedPlayer, assignments: readonly As
         (pitchingInnings === 1 ? COSTS.shortPitchingStint : 0) +
         COSTS.seasonBench * player.seasonBenchRank * benchInnings +
         (pitchingInnings > 0 && catchingInnings > 0 ? COSTS.pitchingAndCatching : 0) +
+        COSTS.longCatchingStint * Math.max(0, catchingInnings - DEFAULT_CATCHING_INNINGS) +
         COSTS.catchingStint * counts.catchingStints +
         computePositionCost(player, assignments)
     );

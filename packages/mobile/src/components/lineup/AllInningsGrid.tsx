@@ -9,18 +9,20 @@ import { getToneColors, useAppTheme } from '../../styles/theme';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 
-/** Null is an inning without a plan, or a player who is not coming. */
-type Cell = Assignment | null;
+/** Null is an inning without a plan, and `out` a player who answered no. */
+type Cell = Assignment | 'out' | null;
+
+const CELL_LABELS: Partial<Record<string, string>> = { bench: 'Sit', out: 'Out' };
 
 function getCellColors(colors: ThemeColors, cell: Cell): { backgroundColor: string; color: string } {
-    if (cell === null || cell === 'bench') return { backgroundColor: colors.background, color: colors.muted };
+    if (cell === null || cell === 'bench' || cell === 'out') return { backgroundColor: colors.background, color: colors.muted };
     if (cell === 'P' || cell === 'C') return { backgroundColor: colors.primary, color: colors.onPrimary };
     return getToneColors(colors, isInfieldPosition(cell) ? 'warning' : 'success');
 }
 
 function describeCell(cell: Cell): string {
     if (cell === null) return 'not set';
-    return cell === 'bench' ? 'bench' : POSITION_NAMES[cell];
+    return cell === 'bench' || cell === 'out' ? cell : POSITION_NAMES[cell];
 }
 
 function PlayerInnings({ editor, playerId }: { editor: LineupEditor; playerId: string }): ReactNode {
@@ -28,8 +30,9 @@ function PlayerInnings({ editor, playerId }: { editor: LineupEditor; playerId: s
     const { defense } = editor.lineup;
     const name = editor.getName(playerId);
     const cells = listAssignments(defense, playerId).map((assignment, inningIndex): Cell => {
-        const isPlanned = Object.keys(defense[inningIndex] ?? {}).length > 0 && !editor.declinedIds.includes(playerId);
-        return assignment === 'bench' && !isPlanned ? null : assignment;
+        if (assignment !== 'bench') return assignment;
+        if (editor.declinedIds.includes(playerId)) return 'out';
+        return Object.keys(defense[inningIndex] ?? {}).length > 0 ? 'bench' : null;
     });
     return (
         <View accessible role="img" aria-label={`${name}: ${cells.map(describeCell).join(', ')}`} style={styles.row}>
@@ -41,7 +44,7 @@ function PlayerInnings({ editor, playerId }: { editor: LineupEditor; playerId: s
                 return (
                     <View key={inningIndex} style={[styles.cell, { backgroundColor }]}>
                         <Text variant="badge" color={color} maxFontSizeMultiplier={1.2}>
-                            {cell === 'bench' ? 'Sit' : cell}
+                            {cell && (CELL_LABELS[cell] ?? cell)}
                         </Text>
                     </View>
                 );

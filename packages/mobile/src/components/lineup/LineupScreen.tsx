@@ -1,4 +1,4 @@
-import { formatDateTime } from '@homestand/shared/format/dateTime';
+import { formatDate } from '@homestand/shared/format/dateTime';
 import { formatEventTitle } from '@homestand/shared/format/eventTitle';
 import { listPlayerIds } from '@homestand/shared/lineup/battingOrder';
 import { spacing } from '@homestand/shared/theme/tokens';
@@ -67,7 +67,7 @@ export function LineupScreen(): ReactNode {
     return (
         <Screen
             title="Lineup"
-            subtitle={editor && `${formatEventTitle(editor.event)} · ${formatDateTime(editor.event.start, timeZone)}`}
+            subtitle={editor && `${formatEventTitle(editor.event)} · ${formatDate(editor.event.start, timeZone)}`}
             hasBackButton
             headerRight={
                 hasPlayers && (

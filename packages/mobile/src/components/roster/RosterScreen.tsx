@@ -41,11 +41,11 @@ function PlayerList({ players }: { players: Schemas['Player'][] }): ReactNode {
     /** Shown for the team's pitchers, and for anyone else who has pitched today or must rest. */
     function renderAvailability(player: Schemas['Player']): ReactNode {
         const availability = availabilities.get(player.id);
-        if (!availability || player.archived) return undefined;
+        if (!availability || player.archived) return null;
         const isPitcher = !isCoachPitch && playsPosition(player, 'P');
         const hasPitched =
             availability.dayTotal.pitchCount > 0 || (!availability.canPitch && availability.restriction !== 'caught');
-        return isPitcher || hasPitched ? <PitchAvailabilityPill availability={availability} showsUpcomingRest /> : undefined;
+        return isPitcher || hasPitched ? <PitchAvailabilityPill availability={availability} showsUpcomingRest /> : null;
     }
 
     return (
