@@ -74,6 +74,10 @@ function rateBatter({ h, doubles, triples, hr, rbi, r, bb, sb }: BattingRow): nu
     return 2 * h + doubles + 2 * triples + 3 * hr + rbi + (r + bb + sb) / 2;
 }
 
+function formatFeat(count: number, noun: string): string {
+    return count === 1 ? `${noun === 'RBI' ? 'an' : 'a'} ${noun}` : formatCount(count, noun);
+}
+
 function describeBatter(row: BattingRow, name: string): string {
     const feats = [
         [row.hr, 'home run'],
@@ -82,7 +86,7 @@ function describeBatter(row: BattingRow, name: string): string {
         [row.rbi, 'RBI'],
         [row.r, 'run'],
     ] as const;
-    const phrases = feats.filter(([count]) => count > 0).map(([count, noun]) => formatCount(count, noun));
+    const phrases = feats.filter(([count]) => count > 0).map(([count, noun]) => formatFeat(count, noun));
     return `${name} went ${formatBatterLine(row)}${phrases.length > 0 ? ` with ${joinPhrases(phrases.slice(0, 3))}` : ''}`;
 }
 
