@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 import { PACKAGE_DIRECTORY } from '../src/packageDirectory';
 import { DEVELOPMENT_ENV } from './developmentEnv';
 
-export const SOURCE_ENTRY = ['--import', 'tsx', 'src/server.ts'];
+const SOURCE_ENTRY = ['--import', 'tsx', 'src/server.ts'];
 
 /** Picks a port below the ephemeral range, so that no outgoing connection takes it while its server restarts. */
 export async function findFreePort(): Promise<number> {

@@ -9,13 +9,10 @@ import { createCompetition } from '../../src/services/schedule/competition.servi
 import { createEvent } from '../../src/services/schedule/event.service';
 import { appendPlays } from '../../src/services/scoring/append.service';
 import { releaseScorerLock } from '../../src/services/scoring/scorerLock.service';
+import { DEMO_LOCATIONS } from './locations';
 import type { DemoTeam } from './team';
 
 const COMPETITION_KINDS = { 'City League': 'league', 'Opening Cup': 'tournament' } as const;
-const LOCATIONS = {
-    home: { name: 'Riverside Park, Field 2', address: '400 Riverside Dr, Springfield, IL', lat: 39.8403, lng: -89.6151 },
-    away: { name: 'Lincoln Park, Diamond 1', address: '1601 N 5th St, Springfield, IL', lat: 39.8252, lng: -89.6496 },
-};
 
 /** A game without a competition is a scrimmage. `seed` fixes the plays, and so the score. */
 type DemoGame = [daysAgo: number, opponent: string, competition: keyof typeof COMPETITION_KINDS | null, seed: number];
@@ -56,7 +53,7 @@ async function seedGame(demo: DemoTeam, seasonId: string, game: DemoGame, start:
         type: competition ? 'game' : 'scrimmage',
         start: start.toISO(),
         end: start.plus({ hours: 2 }).toISO(),
-        location: LOCATIONS[homeAway],
+        location: homeAway === 'home' ? DEMO_LOCATIONS.riverside : DEMO_LOCATIONS.lincoln,
         competitionId: await seedCompetition(demo, seasonId, competition),
         seasonId,
         opponent,

@@ -6,13 +6,9 @@ import { saveLocation } from '../../src/services/places/savedLocation.service';
 import { createCompetition } from '../../src/services/schedule/competition.service';
 import { createEvent, setCancellation } from '../../src/services/schedule/event.service';
 import { saveRsvp } from '../../src/services/schedule/rsvp.service';
+import { DEMO_LOCATIONS } from './locations';
 import type { DemoTeam } from './team';
 
-const LOCATIONS = {
-    riverside: { name: 'Riverside Park, Field 2', address: '400 Riverside Dr, Springfield, IL', lat: 39.8403, lng: -89.6151 },
-    lincoln: { name: 'Lincoln Park, Diamond 1', address: '1601 N 5th St, Springfield, IL', lat: 39.8252, lng: -89.6496 },
-    complex: { name: 'Chatham Sports Complex', address: '760 S Main St, Chatham, IL', lat: 39.6684, lng: -89.7021 },
-};
 const PRACTICE_WEEK_COUNT = 6;
 /** By roster order. The other players have not replied. */
 const ANSWERS: RsvpInput['answer'][] = ['yes', 'yes', 'yes', 'yes', 'maybe', 'yes', 'yes', 'yes', 'no', 'yes'];
@@ -36,8 +32,8 @@ async function seedAnswers({ dependencies, coach, players }: DemoTeam, event: Te
 export async function seedSchedule(demo: DemoTeam): Promise<void> {
     const { dependencies, team, coach, today } = demo;
     const { database } = dependencies;
-    const { riverside, lincoln, complex } = LOCATIONS;
-    for (const location of Object.values(LOCATIONS)) await saveLocation(database, team.id, locationSchema.parse(location));
+    const { riverside, lincoln, complex } = DEMO_LOCATIONS;
+    for (const location of Object.values(DEMO_LOCATIONS)) await saveLocation(database, team.id, locationSchema.parse(location));
     const league = await createCompetition(database, team.id, { name: 'City League', kind: 'league' });
     const tournament = await createCompetition(database, team.id, { name: 'Spring Classic', kind: 'tournament' });
     const leagueGame = { type: 'game', competitionId: league.id, arrivalMinutes: 30 } as const;

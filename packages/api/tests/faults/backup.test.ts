@@ -1,10 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { waitUntil } from '../scoring/scoringSupport';
 import { createTestClient, createTestRoster, createTestTeam } from '../support/factories';
 import { createScoredGame } from '../support/games';
 import { downloadFile, getMediaPath, postMedia } from '../support/media';
 import { generateVideo } from '../support/mediaFiles';
-import { createTemporaryDirectory, createTestDatabase, describeWithPrograms, startServerProcess } from './faultSupport';
+import { describeWithPrograms } from '../support/programs';
+import { waitUntil } from '../support/waitUntil';
+import { createTemporaryDirectory, createTestDatabase, startServerProcess } from './faultSupport';
 
 // The commands of "Backup and restore" in docs/deployment.md.
 const BACKUP_SCRIPT = `pg_dump --format custom --no-owner --file homestand.dump "$DATABASE_URL"

@@ -2,8 +2,10 @@ import { execFile, execFileSync } from 'node:child_process';
 import { chownSync } from 'node:fs';
 import { promisify } from 'node:util';
 import { findFreePort } from '../../dev/ServerProcess';
-import { SAMPLE_EVENTS, waitUntil } from '../scoring/scoringSupport';
-import { addCleanup, createFollowedGame, createTemporaryDirectory, describeWithPrograms, startServerProcess } from './faultSupport';
+import { describeWithPrograms } from '../support/programs';
+import { SAMPLE_EVENTS } from '../support/scoring';
+import { waitUntil } from '../support/waitUntil';
+import { addCleanup, createFollowedGame, createTemporaryDirectory, startServerProcess } from './faultSupport';
 
 /** PostgreSQL refuses to run as root. */
 function getClusterOwner() {

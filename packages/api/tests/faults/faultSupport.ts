@@ -1,4 +1,3 @@
-import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -9,10 +8,11 @@ import { createTemporaryDatabase, dropDatabase } from '../../dev/databases';
 import { findFreePort, ServerProcess } from '../../dev/ServerProcess';
 import { createDatabase, createPool } from '../../src/database/connection';
 import { createLogger } from '../../src/logger';
-import { SAMPLE_EVENTS, waitUntil } from '../scoring/scoringSupport';
-import { createTestDevice } from '../scoring/testDevice';
 import { createTestEvent, createTestTeam } from '../support/factories';
+import { SAMPLE_EVENTS } from '../support/scoring';
 import { openTestSocket } from '../support/sockets';
+import { createTestDevice } from '../support/testDevice';
+import { waitUntil } from '../support/waitUntil';
 
 const cleanupFunctions = [];
 
@@ -49,13 +49,6 @@ export async function startServerProcess(overrides = {}) {
     addCleanup(() => Promise.all([server.stop('SIGKILL'), database.destroy()]));
     await server.start();
     return { env, server, database, url: server.url };
-}
-
-/** Without one of `programs`, the tests are skipped outside CI and fail in it. */
-export function describeWithPrograms(programs, title, defineTests) {
-    const missingProgram = programs.find((program) => spawnSync(program, ['--version']).error);
-    if (missingProgram && !process.env.CI) describe.skip(`${title} (skipped: ${missingProgram} is not on PATH)`, defineTests);
-    else describe(title, defineTests);
 }
 
 /** A viewer that reconnects as the clients do. `events` and `viewerCount` hold what it has received. */

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
-import { createTestGame, SAMPLE_EVENTS, waitUntil } from '../scoring/scoringSupport';
+import { createTestGame, SAMPLE_EVENTS } from '../support/scoring';
 import { connectTestSocket } from '../support/sockets';
+import { waitUntil } from '../support/waitUntil';
 import { createFollowedGame, interruptPlayWrite, startServerProcess } from './faultSupport';
 
 let context;

@@ -1,6 +1,7 @@
-import { createScoringDevice, createTestGame, SAMPLE_EVENTS, waitUntil } from '../scoring/scoringSupport';
 import { createTestClient } from '../support/factories';
+import { createScoringDevice, createTestGame, SAMPLE_EVENTS } from '../support/scoring';
 import { connectTestSocket, waitForSocketEvent } from '../support/sockets';
+import { waitUntil } from '../support/waitUntil';
 import { createTestLink } from '../support/watchLinks';
 import { createTestViewer, startServerProcess } from './faultSupport';
 

@@ -4,10 +4,12 @@ import http from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
-import { createTestAlbum, listStoredFiles, listTeamMedia, postMedia, waitForFileCount } from '../support/media';
+import { createTestAlbum, listStoredFiles, listTeamMedia, postMedia } from '../support/media';
 import { createTestPlayer, createTestTeam } from '../support/factories';
-import { describeWithFfmpeg, generatePhoto, generateVideo } from '../support/mediaFiles';
+import { generatePhoto, generateVideo } from '../support/mediaFiles';
+import { describeWithPrograms } from '../support/programs';
 import { setUpTestApp } from '../support/testApp';
+import { waitUntil } from '../support/waitUntil';
 
 const MEGABYTE = 1024 * 1024;
 const context = setUpTestApp({ LOG_LEVEL: 'silent' });
@@ -33,9 +35,15 @@ async function writePaddedFile(content, byteCount) {
     return filePath;
 }
 
+/** Resolves to the number of stored files once it equals `expectedCount`. */
+async function waitForFileCount(expectedCount) {
+    await waitUntil(() => listStoredFiles(context).length === expectedCount);
+    return listStoredFiles(context).length;
+}
+
 async function readRefusal(request) {
     const { status, body } = await request;
-    const fileCount = await waitForFileCount(context, 0);
+    const fileCount = await waitForFileCount(0);
     return { status, code: body.code, fileCount, itemCount: (await listTeamMedia(team)).items.length };
 }
 
@@ -109,9 +117,9 @@ test('removes the partial file of an aborted upload', async () => {
     const request = http.request(`${context.url}/media?teamId=${team.id}`, { method: 'POST', headers }).on('error', jest.fn());
     request.write('--part\r\nContent-Disposition: form-data; name="file"; filename="video.mp4"\r\n\r\n');
     request.write(Buffer.alloc(MEGABYTE));
-    expect(await waitForFileCount(context, 1)).toBe(1);
+    expect(await waitForFileCount(1)).toBe(1);
     request.destroy();
-    expect(await waitForFileCount(context, 0)).toBe(0);
+    expect(await waitForFileCount(0)).toBe(0);
 });
 
 test('reports a full disk and removes the partial file', async () => {
@@ -125,7 +133,7 @@ test('reports a full disk and removes the partial file', async () => {
     expect(await readRefusal(postMedia(team, team.parent, file))).toEqual(createCleanRefusal(507, 'STORAGE_FULL'));
 });
 
-describeWithFfmpeg('video limits', () => {
+describeWithPrograms(['ffmpeg'], 'video limits', () => {
     test('accepts a video of exactly 3 minutes', async () => {
         const { body } = await postMedia(team, team.parent, generateVideo({ durationSec: 180 })).expect(201);
         expect(body).toMatchObject({ kind: 'video', durationSec: 180 });

@@ -5,7 +5,8 @@ import { randomUUID } from 'node:crypto';
 import { registerHighlightVideo, updateHighlightVideo } from '../../src/services/media/highlight.service';
 import { createTestPlayer, createTestTeam } from '../support/factories';
 import { createTestMedia, downloadFile, listTeamMedia, postMedia } from '../support/media';
-import { describeWithFfmpeg, generateVideo, probeFile } from '../support/mediaFiles';
+import { generateVideo, probeFile } from '../support/mediaFiles';
+import { describeWithPrograms } from '../support/programs';
 import { setUpTestApp } from '../support/testApp';
 
 const context = setUpTestApp();
@@ -15,7 +16,7 @@ beforeEach(async () => {
     team = await createTestTeam(context);
 });
 
-describeWithFfmpeg('uploaded videos', () => {
+describeWithPrograms(['ffmpeg'], 'uploaded videos', () => {
     const LANDSCAPE = { width: 128, height: 72 };
     const PORTRAIT = { width: 72, height: 128 };
 
@@ -68,7 +69,7 @@ describeWithFfmpeg('uploaded videos', () => {
     });
 });
 
-describeWithFfmpeg('videos that the server makes', () => {
+describeWithPrograms(['ffmpeg'], 'videos that the server makes', () => {
     function registerClip(playerIds = []) {
         return context.mediaStorage.withTemporaryDirectory(async (directory) => {
             const sourcePath = path.join(directory, 'clip.mp4');

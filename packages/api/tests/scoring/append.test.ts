@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { logsByRevision } from '../../src/services/scoring/storedGames';
 import { createTestTeam } from '../support/factories';
 import { getGamePath } from '../support/games';
+import { buildEvent, createScoringDevice, createTestGame, forkSampleEvents, SAMPLE_EVENTS } from '../support/scoring';
 import { setUpTestApp } from '../support/testApp';
-import { buildEvent, createScoringDevice, createTestGame, forkSampleEvents, SAMPLE_EVENTS } from './scoringSupport';
 
 const context = setUpTestApp();
 

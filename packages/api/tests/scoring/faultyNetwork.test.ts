@@ -4,7 +4,7 @@ import { createSeededRandom } from '../../../shared/dev/seededRandom';
 import { simulateGame } from '../../../shared/dev/simulateGame';
 import { createTestEvent, createTestTeam } from '../support/factories';
 import { setUpTestApp } from '../support/testApp';
-import { createNetworkError, createTestDevice } from './testDevice';
+import { createNetworkError, createTestDevice } from '../support/testDevice';
 
 const RUN_COUNT = 200;
 const RUNS_PER_TEST = 10;

@@ -2,9 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { followGame } from '@homestand/shared/realtime/followGame';
 import { startServer } from '../../src/startServer';
 import { createTestEvent, createTestTeam } from '../support/factories';
+import { createTestGame, forkSampleEvents, SAMPLE_EVENTS } from '../support/scoring';
 import { connectTestSocket } from '../support/sockets';
 import { setUpTestServer } from '../support/testApp';
-import { createTestGame, forkSampleEvents, SAMPLE_EVENTS, waitUntil } from './scoringSupport';
+import { waitUntil } from '../support/waitUntil';
 
 const context = setUpTestServer();
 const stopFunctions = [];

@@ -8,8 +8,8 @@ import { createSampleSetup } from '../../../shared/dev/sampleSetup';
 import { computeStatLines } from '../../src/services/scoring/statLines';
 import { createTestEvent, createTestRoster, createTestTeam } from '../support/factories';
 import { createScoredGame, postPlayEvents } from '../support/games';
+import { buildEvent, createTestGame } from '../support/scoring';
 import { setUpTestApp } from '../support/testApp';
-import { buildEvent, createTestGame } from './scoringSupport';
 
 const context = setUpTestApp();
 

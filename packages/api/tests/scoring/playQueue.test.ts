@@ -1,8 +1,9 @@
 import { createPitchEntry } from '@homestand/shared/scoring/createEntries';
 import { countUnsentEvents } from '@homestand/shared/sync/localGame';
+import { createTestGame, SAMPLE_EVENTS } from '../support/scoring';
 import { setUpTestApp } from '../support/testApp';
-import { createTestGame, SAMPLE_EVENTS, waitUntil } from './scoringSupport';
-import { createTestDevice, NETWORKS } from './testDevice';
+import { createTestDevice, NETWORKS } from '../support/testDevice';
+import { waitUntil } from '../support/waitUntil';
 
 const context = setUpTestApp();
 const FOUL = { kind: 'pitch', pitch: 'foul' };

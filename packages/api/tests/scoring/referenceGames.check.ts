@@ -4,8 +4,8 @@ import { computeBoxScore } from '@homestand/shared/stats/boxScore';
 import { convertToPlayEvents, convertToReferenceBoxScore, readReferenceGames } from '../../../shared/dev/referenceGameAdapter';
 import { logsByRevision } from '../../src/services/scoring/storedGames';
 import { postPlayEvents } from '../support/games';
+import { createTestGame } from '../support/scoring';
 import { setUpTestApp } from '../support/testApp';
-import { createTestGame } from './scoringSupport';
 
 const context = setUpTestApp();
 const referenceGames = readReferenceGames(process.env.REFERENCE_GAMES_DIRECTORY).slice(0, 5);

@@ -1,6 +1,6 @@
 import { SCORER_LOCK_TIMEOUT_MS } from '@homestand/shared/sync/limits';
+import { buildEvent, createTestGame, SAMPLE_EVENTS } from '../support/scoring';
 import { setUpTestApp } from '../support/testApp';
-import { buildEvent, createTestGame, SAMPLE_EVENTS } from './scoringSupport';
 
 const context = setUpTestApp();
 

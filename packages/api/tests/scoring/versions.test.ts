@@ -1,5 +1,5 @@
+import { buildEvent, createTestGame, forkSampleEvents, SAMPLE_EVENTS } from '../support/scoring';
 import { setUpTestApp } from '../support/testApp';
-import { buildEvent, createTestGame, forkSampleEvents, SAMPLE_EVENTS } from './scoringSupport';
 
 const context = setUpTestApp();
 const forkedEvents = forkSampleEvents(3).slice(0, 6);

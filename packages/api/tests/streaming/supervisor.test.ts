@@ -1,11 +1,11 @@
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { DEVELOPMENT_ENV } from '../../dev/developmentEnv';
 import { parseConfig } from '../../src/config/env';
 import { createMediaMtxConfig } from '../../src/streaming/mediaMtxConfig';
 import { superviseMediaMtx } from '../../src/streaming/superviseMediaMtx';
+import { waitUntil } from '../support/waitUntil';
 
 const directory = mkdtempSync(path.join(tmpdir(), 'homestand-supervisor-'));
 const programPath = path.join(directory, 'mediamtx');
@@ -30,11 +30,7 @@ function startSupervisor() {
 }
 
 async function waitForProcessId(startIndex) {
-    for (;;) {
-        const processId = readFileSync(processListPath, 'utf8').split('\n')[startIndex];
-        if (processId) return Number(processId);
-        await sleep(50);
-    }
+    return Number(await waitUntil(() => readFileSync(processListPath, 'utf8').split('\n')[startIndex]));
 }
 
 test('MediaMTX is restarted after it dies', async () => {

@@ -1,11 +1,8 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { setTimeout } from 'node:timers/promises';
 import supertest from 'supertest';
 import { generatePhoto } from './mediaFiles';
-
-const POLL_INTERVAL_MS = 20;
-const POLL_TIMEOUT_MS = 20_000;
+import { waitUntil } from './waitUntil';
 
 /** `file` is a buffer or a path. Its declared name and type are always a JPEG's, because the server must ignore them. */
 export function postMedia(team, member, file, fields = {}) {
@@ -24,10 +21,12 @@ export async function createTestMedia(context, team, { member = team.coach, file
 }
 
 /** One run can end early, because the worker polls for the next job before the last one has unlocked its queue. */
-export async function waitUntilProcessed(context, member, media) {
-    await context.runJobs();
-    const { body } = await member.get(getMediaPath(media)).expect(200);
-    return body.status === 'processing' ? waitUntilProcessed(context, member, media) : body;
+export function waitUntilProcessed(context, member, media) {
+    return waitUntil(async () => {
+        await context.runJobs();
+        const { body } = await member.get(getMediaPath(media)).expect(200);
+        return body.status !== 'processing' && body;
+    });
 }
 
 export async function createTestAlbum(team, title = 'Opening Day', member = team.coach) {
@@ -58,11 +57,4 @@ export function listStoredFiles(context, key = '') {
         // A directory that is removed during the traversal has the same error code as a missing key.
         return error.path === context.mediaStorage.getPath(key) ? [] : listStoredFiles(context, key);
     }
-}
-
-/** Resolves to the number of stored files once it equals `expectedCount`, or at the timeout. */
-export async function waitForFileCount(context, expectedCount) {
-    const deadline = Date.now() + POLL_TIMEOUT_MS;
-    while (listStoredFiles(context).length !== expectedCount && Date.now() < deadline) await setTimeout(POLL_INTERVAL_MS);
-    return listStoredFiles(context).length;
 }

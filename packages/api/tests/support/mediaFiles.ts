@@ -1,4 +1,4 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -20,15 +20,7 @@ export function generatePhoto(format = 'jpeg', orientation = 1) {
     return sharp(Buffer.from(PICTURE)).withExif(EXIF).withMetadata({ orientation }).toFormat(format).toBuffer();
 }
 
-export const shouldSkipVideo = !process.env.CI && spawnSync('ffmpeg', ['-version']).status !== 0;
-
-/** Without ffmpeg, the tests are skipped outside CI and fail in it. */
-export function describeWithFfmpeg(title, defineTests) {
-    if (shouldSkipVideo) describe.skip(`${title} (skipped: ffmpeg is not installed)`, defineTests);
-    else describe(title, defineTests);
-}
-
-function withScratchDirectory(useDirectory) {
+function withTemporaryDirectory(useDirectory) {
     const directory = mkdtempSync(path.join(tmpdir(), 'homestand-video-'));
     try {
         return useDirectory(() => path.join(directory, randomUUID()));
@@ -51,7 +43,7 @@ const HDR_ARGUMENTS = '-color_trc arib-std-b67 -color_primaries bt2020 -colorspa
 
 /** A video with a location tag. Phones store a portrait video as a landscape one with `isRotated`. */
 export function generateVideo({ codec = 'h264', container = 'mp4', size = '128x72', durationSec = 1, hasSound, isRotated } = {}) {
-    return withScratchDirectory((createPath) => {
+    return withTemporaryDirectory((createPath) => {
         const filePath = createPath();
         const args = [
             `-f lavfi -i testsrc2=size=${size}:rate=${durationSec > 10 ? 2 : 10}`,
@@ -75,7 +67,7 @@ function writeQuarterTurnMatrix(video) {
 
 /** Returns ffprobe's `{ format, streams }`. */
 export function probeFile(content) {
-    return withScratchDirectory((createPath) => {
+    return withTemporaryDirectory((createPath) => {
         const filePath = createPath();
         writeFileSync(filePath, content);
         return JSON.parse(runTool('ffprobe', ['-of', 'json', '-show_format', '-show_streams', filePath]));

@@ -1,7 +1,6 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { copyFileSync, existsSync, mkdirSync } from 'node:fs';
+import { copyFileSync, mkdirSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import { getRecordingDirectory, insertSegment } from '../../src/services/streaming/segment.service';
@@ -9,7 +8,9 @@ import { updateStreamStatuses } from '../../src/services/streaming/streamStatus.
 import { createTestClient, createTestEvent, createTestTeam } from './factories';
 import { getGamePath } from './games';
 
-export const SEGMENT_DURATION_MS = 200;
+/** ffmpeg's 160×90 test picture and tone, as H.264 and AAC in MPEG-TS. */
+const SEGMENT_PATH = path.join(__dirname, '../fixtures/segment.m2ts');
+const SEGMENT_DURATION_MS = 200;
 export const SDP_OFFER = 'v=0\r\n';
 export const SDP_ANSWER = 'v=0\r\ns=answer\r\n';
 
@@ -53,26 +54,10 @@ export async function createLiveGame(context) {
 
 /** Adds a playable segment that starts `offsetMs` from now, and returns its file name. */
 export async function recordSegment(context, gameId, offsetMs, isDiscontinuous = false) {
-    const samplePath = path.join(context.config.MEDIA_DIRECTORY, 'sample.ts');
-    if (!existsSync(samplePath)) {
-        const inputs = '-f lavfi -i testsrc=size=160x90:rate=10 -f lavfi -i sine'.split(' ');
-        const output = [
-            '-t',
-            String(SEGMENT_DURATION_MS / 1000),
-            '-c:v',
-            'libx264',
-            '-pix_fmt',
-            'yuv420p',
-            '-c:a',
-            'aac',
-            samplePath,
-        ];
-        execFileSync(context.config.FFMPEG_PATH, ['-v', 'error', ...inputs, ...output]);
-    }
     const directory = getRecordingDirectory(context.dependencies, gameId);
     const fileName = `${randomUUID()}.ts`;
     mkdirSync(directory, { recursive: true });
-    copyFileSync(samplePath, path.join(directory, fileName));
+    copyFileSync(SEGMENT_PATH, path.join(directory, fileName));
     const startedAt = new Date(context.clock.now().getTime() + offsetMs).toISOString();
     await insertSegment(context.database, gameId, { fileName, startedAt, durationMs: SEGMENT_DURATION_MS, isDiscontinuous });
     return fileName;

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { getLogCursor } from '@homestand/shared/sync/logComparison';
 import { simulateGame } from '../../../shared/dev/simulateGame';
-import { createTestEvent, createTestTeam } from '../support/factories';
-import { getGamePath } from '../support/games';
+import { createTestEvent, createTestTeam } from './factories';
+import { getGamePath } from './games';
 
-export const SAMPLE_LOG = simulateGame({ seed: 1 });
-export const SAMPLE_EVENTS = SAMPLE_LOG.events;
+export const SAMPLE_EVENTS = simulateGame({ seed: 1 }).events;
 
 /** Returns `SAMPLE_EVENTS` as another device would have recorded them after `commonCount` shared events. */
 export function forkSampleEvents(commonCount) {
@@ -47,12 +46,4 @@ export async function createTestGame(context, storedCount = 0, eventOverrides = 
 
 export function buildEvent(events, entry) {
     return { ...entry, id: randomUUID(), seq: events.length + 1, ts: new Date().toISOString() };
-}
-
-export async function waitUntil(condition) {
-    const deadlineMs = Date.now() + 45_000;
-    while (!(await condition())) {
-        if (Date.now() > deadlineMs) throw new Error(`condition is still false: ${condition}`);
-        await new Promise((resolve) => setTimeout(resolve, 5));
-    }
 }

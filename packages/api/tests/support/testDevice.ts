@@ -5,7 +5,7 @@ import { PlayQueue } from '@homestand/shared/sync/PlayQueue';
 import { createPlayStorage } from '@homestand/shared/sync/playStorage';
 import { createPlayTransport } from '@homestand/shared/sync/playTransport';
 import { MemoryStorage } from '../../../shared/dev/MemoryStorage';
-import { waitUntil } from './scoringSupport';
+import { waitUntil } from './waitUntil';
 
 const RETRY_DELAY_MS = 5;
 const runningQueues = [];
