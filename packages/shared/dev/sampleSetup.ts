@@ -27,7 +27,7 @@ export const SAMPLE_PLAYERS: Participant[] = SAMPLE_NAMES.map((name, index) => (
 }));
 
 /** Returns a plan in which each pitcher works two innings and everyone else rotates through the positions and the bench. */
-export function createRotatingDefensePlan(playerIds: readonly string[], inningCount: number, fielderCount: number): Defense[] {
+function createRotatingDefensePlan(playerIds: readonly string[], inningCount: number, fielderCount: number): Defense[] {
     return Array.from({ length: inningCount }, (_, inningIndex) => {
         const pitcherId = playerIds[Math.floor(inningIndex / 2) % playerIds.length];
         const otherIds = playerIds.filter((playerId) => playerId !== pitcherId);

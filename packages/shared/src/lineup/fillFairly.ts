@@ -12,7 +12,7 @@ interface Slot {
     position: FieldPosition;
 }
 
-/** Deals each inning's open positions in scorekeeping order, so a short-handed team leaves the last outfield slots empty. */
+/** Assigns each inning's open positions in scorekeeping order, so a short-handed team leaves the last outfield slots empty. */
 function createRows(rotation: Rotation, defense: readonly Defense[], closedSlots: readonly Slot[]): RotationRow[] {
     const seasonTotals = [...new Set(rotation.players.map((player) => player.seasonBenchInnings))].sort((a, b) => a - b);
     const highestRank = Math.max(1, seasonTotals.length - 1);

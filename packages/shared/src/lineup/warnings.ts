@@ -1,4 +1,5 @@
 import { formatCount } from '../format/count';
+import { formatList } from '../format/list';
 import { POSITION_NAMES, type Defense, type FieldPosition } from '../roster/positions';
 import { getFieldPositions } from './positionGroups';
 import {
@@ -14,15 +15,10 @@ const MANDATORY_INNING_COUNT = 2;
 
 type GetName = (playerId: string) => string;
 
-/** Returns "A", "A and B" or "A, B and C". Hermes has no `Intl.ListFormat`. */
-export function joinWords(words: readonly (string | number)[]): string {
-    return words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : words.join('');
-}
-
 /** Returns "A <singular>" or "A and B <plural>", or nothing without subjects. */
 export function describeSubjects(subjects: readonly string[], singular: string, plural: string): string[] {
     if (subjects.length === 0) return [];
-    return [`${joinWords(subjects)} ${subjects.length === 1 ? singular : plural}`];
+    return [`${formatList(subjects)} ${subjects.length === 1 ? singular : plural}`];
 }
 
 function describeEmptySlots(positions: readonly FieldPosition[], inning: number): string[] {
@@ -145,7 +141,7 @@ export function findRotationWarnings(
     hasMandatoryPlay: boolean
 ): string[] {
     const listInnings = (isMatch: (inningDefense: Defense) => boolean): string =>
-        joinWords(defense.flatMap((inningDefense, index) => (isMatch(inningDefense) ? [index + 1] : [])));
+        formatList(defense.flatMap((inningDefense, index) => (isMatch(inningDefense) ? [index + 1] : [])));
     const unfilledWarnings = (['P', 'C'] as const).flatMap((position) => {
         const innings = listInnings((inningDefense) => !inningDefense[position]);
         return innings ? [`Nobody is free to ${position === 'P' ? 'pitch' : 'catch'} within the limits in inning ${innings}.`] : [];

@@ -48,7 +48,7 @@ export function createEmptyWorkload(date: string): Workload {
 }
 
 /** Returns the pitch count that decides the rest days. */
-export function getRestPitchCount(limits: PitchLimits, dayTotal: Workload): number {
+function getRestPitchCount(limits: PitchLimits, dayTotal: Workload): number {
     return dayTotal.pitchCount - (limits.mayFinishBatter ? dayTotal.finishingPitchCount : 0);
 }
 

@@ -13,7 +13,7 @@ function hasErrorAdvance({ advances }: MovementEntry): boolean {
     return advances.some((advance) => advance.isErrorAdvance);
 }
 
-/** Removes the errors once the last advance that needed one is gone. */
+/** Removes the errors if no remaining advance needs one. */
 function removeUnusedErrors(previousEntry: MovementEntry, entry: MovementEntry): MovementEntry {
     const isErrorResult = entry.kind === 'result' && (entry.result === 'error' || entry.result === 'catcherInterference');
     return hasErrorAdvance(previousEntry) && !hasErrorAdvance(entry) && !isErrorResult ? { ...entry, errors: undefined } : entry;

@@ -57,11 +57,6 @@ export function findBattingIndex(team: TeamState, playerId: string): number {
     return team.battingOrder.findIndex((slot) => slot.playerId === playerId);
 }
 
-/** Returns the players who are present and not in the batting order. */
-export function getBenchPlayers(team: TeamState): GamePlayer[] {
-    return team.players.filter((player) => !player.hasLeft && findBattingIndex(team, player.id) === -1);
-}
-
 export function isAutomaticOutDue(state: GameState): boolean {
     const team = getBattingTeam(state);
     return team.battingOrder[team.battingIndex]?.status === 'automaticOut';
@@ -77,7 +72,7 @@ export function getHalfInningRuns(state: GameState): number {
 }
 
 /** Returns null for a tie or a game that is not final. */
-export function getWinningSide({ ending, teams }: GameState): Side | null {
+function getWinningSide({ ending, teams }: GameState): Side | null {
     if (ending?.forfeitingSide) return getOppositeSide(ending.forfeitingSide);
     if (!ending || teams.away.runs === teams.home.runs) return null;
     return teams.away.runs > teams.home.runs ? 'away' : 'home';

@@ -63,7 +63,7 @@ function getPitches(records: readonly PlayRecord[]): PitchType[] {
 }
 
 /** Returns "Ball, strike, ball". */
-export function formatPitchSequence(pitches: readonly PitchType[]): string {
+function formatPitchSequence(pitches: readonly PitchType[]): string {
     const text = pitches
         .map((pitch) => (pitch === 'calledStrike' || pitch === 'swingingStrike' ? 'strike' : PITCH_LABELS[pitch].toLowerCase()))
         .join(', ');

@@ -24,7 +24,7 @@ function findLeader<Player extends PlayerTotals>(players: readonly Player[], col
     return [{ column, player, tiedPlayers: otherPlayers.filter((other) => column.getValue(other) === value) }];
 }
 
-/** Leaves out a statistic in which nobody has anything. */
+/** Omits a statistic that is zero or undefined for every player. */
 export function findLeaders<Player extends PlayerTotals>(players: readonly Player[], inningsPerGame: number): Leader<Player>[] {
     const { avg, obp, rbi, r, hr, sb } = BATTING_COLUMNS;
     const qualifiedBatters = listQualifiedPlayers(players, ({ batting }) => batting.pa);

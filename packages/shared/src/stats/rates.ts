@@ -1,7 +1,7 @@
 import type { BattingLine, PitchingLine } from './statLines';
 
 // A rate is null when its divisor is 0, and null is formatted as NO_VALUE.
-export const NO_VALUE = '—';
+const NO_VALUE = '—';
 
 type OnBaseCounts = Pick<BattingLine, 'ab' | 'h' | 'bb' | 'hbp' | 'sf'>;
 type SluggingCounts = Pick<BattingLine, 'ab' | 'h' | 'doubles' | 'triples' | 'hr'>;

@@ -1,5 +1,6 @@
 // A recap names a child only for something positive. Outs, errors, walks and runs allowed are never attributed.
 import { formatCount } from '../format/count';
+import { formatList } from '../format/list';
 import type { Participant } from '../schemas/playEvent';
 import { createTextContext } from '../scoring/describePlay';
 import type { GameLog } from '../scoring/gameLog';
@@ -24,10 +25,6 @@ const ENDING_SENTENCES: Partial<Record<EndReason, string>> = {
 export interface Recap {
     headline: string;
     paragraphs: string[];
-}
-
-function joinPhrases(phrases: readonly string[]): string {
-    return phrases.length > 1 ? `${phrases.slice(0, -1).join(', ')} and ${phrases[phrases.length - 1]}` : phrases.join('');
 }
 
 function createHeadline(boxScore: BoxScore, { ending }: GameState): string {
@@ -65,12 +62,12 @@ function describeOffense({ name, lineScore, hits, battingTotals }: TeamBoxScore)
         battingTotals.bb > 0 ? formatCount(battingTotals.bb, 'walk') : '',
         battingTotals.sb > 0 ? formatCount(battingTotals.sb, 'stolen base') : '',
     ].filter(Boolean);
-    const sentences = totals.length > 0 ? [`${name} finished with ${joinPhrases(totals)}`] : [];
+    const sentences = totals.length > 0 ? [`${name} finished with ${formatList(totals)}`] : [];
     if (mostRuns < BIG_INNING_RUN_COUNT) return sentences;
     return [`The big inning was the ${formatOrdinal(runsByInning.indexOf(mostRuns) + 1)}, with ${mostRuns} runs`, ...sentences];
 }
 
-function rateBatter({ h, doubles, triples, hr, rbi, r, bb, sb }: BattingRow): number {
+function computeBatterScore({ h, doubles, triples, hr, rbi, r, bb, sb }: BattingRow): number {
     return 2 * h + doubles + 2 * triples + 3 * hr + rbi + (r + bb + sb) / 2;
 }
 
@@ -87,21 +84,21 @@ function describeBatter(row: BattingRow, name: string): string {
         [row.r, 'run'],
     ] as const;
     const phrases = feats.filter(([count]) => count > 0).map(([count, noun]) => formatFeat(count, noun));
-    return `${name} went ${formatBatterLine(row)}${phrases.length > 0 ? ` with ${joinPhrases(phrases.slice(0, 3))}` : ''}`;
+    return `${name} went ${formatBatterLine(row)}${phrases.length > 0 ? ` with ${formatList(phrases.slice(0, 3))}` : ''}`;
 }
 
 function describeBatters(team: TeamBoxScore, { getName }: TextContext): string[] {
     const rows = team.batting.filter(({ player }) => !isPlaceholderId(player.id));
     const featuredRows = rows
         .filter(({ h }) => h > 0)
-        .sort((first, second) => rateBatter(second) - rateBatter(first))
+        .sort((first, second) => computeBatterScore(second) - computeBatterScore(first))
         .slice(0, FEATURED_BATTER_COUNT);
     const otherNames = rows
         .filter((row) => row.h + row.bb + row.hbp > 0 && !featuredRows.includes(row))
         .map(({ player }) => getName(player.id));
     const sentences = featuredRows.map((row) => describeBatter(row, getName(row.player.id)));
     if (otherNames.length === 0) return sentences;
-    return [...sentences, `${joinPhrases(otherNames)}${sentences.length > 0 ? ' also' : ''} reached base`];
+    return [...sentences, `${formatList(otherNames)}${sentences.length > 0 ? ' also' : ''} reached base`];
 }
 
 function describePitcher({ outs, so, r }: PitchingRow, name: string): string {

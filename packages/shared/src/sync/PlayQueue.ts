@@ -114,7 +114,7 @@ export class PlayQueue {
         await this.options.transport.restoreVersion(key, versionId);
     }
 
-    /** The only operation that removes unsent events for good. It needs the user's confirmation. */
+    /** The only operation that permanently removes unsent events. It needs the user's confirmation. */
     discardQueue(key: GameKey): Promise<void> {
         const game = this.getGame(key);
         return this.saveGame(adoptServerLog(game, loadGameLog(game.log.events.slice(0, game.acknowledgedSeq))));
@@ -187,12 +187,12 @@ export class PlayQueue {
             return;
         }
         this.receiveLock(key, null);
-        // A broadcast can overtake the response with news of a later replacement.
+        // A broadcast of a later replacement can arrive before the response.
         const game = this.getGame(key);
         if (!game.divergedLog && containsCursor(game.log.events, getLogCursor(sentEvents))) this.receiveEvents(key, sentEvents);
     }
 
-    /** Finds out what a 409 meant: a lost response, another scorer's events, or a server restored from a backup. */
+    /** Determines the cause of a 409: a lost response, another scorer's events, or a server restored from a backup. */
     private async fetchServerEvents(key: GameKey): Promise<void> {
         const { log, acknowledgedSeq } = this.getGame(key);
         const suffix = await this.options.transport.listEvents(key, getLogCursor(log.events, acknowledgedSeq));

@@ -42,7 +42,7 @@ export function validateStart({ rules, ourSide, teams }: StartEntry): RefusalCod
     return null;
 }
 
-export function validateAdmission(state: GameState, side: Side, { id }: Participant): RefusalCode | null {
+function validateAdmission(state: GameState, side: Side, { id }: Participant): RefusalCode | null {
     const team = state.teams[side];
     if (findTeamPlayer(state.teams[getOppositeSide(side)], id) || isOtherTeamPlaceholder(id, team.isOurs))
         return 'playerOnOtherTeam';

@@ -1,7 +1,7 @@
 import { RequestError } from '../../api/client';
 import { rateConnection } from '../connectionQuality';
 import { publishStream } from '../publishStream';
-import { createFakeNetwork } from './FakePeerConnection';
+import { createFakeNetwork } from './fakeNetwork';
 
 const H264 = { mimeType: 'video/H264' };
 const VP8 = { mimeType: 'video/VP8' };

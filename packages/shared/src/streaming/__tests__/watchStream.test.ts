@@ -1,6 +1,6 @@
 import { PEER_CONNECT_TIMEOUT_MS } from '../connectPeer';
 import { watchStream } from '../watchStream';
-import { createFakeNetwork } from './FakePeerConnection';
+import { createFakeNetwork } from './fakeNetwork';
 
 jest.useFakeTimers();
 

@@ -1,4 +1,4 @@
-export class FakePeerConnection {
+class FakePeerConnection {
     connectionState = 'new';
     onconnectionstatechange = null;
     ontrack = null;
