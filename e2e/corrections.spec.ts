@@ -1,6 +1,7 @@
 import { findPlayer } from '../packages/shared/src/scoring/gameQueries';
 import { chooseOption, expect, getButton, getText, test } from './support/app';
 import {
+    AWAY_GAME,
     expectScoreboard,
     fetchGameLog,
     getLastPlay,
@@ -12,8 +13,6 @@ import {
     tapResults,
     tapThreeOuts,
 } from './support/scoring';
-
-const AWAY_GAME = { eventFields: { homeAway: 'away' } };
 
 test.describe.configure({ mode: 'parallel' });
 

@@ -1,6 +1,15 @@
 import { createCoach, generateEmail, TEST_PASSWORD } from './support/accounts';
 import { chooseOption, expect, getButton, getField, getText, openApp, openTab, test } from './support/app';
-import { expectScoreboard, getScoreboard, startGame, startTestGame, tapPitches, tapResults, tapThreeOuts } from './support/scoring';
+import {
+    AWAY_GAME,
+    expectScoreboard,
+    getScoreboard,
+    startGame,
+    startTestGame,
+    tapPitches,
+    tapResults,
+    tapThreeOuts,
+} from './support/scoring';
 
 test.describe.configure({ mode: 'parallel' });
 
@@ -33,10 +42,10 @@ async function readLeadoffStat(page, columnLabel) {
 }
 
 function startAtBat(page) {
-    return startTestGame(page, { eventFields: { homeAway: 'away' } });
+    return startTestGame(page, AWAY_GAME);
 }
 
-test('check 1: a new team’s Home shows an empty schedule and “Add your first player”', async ({ page }) => {
+test('acceptance check 1: a new team’s Home shows an empty schedule and “Add your first player”', async ({ page }) => {
     await page.goto('/');
     await getButton(page, 'Create an account').click();
     await getField(page, 'Your name').fill('Dana Reyes');
@@ -52,7 +61,7 @@ test('check 1: a new team’s Home shows an empty schedule and “Add your first
     await expect(getText(page, 'Add your first player')).toBeVisible();
 });
 
-test('check 2: a second player with #7 is blocked with a message', async ({ page }) => {
+test('acceptance check 2: a second player with #7 is blocked with a message', async ({ page }) => {
     await openApp(page, await createCoach({ playerCount: 7 }), '/roster');
     await getButton(page, 'Add player').click();
     await getField(page, 'First name').fill('Ruby');
@@ -72,7 +81,7 @@ test('an archived player can be restored to the roster', async ({ page }) => {
     await expect(getText(page, 'Maya R. is back on the roster.')).toBeVisible();
 });
 
-test('check 6: a ball at 3-1 is a walk', async ({ page }) => {
+test('acceptance check 6: a ball at 3-1 is a walk', async ({ page }) => {
     await startAtBat(page);
     await tapPitches(page, 'Ball', 'Ball', 'Called strike', 'Ball');
     await expectScoreboard(page, 'Count 3-1');
@@ -82,7 +91,7 @@ test('check 6: a ball at 3-1 is a walk', async ({ page }) => {
     expect(await readLeadoffStat(page, 'BB')).toBe('1');
 });
 
-test('check 7: a groundout with two outs ends the half-inning', async ({ page }) => {
+test('acceptance check 7: a groundout with two outs ends the half-inning', async ({ page }) => {
     await startAtBat(page);
     await tapResults(page, 'Flyout', 'Flyout', 'Single');
     await expectScoreboard(page, '2 outs. On base: first.');
@@ -91,7 +100,7 @@ test('check 7: a groundout with two outs ends the half-inning', async ({ page })
     await expectScoreboard(page, 'Bottom 1st. Count 0-0, 0 outs. Bases empty.');
 });
 
-test('check 8: Undo takes back a single', async ({ page }) => {
+test('acceptance check 8: Undo reverts a single', async ({ page }) => {
     await startAtBat(page);
     await tapPitches(page, 'Ball');
     await expectScoreboard(page, 'Count 1-0');

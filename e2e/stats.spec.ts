@@ -37,7 +37,7 @@ async function selectSeason(page, name) {
     await chooseOption(page, 'Season', name);
 }
 
-test('acceptance 9: 2 hits and a walk in 5 at bats show AVG .400 and OBP .500', async ({ page }) => {
+test('acceptance check 9: 2 hits and a walk in 5 at bats show AVG .400 and OBP .500', async ({ page }) => {
     const coach = await createCoach({ playerCount: 4 });
     await postGame(coach, ['single', 'double', 'walk', 'flyout', 'flyout', 'flyout']);
     await openApp(page, await createParent(coach), '/stats');
@@ -49,7 +49,7 @@ test('acceptance 9: 2 hits and a walk in 5 at bats show AVG .400 and OBP .500', 
     await expect(getButton(page, 'OBP .500')).toBeVisible();
 });
 
-test('acceptance 12: the previous season shows only its own stats and record', async ({ page }) => {
+test('acceptance check 12: the previous season shows only its own stats and record', async ({ page }) => {
     const coach = await createCoach({ playerCount: 4 });
     await postGame(coach, ['homeRun']);
     const returningPlayerIds = coach.players.map(({ id }) => id);

@@ -1,6 +1,6 @@
 import { createResultEntry } from '../packages/shared/src/scoring/createEntries';
 import { createUndoEntry } from '../packages/shared/src/scoring/gameLog';
-import { callApi, createParent } from './support/accounts';
+import { createParent } from './support/accounts';
 import { API_URL } from './support/addresses';
 import { expect, getButton, getText, openApp, test } from './support/app';
 import {
@@ -13,6 +13,7 @@ import {
     VIDEO_TIMEOUT,
     waitForRecording,
 } from './support/streaming';
+import { revokeLink } from './support/watchLinks';
 
 let game;
 let viewer;
@@ -31,11 +32,7 @@ function logSingle() {
     return game.logEntry(({ state }) => createResultEntry(state, 'single'));
 }
 
-function revokeLink() {
-    return callApi(game.coach, 'DELETE', `${game.coach.teamPath}/watch-links/${game.link.id}`);
-}
-
-async function watchLink() {
+async function openWatchLink() {
     await viewer.goto(game.link.url);
     const video = viewer.getByLabel('Live video');
     await expectFramesToAdvance(video);
@@ -46,8 +43,8 @@ function isPlayingWebRtc(video) {
     return video.evaluate(({ srcObject }) => srcObject !== null);
 }
 
-test('check 10: a link shows video and plays without sign-in, until it is revoked', async ({ page }) => {
-    const video = await watchLink();
+test('acceptance check 10: a link shows video and plays without sign-in, until it is revoked', async ({ page }) => {
+    const video = await openWatchLink();
     expect(await isPlayingWebRtc(video)).toBe(true);
     await expect(video).toHaveJSProperty('muted', true);
     await getButton(viewer, 'Tap for sound').click();
@@ -57,7 +54,7 @@ test('check 10: a link shows video and plays without sign-in, until it is revoke
     await logSingle();
     await expect(viewer.getByText('Maya R. singles')).toBeVisible();
 
-    await revokeLink();
+    await revokeLink(game.coach, game.link);
     await expect(getText(viewer, 'Link expired')).toBeVisible();
     await expect(video).toHaveCount(0);
 });
@@ -74,13 +71,13 @@ test('revocation stops the video of a viewer who ignores the socket', async () =
     const getConnectionState = () => viewer.evaluate(() => window.peer.connectionState);
     await expect.poll(getConnectionState).toBe('connected');
 
-    await revokeLink();
+    await revokeLink(game.coach, game.link);
     await expect.poll(getConnectionState, VIDEO_TIMEOUT).not.toBe('connected');
 });
 
 test('a viewer without WebRTC gets HLS, with the plays delayed to match', async () => {
     await viewer.route('**/whep', (route) => route.abort());
-    const video = await watchLink();
+    const video = await openWatchLink();
     expect(await isPlayingWebRtc(video)).toBe(false);
 
     const loggedAtMs = Date.now();
@@ -90,7 +87,7 @@ test('a viewer without WebRTC gets HLS, with the plays delayed to match', async 
 });
 
 test('after a drop, both sides show Reconnecting and the picture returns by itself', async ({ page }) => {
-    const video = await watchLink();
+    const video = await openWatchLink();
 
     // Playwright cannot take WebRTC offline, so the test closes the connection and reports that as a lost one is reported.
     await page.route('**/whip', (route) => route.abort());

@@ -2,7 +2,8 @@ import { callApi, createCoach, createEvent, createParent } from './support/accou
 import { expect, getButton, getText, openApp, test } from './support/app';
 import { createScoredGame } from './support/games';
 import { getScoreboard } from './support/scoring';
-import { controlSockets, createGameLink } from './support/watchLinks';
+import { createNetworkSwitch } from './support/sync';
+import { createGameLink } from './support/watchLinks';
 
 test.describe.configure({ mode: 'parallel' });
 
@@ -58,16 +59,16 @@ const VIEWERS = {
 for (const [viewerName, openGame] of Object.entries(VIEWERS)) {
     test(`${viewerName} sees “Reconnecting”, then after 60 s the end, and can try again`, async ({ page }) => {
         await page.clock.install();
-        const setOnline = await controlSockets(page);
+        const network = await createNetworkSwitch(page);
         await openGame(page, await createLiveGame());
         await getText(page, /1 watching/).waitFor();
 
-        await setOnline(false);
+        await network.blockSockets();
         await expect(getText(page, 'Reconnecting')).toBeVisible();
         await page.clock.fastForward(60_000);
         await expect(getText(page, /^Stream ended/)).toBeVisible();
 
-        await setOnline(true);
+        network.reconnect();
         await getButton(page, 'Try again').click();
         await expect(getText(page, /^(Stream ended|Reconnecting)/)).toHaveCount(0);
     });

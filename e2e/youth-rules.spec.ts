@@ -2,6 +2,7 @@ import { findPlayer } from '../packages/shared/src/scoring/gameQueries';
 import { createCoach, createEvent, createParent } from './support/accounts';
 import { chooseOption, expect, getButton, getField, getText, openApp, test } from './support/app';
 import {
+    AWAY_GAME,
     expectScoreboard,
     fetchGameLog,
     getLastPlay,
@@ -12,8 +13,6 @@ import {
     tapPitches,
     tapResults,
 } from './support/scoring';
-
-const AWAY_GAME = { eventFields: { homeAway: 'away' } };
 
 test.describe.configure({ mode: 'parallel' });
 

@@ -5,6 +5,9 @@ import { callApi, createCoach, createEvent } from './accounts';
 import { expect, getButton, getText, openApp } from './app';
 import { listPlayEvents } from './games';
 
+/** Options for `startTestGame` with which our team bats first. */
+export const AWAY_GAME = { eventFields: { homeAway: 'away' } };
+
 /** Its name is, for example, "Otters 3, Hawks 5. Bottom 4th. Count 2-1, 1 out. On base: first, third." */
 export function getScoreboard(page) {
     return page.getByRole('img', { name: /Count \d+-\d|Final\.$/ });
@@ -33,11 +36,6 @@ export async function startGame(page, pitcherName = 'Maya R.') {
     }
     await startButton.click();
     await expectScoreboard(page, 'Top 1st');
-}
-
-export async function openAndStartGame(page, coach, gameId) {
-    await openApp(page, coach, `/game/${gameId}/score`);
-    await startGame(page);
 }
 
 /** Labels: "Ball", "Called strike", "Swinging strike", "Foul" and "Hit by pitch". */
@@ -81,7 +79,8 @@ export async function startTestGame(page, { eventFields, laterPitcherIndexes = [
         baseVersion: 0,
         draftId: randomUUID(),
     });
-    await openAndStartGame(page, coach, gameId);
+    await openApp(page, coach, `/game/${gameId}/score`);
+    await startGame(page);
     return { coach, gameId };
 }
 

@@ -6,6 +6,7 @@ import { appendPlayEvents, createPlayEvent, EMPTY_GAME_LOG } from '../../package
 import { callApi, createCoach, createEvent } from './accounts';
 import { expect, getButton, openApp, test } from './app';
 import { getGamePath, postPlayEvents } from './games';
+import { createGameLink } from './watchLinks';
 
 /** Covers a reconnection or an encode on a busy machine. */
 export const VIDEO_TIMEOUT = { timeout: 60_000 };
@@ -32,7 +33,7 @@ export async function createStreamableGame() {
         log = appendPlayEvents(log, [playEvent]).log;
     }
     await logEntry(() => createStartEntry(createSampleSetup({ ourSide: 'away' }, coach.players)));
-    return { coach, gameId, gamePath, logEntry, link: await callApi(coach, 'PUT', `${gamePath}/watch-link`) };
+    return { coach, gameId, gamePath, logEntry, link: await createGameLink(coach, gameId) };
 }
 
 export async function openCamera(page, { coach, gameId }) {
@@ -41,7 +42,7 @@ export async function openCamera(page, { coach, gameId }) {
     await getButton(page, 'Go live').waitFor();
 }
 
-export function waitForStream({ coach, gamePath }, expectedFields) {
+function waitForStream({ coach, gamePath }, expectedFields) {
     return expect.poll(() => callApi(coach, 'GET', `${gamePath}/stream`), VIDEO_TIMEOUT).toMatchObject(expectedFields);
 }
 
