@@ -1,3 +1,4 @@
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from './config/env';
 import type { Database } from './database/connection';
@@ -11,6 +12,8 @@ import type { RealtimeEmitter } from './gateways/realtimeEmitter';
 export interface Dependencies {
     config: Config;
     database: Database;
+    /** The pool under `database`, for the prepared statements that run with every pitch. Kysely has none. */
+    pool: Pool;
     clock: Clock;
     logger: Logger;
     mailer: Mailer;

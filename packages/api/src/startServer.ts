@@ -12,7 +12,8 @@ import { createDatabasePushGateway } from './gateways/databasePushGateway';
 import { createDiskMediaStorage } from './gateways/mediaStorage';
 import { createWorkerOptions } from './jobs/worker';
 import { authenticateSockets } from './websocket/authenticateSockets';
-import { createSocketEmitter, createSocketServer } from './websocket/socketServer';
+import { createSocketEmitter } from './websocket/socketEmitter';
+import { createSocketServer } from './websocket/socketServer';
 
 /** Allows a 500 MB upload over a slow mobile connection. Node's default is 5 minutes. */
 const REQUEST_TIMEOUT_MS = 2 * 60 * 60_000;
@@ -39,6 +40,7 @@ export async function startServer({ beforeListen, ...options }: ServerOptions): 
     const socketServer = createSocketServer(pool, logger);
     const baseDependencies = {
         ...options,
+        pool,
         database: createDatabase(pool),
         mediaStorage: createDiskMediaStorage(config.MEDIA_DIRECTORY),
         realtime: createSocketEmitter(socketServer),
@@ -65,6 +67,7 @@ export async function startServer({ beforeListen, ...options }: ServerOptions): 
     async function stop(): Promise<void> {
         // A connection whose request is in flight now would otherwise stay open for KEEP_ALIVE_TIMEOUT_MS afterwards.
         const idleSweep = setInterval(() => httpServer.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS);
+        dependencies.realtime.flush();
         await socketServer.close();
         clearInterval(idleSweep);
         await worker.stop();

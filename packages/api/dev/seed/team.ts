@@ -37,8 +37,8 @@ export interface DemoTeam extends Record<Role, MemberActor> {
     today: DateTime;
 }
 
-async function getMemberActor({ database }: Dependencies, token: string, teamId: string): Promise<MemberActor> {
-    const member = (await authenticateToken(database, token, teamId))?.member;
+async function getMemberActor(dependencies: Dependencies, token: string, teamId: string): Promise<MemberActor> {
+    const member = (await authenticateToken(dependencies, token, teamId))?.member;
     if (!member) throw new Error(`demo user is not a member of teamId=${teamId}`);
     return member;
 }

@@ -13,7 +13,9 @@ import { streamingFeature } from './streaming';
 import { watchFeature } from './watch';
 import type { Feature } from './types';
 
+/** Express tries routes in order, so scoring, which takes most requests, is first. */
 export const features: Feature[] = [
+    scoringFeature,
     accountsFeature,
     importsFeature,
     lineupsFeature,
@@ -22,7 +24,6 @@ export const features: Feature[] = [
     rosterFeature,
     rulesFeature,
     scheduleFeature,
-    scoringFeature,
     statsFeature,
     streamingFeature,
     watchFeature,

@@ -46,7 +46,7 @@ export async function authorizeRequest(
 
     const token = request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
     const teamId = teamIdSchema.safeParse(request.params.teamId ?? request.query.teamId).data ?? null;
-    const authentication = token ? await authenticateToken(dependencies.database, token, teamId) : null;
+    const authentication = token ? await authenticateToken(dependencies, token, teamId) : null;
     if (!authentication) throw new ApiError(401, 'UNAUTHENTICATED', 'bearer token is missing or revoked');
     if (access === 'user') return authentication.user;
 

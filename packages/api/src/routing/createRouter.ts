@@ -1,4 +1,4 @@
-import express, { Router, type Request, type RequestHandler } from 'express';
+import express, { Router, type Request, type RequestHandler, type Response } from 'express';
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { ApiError, parseInput } from '../errors';
@@ -13,6 +13,12 @@ function assertValidParameters(request: Request): void {
         const isValid = isIdParameter(name) ? idSchema.safeParse(value).success : !value.includes('\0');
         if (!isValid) throw new ApiError(404, 'NOT_FOUND', `path parameter ${name} is malformed`);
     }
+}
+
+/** Only a read is revalidated, so only its body is hashed for an ETag. */
+function sendJson(request: Request, response: Response, body: unknown): void {
+    if (request.method === 'GET') response.json(body);
+    else response.setHeader('Content-Type', 'application/json; charset=utf-8').end(JSON.stringify(body));
 }
 
 function createHandlers(dependencies: Dependencies, route: Route): RequestHandler[] {
@@ -32,7 +38,7 @@ function createHandlers(dependencies: Dependencies, route: Route): RequestHandle
         if (route.method !== 'get' && route.emitsTeamChange !== false && actor?.role) {
             dependencies.realtime.emit(`team:${actor.teamId}`, 'team:changed', { teamId: actor.teamId });
         }
-        if (route.response) response.json(route.response.parse(result));
+        if (route.response) sendJson(request, response, route.response.parse(result));
         else if (!route.responseContentType) response.end();
     };
 

@@ -14,7 +14,7 @@ async function findIdentity(
         const spectator = await findSpectator(dependencies, watchToken);
         return spectator && { kind: 'spectator', spectator };
     }
-    const authentication = typeof token === 'string' ? await authenticateToken(dependencies.database, token, null) : null;
+    const authentication = typeof token === 'string' ? await authenticateToken(dependencies, token, null) : null;
     if (!authentication) return null;
     const teams = await listTeams(dependencies, authentication.user.userId);
     return { kind: 'user', user: authentication.user, teamIds: teams.map(({ id }) => id) };

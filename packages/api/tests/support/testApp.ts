@@ -50,6 +50,7 @@ export function setUpTestApp(env = {}) {
         const pool = createPool(options.config.DATABASE_URL, options.logger);
         const dependencies = {
             ...options,
+            pool,
             database: createDatabase(pool),
             mediaStorage: createDiskMediaStorage(options.config.MEDIA_DIRECTORY),
             pushGateway: new FakePushGateway(),

@@ -45,15 +45,24 @@ export function loadGameLog(playEvents: readonly PlayEvent[]): GameLog {
     return unwrapLog(replayEvents(playEvents));
 }
 
+function listIds(event: PlayEvent): string[] {
+    const changes = event.kind === 'correction' ? event.changes : [];
+    return [event.id, ...changes.flatMap((change) => (change.type === 'insertBefore' ? [change.id] : []))];
+}
+
+/** The ids that a log uses. An append moves the set on to the longer log, so that a pitch does not scan the game. */
+const usedIdsByEvents = new WeakMap<readonly PlayEvent[], Set<string>>();
+
 function appendPlayEvent(log: GameLog, playEvent: PlayEvent): LogResult {
     const playId = playEvent.id;
     if (playEvent.seq !== log.events.length + 1) return { ok: false, code: 'seqMismatch', playId };
-    const usesId = (event: PlayEvent): boolean =>
-        event.id === playId ||
-        (event.kind === 'correction' && event.changes.some((change) => change.type === 'insertBefore' && change.id === playId));
-    if (log.events.some(usesId)) return { ok: false, code: 'duplicateId', playId };
+    const usedIds = usedIdsByEvents.get(log.events) ?? new Set(log.events.flatMap(listIds));
+    if (usedIds.has(playId)) return { ok: false, code: 'duplicateId', playId };
 
     const events = [...log.events, playEvent];
+    listIds(playEvent).forEach((id) => usedIds.add(id));
+    usedIdsByEvents.delete(log.events);
+    usedIdsByEvents.set(events, usedIds);
     // Replays from seq 1 because an undo or a correction can change any later state.
     if (playEvent.kind === 'undo' || playEvent.kind === 'correction') return replayEvents(events);
     const result = applyPlayEvent(log.state, playEvent);

@@ -25,18 +25,25 @@ interface Authentication {
     member: MemberActor | null;
 }
 
-/** Looks up the session and its membership of `teamId` in one query. Returns null for an unknown token. */
-export async function authenticateToken(database: Database, token: string, teamId: string | null): Promise<Authentication | null> {
-    const row = await database
-        .selectFrom('sessions')
-        .leftJoin('memberships', (join) => join.onRef('memberships.userId', '=', 'sessions.userId').on('teamId', '=', teamId))
-        .select(['sessions.id as sessionId', 'sessions.userId', 'role', 'canStream', 'linkedPlayerIds'])
-        .where('tokenHash', '=', hashToken(token))
-        .executeTakeFirst();
-    if (!row) return null;
+/** The membership's columns are null for a non-member. */
+type AuthenticationRow = UserActor & (Omit<MemberActor, keyof UserActor> | { role: null });
 
-    const user = { userId: row.userId, sessionId: row.sessionId };
-    if (!teamId || !row.role) return { user, member: null };
-    const membership = { teamId, role: row.role, canStream: row.canStream === true, linkedPlayerIds: row.linkedPlayerIds ?? [] };
-    return { user, member: { ...user, ...membership } };
+const AUTHENTICATION_QUERY = {
+    name: 'authenticateToken',
+    text: `SELECT sessions.id AS "sessionId", sessions.user_id AS "userId", team_id AS "teamId", role,
+            can_stream AS "canStream", linked_player_ids AS "linkedPlayerIds"
+        FROM sessions LEFT JOIN memberships ON memberships.user_id = sessions.user_id AND team_id = $2
+        WHERE token_hash = $1`,
+};
+
+/** Looks up the session and its membership of `teamId` in one query. Returns null for an unknown token. */
+export async function authenticateToken(
+    { pool }: Dependencies,
+    token: string,
+    teamId: string | null
+): Promise<Authentication | null> {
+    const { rows } = await pool.query<AuthenticationRow>({ ...AUTHENTICATION_QUERY, values: [hashToken(token), teamId] });
+    const [row] = rows;
+    if (!row) return null;
+    return { user: { userId: row.userId, sessionId: row.sessionId }, member: row.role ? row : null };
 }

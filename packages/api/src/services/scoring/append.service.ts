@@ -35,7 +35,7 @@ function assertAppendable(game: StoredGame, { deviceId, previousId, events }: Pl
 
 /** The usual case: the lock's holder continues a live game that this process has cached. Returns null in any other. */
 async function appendWithoutRead(
-    { database, clock }: Dependencies,
+    { pool, clock }: Dependencies,
     { teamId, userId }: MemberActor,
     gameId: string,
     { deviceId, previousId, events }: PlayBatch
@@ -47,7 +47,7 @@ async function appendWithoutRead(
     if (!result.ok || result.log.state.status !== 'live') return null;
 
     const write = { game: { teamId, gameId, revision, log }, nextLog: result.log, scorer: { userId, deviceId }, now: clock.now() };
-    const nextRevision = await appendToLiveLog(database, write);
+    const nextRevision = await appendToLiveLog(pool, write);
     if (!nextRevision) return null;
     lastRevisionsByGameId.set(gameId, nextRevision);
     return write;

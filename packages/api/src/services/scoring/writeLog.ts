@@ -3,7 +3,8 @@ import type { PlayEvent } from '@homestand/shared/schemas/playEvent';
 import { appendPlayEvents, type GameLog } from '@homestand/shared/scoring/gameLog';
 import { countCommonEvents } from '@homestand/shared/sync/logComparison';
 import { summarizeGame } from '@homestand/shared/sync/summarizeGame';
-import { sql, type OperationNodeSource, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
+import type { Pool } from 'pg';
 import type { Database } from '../../database/connection';
 import type { Games } from '../../database/schema.generated';
 import { ApiError } from '../../errors';
@@ -48,38 +49,39 @@ function createGameColumns({ game, nextLog, scorer, now }: LogWrite): GameColumn
     };
 }
 
-/** Runs `gameStatement` and inserts `events` in one statement. Returns false if `gameStatement` matched no game. */
-async function writeGameWithEvents(database: Database, gameStatement: OperationNodeSource, events: readonly PlayEvent[]): Promise<boolean> {
-    const { numAffectedRows } = await sql`WITH written_game AS (${gameStatement})
-        INSERT INTO play_events (game_id, seq, kind, ts, event)
-        SELECT game_id, (event ->> 'seq')::integer, event ->> 'kind', (event ->> 'ts')::timestamptz, event
-        FROM written_game, jsonb_array_elements(${JSON.stringify(events)}::jsonb) AS event`.execute(database);
-    return Boolean(numAffectedRows);
-}
-
 function cacheLog({ game, nextLog }: LogWrite, revision: string): void {
     if (game.revision) logsByRevision.delete(game.revision);
     logsByRevision.set(revision, nextLog);
 }
 
+const LIVE_APPEND_QUERY = {
+    name: 'appendToLiveLog',
+    text: `WITH written_game AS (
+            UPDATE games
+            SET revision = $5, last_seq = $6, updated_at = $7, our_score = $8, their_score = $9, innings = $10, summary = $11,
+                lock_user_id = $12, lock_expires_at = $13
+            WHERE game_id = $1 AND team_id = $2 AND revision = $3 AND lock_device_id = $4
+            RETURNING game_id
+        )
+        INSERT INTO play_events (game_id, seq, kind, ts, event)
+        SELECT game_id, (event ->> 'seq')::integer, event ->> 'kind', (event ->> 'ts')::timestamptz, event
+        FROM written_game, jsonb_array_elements($14) AS event`,
+};
+
 /**
- * Appends to a game that is and stays live, in one statement and so in one round trip. Returns the new revision, or
- * null without a change if the log or the lock's holder is no longer what `write` assumes.
+ * Appends to a game that is and stays live, in one prepared statement and so in one round trip. Returns the new revision,
+ * or null without a change if the log or the lock's holder is no longer what `write` assumes.
  */
-export async function appendToLiveLog(database: Database, write: LogWrite): Promise<string | null> {
+export async function appendToLiveLog(pool: Pool, write: LogWrite): Promise<string | null> {
     const { game, nextLog, scorer } = write;
-    const columns = createGameColumns(write);
-    // Plain SQL, because this runs for every pitch and the query builder's cost shows in profiles.
-    const update = sql`UPDATE games
-        SET revision = ${columns.revision}, last_seq = ${columns.lastSeq}, updated_at = ${columns.updatedAt},
-            our_score = ${columns.ourScore}, their_score = ${columns.theirScore}, innings = ${columns.innings},
-            summary = ${columns.summary}, lock_user_id = ${scorer.userId}, lock_expires_at = ${columns.lockExpiresAt}
-        WHERE game_id = ${game.gameId} AND team_id = ${game.teamId} AND revision = ${game.revision}
-            AND lock_device_id = ${scorer.deviceId}
-        RETURNING game_id`;
-    if (!(await writeGameWithEvents(database, update, nextLog.events.slice(game.log.events.length)))) return null;
-    cacheLog(write, columns.revision);
-    return columns.revision;
+    const { revision, lastSeq, updatedAt, ourScore, theirScore, innings, summary, lockExpiresAt } = createGameColumns(write);
+    const conditions = [game.gameId, game.teamId, game.revision, scorer.deviceId];
+    const changes = [revision, lastSeq, updatedAt, ourScore, theirScore, innings, summary, scorer.userId, lockExpiresAt];
+    const newEvents = JSON.stringify(nextLog.events.slice(game.log.events.length));
+    const { rowCount } = await pool.query({ ...LIVE_APPEND_QUERY, values: [...conditions, ...changes, newEvents] });
+    if (!rowCount) return null;
+    cacheLog(write, revision);
+    return revision;
 }
 
 /** Stores `nextLog` and all that derives from it, inside `changeStoredGame`. A cancelled event stays cancelled. */
@@ -90,12 +92,15 @@ export async function writeLog(transaction: Database, write: LogWrite): Promise<
     const commonCount = countCommonEvents(game.log.events, nextLog.events);
 
     await transaction.deleteFrom('playEvents').where('gameId', '=', gameId).where('seq', '>', commonCount).execute();
-    const upsert = transaction
+    await transaction
         .insertInto('games')
         .values({ ...columns, teamId, gameId })
         .onConflict((conflict) => conflict.column('gameId').doUpdateSet(columns))
-        .returning('gameId');
-    await writeGameWithEvents(transaction, upsert, nextLog.events.slice(commonCount));
+        .execute();
+    const rows = nextLog.events
+        .slice(commonCount)
+        .map((event) => ({ gameId, seq: event.seq, kind: event.kind, ts: event.ts, event: JSON.stringify(event) }));
+    if (rows.length > 0) await transaction.insertInto('playEvents').values(rows).execute();
     await replaceStatLines(transaction, teamId, gameId, nextLog.state);
     await transaction
         .updateTable('events')
