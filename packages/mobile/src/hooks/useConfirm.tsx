@@ -1,6 +1,6 @@
 import { palette, radius, spacing } from '@homestand/shared/theme/tokens';
 import { createContext, useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
 import { Text } from '../components/common/Text';
@@ -8,7 +8,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 interface ConfirmOptions {
     title: string;
-    /** Names what goes. */
+    /** States what the action removes or changes. */
     message: string;
     confirmLabel: string;
     cancelLabel?: string;
@@ -39,7 +39,7 @@ function ConfirmDialog({
             supportedOrientations={['portrait', 'landscape']}
             onRequestClose={() => onAnswer(false)}
         >
-            <View style={styles.backdrop}>
+            <ScrollView style={styles.backdrop} contentContainerStyle={styles.content} alwaysBounceVertical={false}>
                 <Card style={styles.dialog}>
                     <Text variant="title" role="heading">
                         {title}
@@ -54,7 +54,7 @@ function ConfirmDialog({
                         <Button variant="outline" label={cancelLabel} onPress={() => onAnswer(false)} />
                     </View>
                 </Card>
-            </View>
+            </ScrollView>
         </Modal>
     );
 }
@@ -62,6 +62,7 @@ function ConfirmDialog({
 export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
     const [dialog, setDialog] = useState<ConfirmDialogProps | null>(null);
     const confirm = useCallback<Confirm>(async (options) => {
+        Keyboard.dismiss();
         const isConfirmed = await new Promise<boolean>((resolve) => setDialog({ ...options, onAnswer: resolve }));
         setDialog(null);
         return isConfirmed;
@@ -79,7 +80,8 @@ export function useConfirm(): Confirm {
 }
 
 const styles = StyleSheet.create({
-    backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl, backgroundColor: palette.scrim },
+    backdrop: { backgroundColor: palette.scrim },
+    content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
     dialog: { width: '100%', maxWidth: 400, padding: spacing.xl, gap: spacing.sm, borderRadius: radius.sheet },
     actions: { gap: spacing.sm, marginTop: spacing.md },
 });

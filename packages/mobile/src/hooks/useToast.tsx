@@ -1,6 +1,6 @@
 import { radius, spacing } from '@homestand/shared/theme/tokens';
 import { createContext, useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
@@ -25,7 +25,7 @@ function ToastView({ message, action, onDismiss }: Toast & { onDismiss: () => vo
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
     return (
-        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <View style={[styles.container, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
             <View role="status" style={[styles.toast, { backgroundColor: colors.primary }, !action && styles.passive]}>
                 <Text variant="caption" color={colors.onPrimary} style={styles.message}>
                     {message}
@@ -62,7 +62,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     return (
         <ToastContext value={showToast}>
             {children}
-            {toast && <ToastView {...toast} onDismiss={() => setToast(null)} />}
+            {/* Always mounted, because it tracks only the keyboard events that follow its mount. */}
+            <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+                {toast && <ToastView {...toast} onDismiss={() => setToast(null)} />}
+            </KeyboardAvoidingView>
         </ToastContext>
     );
 }
@@ -78,7 +81,8 @@ export function useErrorToast(messages?: ErrorMessages): (error: unknown) => voi
 }
 
 const styles = StyleSheet.create({
-    container: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'box-none' },
+    overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    container: { marginHorizontal: spacing.lg, alignItems: 'center', pointerEvents: 'box-none' },
     toast: {
         width: '100%',
         maxWidth: MAXIMUM_CONTENT_WIDTH,

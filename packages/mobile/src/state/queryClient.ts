@@ -6,6 +6,7 @@ import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 import { setServerReachable } from '../services/reachability';
+import { serializeQueryCache } from './serializeQueryCache';
 
 const STALE_TIME_MS = 30_000;
 const UNREACHABLE_RETRY_INTERVAL_MS = 8_000;
@@ -26,7 +27,11 @@ export const queryClient = new QueryClient({
 });
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'queryCache' }),
+    persister: createAsyncStoragePersister({
+        storage: AsyncStorage,
+        key: 'queryCache',
+        serialize: (client) => serializeQueryCache(client, queryClient.getQueryCache()),
+    }),
     maxAge: Infinity,
     dehydrateOptions: {
         // The default would drop a query whose last refetch failed, which is every query while offline.

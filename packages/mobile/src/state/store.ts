@@ -1,5 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { gameSlice } from './game/gameSlice';
 import { uploadsSlice } from './uploads/uploadsSlice';
 
@@ -14,5 +14,4 @@ export type AppStore = typeof store;
 export type RootState = ReturnType<AppStore['getState']>;
 
 export const useAppStore = useStore.withTypes<AppStore>();
-export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -3,7 +3,7 @@ import { formatEventTitle } from '@homestand/shared/format/eventTitle';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useNow } from '../../hooks/useNow';
-import type { ScheduledGame } from '../../state/games/useGameSchedule';
+import type { ScheduledGame } from '../../state/game/useGameSchedule';
 import { useTeam } from '../../state/teams/TeamContext';
 import { DateBadge } from '../common/DateBadge';
 import { ListRow } from '../common/ListRow';

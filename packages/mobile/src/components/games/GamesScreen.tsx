@@ -2,7 +2,7 @@ import { spacing } from '@homestand/shared/theme/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useGameSchedule, type GameSchedule } from '../../state/games/useGameSchedule';
+import { useGameSchedule, type GameSchedule } from '../../state/game/useGameSchedule';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';

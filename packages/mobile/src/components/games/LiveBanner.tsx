@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGameLog } from '../../state/game/useGameLog';
-import type { ScheduledGame } from '../../state/games/useGameSchedule';
+import type { ScheduledGame } from '../../state/game/useGameSchedule';
 import { useIsStaff } from '../../state/teams/TeamContext';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';

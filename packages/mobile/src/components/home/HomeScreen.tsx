@@ -2,7 +2,7 @@ import type { Schemas } from '@homestand/shared/api/types';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useNow } from '../../hooks/useNow';
-import { useGameSchedule } from '../../state/games/useGameSchedule';
+import { useGameSchedule } from '../../state/game/useGameSchedule';
 import { useMembers } from '../../state/members/useMembers';
 import { usePlayers } from '../../state/roster/usePlayers';
 import { useEvents } from '../../state/schedule/useEvents';

@@ -3,7 +3,7 @@ import { importedEventSchema } from '@homestand/shared/schemas/import';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useDeviceServices } from '../../services/device/context';
-import { applyEventTimes, convertEventValues, mergeEventInput, type EventValues } from '../../state/imports/scheduleDrafts';
+import { applyEventTimes, convertDraftValues, mergeEventInput, type EventValues } from '../../state/imports/scheduleDrafts';
 import { useTeam } from '../../state/teams/TeamContext';
 import { Notice } from '../common/Notice';
 import { FieldFrame, FieldRow } from '../forms/FieldFrame';
@@ -76,7 +76,7 @@ export function EventDraftForm({ values, onSave }: DraftFormProps<EventValues>):
         <Form
             initialValues={values}
             schema={importedEventSchema}
-            convertValues={(formValues) => convertEventValues(applyEventTimes(formValues, timeZone))}
+            convertValues={(formValues) => convertDraftValues(applyEventTimes(formValues, timeZone))}
             onSubmit={async (input) => onSave(mergeEventInput(values, input, timeZone))}
         >
             <EventFields />

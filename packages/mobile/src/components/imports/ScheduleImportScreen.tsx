@@ -3,7 +3,7 @@ import { formatInstant, formatTime } from '@homestand/shared/format/dateTime';
 import { formatEventTitle } from '@homestand/shared/format/eventTitle';
 import { importedEventSchema } from '@homestand/shared/schemas/import';
 import type { ReactNode } from 'react';
-import { convertEventValues, createEventValues, findEventError, type EventValues } from '../../state/imports/scheduleDrafts';
+import { convertDraftValues, createEventValues, findEventError, type EventValues } from '../../state/imports/scheduleDrafts';
 import { useImportDrafts } from '../../state/imports/useImportDrafts';
 import { useImportSchedule, useSchedulePreview } from '../../state/imports/useImports';
 import { useTeam } from '../../state/teams/TeamContext';
@@ -55,7 +55,7 @@ function ScheduleReview({ preview, controls }: { preview: Schemas['ScheduleImpor
             summarizeValues={(values) => summarizeEvent(values, timeZone)}
             renderForm={(formProps) => <EventDraftForm {...formProps} />}
             importValues={(rows) =>
-                importSchedule.mutateAsync(rows.map((values) => importedEventSchema.parse(convertEventValues(values))))
+                importSchedule.mutateAsync(rows.map((values) => importedEventSchema.parse(convertDraftValues(values))))
             }
         >
             {preview.teamNames.length > 0 && (

@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
+const BAR_PADDING = 2;
 const TABS: { routeName: string; label: string; icon: IconName }[] = [
     { routeName: 'index', label: 'Home', icon: 'home-variant' },
     { routeName: 'schedule', label: 'Schedule', icon: 'calendar-month' },
@@ -20,11 +21,13 @@ const TABS: { routeName: string; label: string; icon: IconName }[] = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
     const { colors } = useAppTheme();
     const activeRouteName = state.routes[state.index]?.name;
+    const safeAreaPadding = {
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left + BAR_PADDING,
+        paddingRight: insets.right + BAR_PADDING,
+    };
     return (
-        <View
-            role="tablist"
-            style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border, paddingBottom: insets.bottom }]}
-        >
+        <View role="tablist" style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border }, safeAreaPadding]}>
             {TABS.map(({ routeName, label, icon }) => {
                 const isActive = routeName === activeRouteName;
                 const color = isActive ? colors.primary : colors.muted;
@@ -55,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', borderTopWidth: 1, paddingHorizontal: 2 },
+    bar: { flexDirection: 'row', borderTopWidth: 1 },
     tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
     indicator: { width: 44, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
     label: { fontFamily: fonts.medium, fontSize: 10.5, lineHeight: 14 },

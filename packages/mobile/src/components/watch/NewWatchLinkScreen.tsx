@@ -5,7 +5,7 @@ import { watchLinkInputSchema } from '@homestand/shared/schemas/watchLink';
 import { useFormikContext } from 'formik';
 import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
-import { useGameSchedule } from '../../state/games/useGameSchedule';
+import { useGameSchedule } from '../../state/game/useGameSchedule';
 import { useTeam } from '../../state/teams/TeamContext';
 import { useCreateWatchLink } from '../../state/watch/useWatchLinks';
 import { Notice } from '../common/Notice';

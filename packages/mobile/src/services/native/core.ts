@@ -8,6 +8,9 @@ import { getApiUrl } from './apiUrl';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeSecureStorage } from './secureStorage';
 
+/** Half an inch, in points. iOS takes its margins from this option, and Android from the document's `@page` rule. */
+const PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
 export const nativeCoreServices: CoreServices = {
     apiUrl: getApiUrl(),
     secureStorage: nativeSecureStorage,
@@ -17,7 +20,7 @@ export const nativeCoreServices: CoreServices = {
         await Share.share({ message: text });
     },
     async sharePdf({ html, fileName }) {
-        const { uri } = await Print.printToFileAsync({ html });
+        const { uri } = await Print.printToFileAsync({ html, margins: PAGE_MARGINS });
         const namedFile = new File(Paths.cache, fileName.replace(/[^\p{L}\p{N}.]+/gu, '-'));
         await new File(uri).move(namedFile, { overwrite: true });
         await Sharing.shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

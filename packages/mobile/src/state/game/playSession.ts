@@ -4,10 +4,10 @@ import { createPlayStorage } from '@homestand/shared/sync/playStorage';
 import { createPlayTransport } from '@homestand/shared/sync/playTransport';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { loadDeviceId } from '../installationIds';
 import type { AppStore } from '../store';
 import { gameActions } from './gameSlice';
 
-const DEVICE_ID_KEY = 'deviceId';
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAXIMUM_RETRY_DELAY_MS = 15_000;
 const LOAD_RETRY_DELAY_MS = 5_000;
@@ -23,15 +23,6 @@ export function getPlayQueue(): PlayQueue {
 /** For signing out or leaving a team. Games with unsent events stay on the device. */
 export async function clearCachedGames(): Promise<void> {
     await activeQueue?.clearCache();
-}
-
-/** The scorer lock belongs to this id, which outlives a sign-out. */
-async function loadDeviceId(): Promise<string> {
-    const storedId = await AsyncStorage.getItem(DEVICE_ID_KEY);
-    if (storedId) return storedId;
-    const deviceId = randomUUID();
-    await AsyncStorage.setItem(DEVICE_ID_KEY, deviceId);
-    return deviceId;
 }
 
 /** Loads the user's games into `store` and starts sending their queues. Returns the function that ends the session. */

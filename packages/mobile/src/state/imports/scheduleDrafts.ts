@@ -48,7 +48,7 @@ export function applyEventTimes(values: EventValues, timeZone: string): EventVal
     return { ...values, start: convertTime(values.date, values.startTime), end: convertTime(values.endDate, values.endTime) };
 }
 
-export function convertEventValues(values: EventValues): unknown {
+export function convertDraftValues(values: EventValues): unknown {
     const { locationName: name, locationAddress: address, lat, lng } = values;
     return { ...values, location: name.trim() ? { name, address, lat, lng } : null };
 }
@@ -66,5 +66,5 @@ export function mergeEventInput(values: EventValues, input: ImportedEvent, timeZ
 
 export function findEventError(values: EventValues): string | undefined {
     if (!values.start) return values.hasDate ? 'Needs a start time.' : 'Needs a date.';
-    return importedEventSchema.safeParse(convertEventValues(values)).error?.issues[0]?.message;
+    return importedEventSchema.safeParse(convertDraftValues(values)).error?.issues[0]?.message;
 }

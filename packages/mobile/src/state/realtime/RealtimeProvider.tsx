@@ -20,7 +20,7 @@ interface Realtime {
     retry(): void;
 }
 
-export const RealtimeContext = createContext<Realtime | null>(null);
+const RealtimeContext = createContext<Realtime | null>(null);
 
 /** Holds the signed-in user's one socket, and keeps the query cache current through it. */
 export function RealtimeProvider({ children }: PropsWithChildren): ReactNode {

@@ -17,7 +17,7 @@ interface SessionControls {
     clearSession(): Promise<void>;
 }
 
-export const SessionContext = createContext<SessionControls | null>(null);
+const SessionContext = createContext<SessionControls | null>(null);
 
 /** Both act on one token. `removeData` runs once, so that a late refusal of that token does not end the next session. */
 function createTokenControls(

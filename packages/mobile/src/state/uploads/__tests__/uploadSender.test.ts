@@ -30,8 +30,8 @@ async function enqueuePhotos(photoCount = 1) {
 
 beforeEach(() => {
     jest.useFakeTimers();
-    const unsentEntryCount = (count = 0, { type }) => count + Number(type === 'recordEntry');
-    const store = configureStore({ reducer: { uploads: uploadsSlice.reducer, unsentEntryCount } });
+    const reduceUnsentEntryCount = (count = 0, { type }) => count + Number(type === 'recordEntry');
+    const store = configureStore({ reducer: { uploads: uploadsSlice.reducer, unsentEntryCount: reduceUnsentEntryCount } });
     store.dispatch(uploadActions.loadQueue({ userId: 'user-1', uploads: [] }));
     sendFile = jest.fn().mockResolvedValue(CREATED);
     queue = { store, uploadFiles: { sendFile, saveFile: jest.fn(), removeFile: jest.fn() } };

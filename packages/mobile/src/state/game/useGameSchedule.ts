@@ -1,7 +1,7 @@
 import type { Schemas } from '@homestand/shared/api/types';
 import { isGameType } from '@homestand/shared/format/eventTitle';
 import { useNow } from '../../hooks/useNow';
-import { useGames } from '../game/useGames';
+import { useGames } from './useGames';
 import { useEvents } from '../schedule/useEvents';
 
 export interface ScheduledGame {
