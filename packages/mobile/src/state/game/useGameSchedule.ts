@@ -33,10 +33,10 @@ function groupGames(events: Schemas['TeamEvent'][], games: Schemas['Game'][], no
     return schedule;
 }
 
-/** The current season's games and scrimmages, with their scores. */
-export function useGameSchedule(): { data: GameSchedule | undefined; error: Error | null; refetch(): void } {
-    const eventsQuery = useEvents();
-    const gamesQuery = useGames();
+/** One season's games and scrimmages, with their scores. The default is the current season. */
+export function useGameSchedule(seasonId?: string): { data: GameSchedule | undefined; error: Error | null; refetch(): void } {
+    const eventsQuery = useEvents(seasonId);
+    const gamesQuery = useGames(seasonId);
     const nowMs = useNow();
     return {
         data: eventsQuery.data && gamesQuery.data && groupGames(eventsQuery.data, gamesQuery.data, nowMs),

@@ -6,6 +6,7 @@ import { nativeCoreServices } from '../core';
 const mockMove = jest.fn();
 
 jest.mock('../apiUrl', () => ({ getApiUrl: () => 'https://homestand.test' }));
+jest.mock('../NativeDateTimePicker', () => ({}));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/1.pdf' })) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
@@ -34,6 +35,11 @@ test('prints the HTML to a file that replaces an earlier one of the same name', 
     await nativeCoreServices.sharePdf(DOCUMENT);
     expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ html: DOCUMENT.html }));
     expect(mockMove).toHaveBeenCalledWith('file:///cache/Print/1.pdf', 'file:///cache/lineup.pdf', { overwrite: true });
+});
+
+test('sets half-inch page margins', async () => {
+    await nativeCoreServices.sharePdf(DOCUMENT);
+    expect(printToFileAsync.mock.lastCall[0].margins).toEqual({ top: 36, right: 36, bottom: 36, left: 36 });
 });
 
 test('shares the PDF under a name without path separators', async () => {
