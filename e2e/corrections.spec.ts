@@ -46,6 +46,8 @@ test('a missed play is inserted after the final', async ({ page }) => {
     await openPlay(page, /Batter 1 grounds out/);
     await getButton(page, 'Add a missed play before this').click();
     await tapInSheet(page, 'In play', 'Home run');
+    await expect(getText(page, /3 later at-bats will go to a different batter/)).toBeVisible();
+    await tapInSheet(page, 'Save all changes');
     await returnToScoring(page);
     await expectScoreboard(page, 'Otters 1, Hawks 0. Final');
     expect((await fetchGameLog(page, game)).state.teams.away.runs).toBe(1);

@@ -144,6 +144,17 @@ test('the form warns about an overlap', async ({ page }) => {
     await expect(getText(page, /^Overlaps with “vs Otters”/)).toBeVisible();
 });
 
+test('the form warns about an overlap on a following date of a series', async ({ page }) => {
+    const coach = await createCoach();
+    await createEvent(coach, { start: GAME_START });
+    const seriesFields = { type: 'practice', opponent: null, repeatUntil: `${NEXT_YEAR}-06-19` };
+    const practice = await createEvent(coach, { ...seriesFields, start: `${NEXT_YEAR}-06-05T17:00:00-05:00` });
+    await openApp(page, coach, `/event/${practice.id}/edit`);
+    await getField(page, 'Start time').fill('11:00');
+    await chooseOption(page, 'Change', 'This and all following');
+    await expect(getText(page, /^Overlaps with “vs Otters” on .*10:00\sAM\.$/)).toBeVisible();
+});
+
 test('a competition is created from the form', async ({ page }) => {
     await openApp(page, await createCoach(), '/event/new?type=game');
     await getField(page, 'Opponent').fill('Otters');

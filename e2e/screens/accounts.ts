@@ -9,6 +9,8 @@ function createDemoScreen(name, role, path) {
 
 export const screens = [
     { name: 'sign-in', open: (page) => page.goto('/') },
+    { name: 'sign-up', open: (page) => page.goto('/sign-up') },
+    { name: 'reset-password', open: (page) => page.goto('/reset-password') },
     {
         name: 'phone-code',
         async open(page) {
@@ -20,6 +22,12 @@ export const screens = [
     },
     { name: 'no-teams', open: async (page) => openApp(page, await createAccount()) },
     createDemoScreen('teams', 'coach', '/teams'),
+    createDemoScreen('new-team', 'coach', '/teams/new'),
+    createDemoScreen('join-team', 'parent', '/teams/join'),
+    createDemoScreen('account', 'parent', '/account'),
+    createDemoScreen('edit-name', 'parent', '/account/name'),
+    createDemoScreen('coaches-only', 'parent', '/announcement'),
+    createDemoScreen('not-found', 'parent', '/unknown'),
     createDemoScreen('more', 'coach', '/more'),
     {
         name: 'more-new-parent',

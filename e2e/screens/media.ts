@@ -1,5 +1,5 @@
 import { drawTeam, drawTrophy } from '../../packages/api/dev/seed/mediaPictures';
-import { createCoach, getDemoAccount } from '../support/accounts';
+import { callApi, createCoach, getDemoAccount } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { getButton, getField, openApp, openTab } from '../support/app';
 import { pickFiles, UPLOAD_URL } from '../support/media';
@@ -97,6 +97,21 @@ export const screens = [
             await openDemoAlbum(page, 'coach');
             await getButton(page, 'Photo: Before the first game').click();
             await getButton(page, 'Options').click();
+        },
+    },
+    {
+        name: 'edit-item',
+        async open(page) {
+            const coach = await getDemoAccount('coach');
+            const { items } = await callApi(coach, 'GET', `/media?teamId=${coach.team.id}`);
+            await openApp(page, coach, `/media/${items[0].id}/edit`);
+        },
+    },
+    {
+        name: 'player',
+        async open(page) {
+            const parent = await getDemoAccount('parent');
+            await openApp(page, parent, `/player/${parent.team.linkedPlayerIds[0]}/media`);
         },
     },
     {

@@ -45,6 +45,13 @@ export const screens = [
         },
     },
     {
+        name: 'edit-player',
+        async open(page) {
+            const coach = await createCoach({ playerCount: 1 });
+            await openApp(page, coach, `/player/${coach.players[0].id}/edit`);
+        },
+    },
+    {
         name: 'discard-dialog',
         async open(page) {
             await openApp(page, await getDemoAccount('coach'), '/roster');

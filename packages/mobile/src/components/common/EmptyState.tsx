@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     container: {
         flexGrow: 1,
         width: '100%',
-        maxWidth: 400,
+        maxWidth: 358,
         alignSelf: 'center',
         alignItems: 'center',
         justifyContent: 'center',

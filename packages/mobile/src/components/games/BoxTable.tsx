@@ -7,7 +7,7 @@ import { Text } from '../common/Text';
 
 const MAXIMUM_FONT_SCALE = 1.2;
 /** Cell widths by column label. Every other column holds at most two digits. */
-const COLUMN_WIDTHS: Record<string, number> = { AVG: 54, RBI: 32, IP: 34, P: 34 };
+const COLUMN_WIDTHS: Record<string, number> = { AVG: 58, RBI: 32, IP: 34, P: 34 };
 const DEFAULT_COLUMN_WIDTH = 28;
 
 export interface BoxRow<Line> {

@@ -56,7 +56,7 @@ export function GameHeader({ caption, onOpenMenu, children }: GameHeaderProps): 
                 >
                     {caption}
                 </Text>
-                <HeaderButton icon="share-variant" label="Share and more" onPress={onOpenMenu} />
+                <HeaderButton icon="dots-vertical" label="Share and more" onPress={onOpenMenu} />
             </View>
             <View style={styles.content}>{children}</View>
         </View>

@@ -3,8 +3,14 @@ import type { BoxScore } from '@homestand/shared/stats/boxScore';
 import { listLineScoreColumns } from '@homestand/shared/stats/boxScoreColumns';
 import { palette } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { Text } from '../common/Text';
+
+const TOTAL_LABELS = ['R', 'H', 'E'];
+
+function getCellStyle(columnLabel: string): StyleProp<TextStyle> {
+    return [styles.cell, TOTAL_LABELS.includes(columnLabel) && styles.totalCell];
+}
 
 /** Drawn on navy. The innings scroll when there are more than fit, and the team names stay. */
 export function LineScore({ boxScore }: { boxScore: BoxScore }): ReactNode {
@@ -31,7 +37,7 @@ export function LineScore({ boxScore }: { boxScore: BoxScore }): ReactNode {
                                 variant="badge"
                                 color={palette.mutedOnNavy}
                                 allowFontScaling={false}
-                                style={styles.cell}
+                                style={getCellStyle(label)}
                             >
                                 {label}
                             </Text>
@@ -46,7 +52,7 @@ export function LineScore({ boxScore }: { boxScore: BoxScore }): ReactNode {
                                     variant={label === 'R' ? 'label' : 'caption'}
                                     color={label === 'R' && side === boxScore.ourSide ? palette.amber : palette.chalk}
                                     allowFontScaling={false}
-                                    style={styles.cell}
+                                    style={getCellStyle(label)}
                                 >
                                     {formatValue(boxScore[side])}
                                 </Text>
@@ -65,5 +71,6 @@ const styles = StyleSheet.create({
     fill: { flexGrow: 1 },
     row: { height: 30, flexDirection: 'row', alignItems: 'center' },
     divided: { borderTopWidth: 1, borderColor: palette.scoreboardBorder },
-    cell: { flexGrow: 1, width: 24, textAlign: 'right', fontVariant: ['tabular-nums'] },
+    cell: { flexGrow: 1, width: 20, textAlign: 'right', fontVariant: ['tabular-nums'] },
+    totalCell: { width: 30 },
 });

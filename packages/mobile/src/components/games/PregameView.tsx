@@ -38,11 +38,6 @@ export function PregameView({ event }: { event: Schemas['TeamEvent'] }): ReactNo
         >
             <GameVideo gameId={event.id} />
             <ScrollContent>
-                {isCancelled ? (
-                    <EmptyState icon="calendar-remove" title="Cancelled" message="This game is off." />
-                ) : (
-                    <EmptyState title="No score yet" message={message} />
-                )}
                 <RowCard>
                     <ListRow icon="format-list-numbered" title="Lineup" onPress={() => router.push(`/game/${event.id}/lineup`)} />
                     {canStream && (
@@ -51,6 +46,11 @@ export function PregameView({ event }: { event: Schemas['TeamEvent'] }): ReactNo
                     {canStream && <ListRow icon="link-variant" title="Share watch link" onPress={shareWatchLink} />}
                     <ListRow icon="calendar-outline" title="Event details" onPress={() => router.push(`/event/${event.id}`)} />
                 </RowCard>
+                {isCancelled ? (
+                    <EmptyState icon="calendar-remove" title="Cancelled" message="This game is off." />
+                ) : (
+                    <EmptyState title="No score yet" message={message} />
+                )}
             </ScrollContent>
         </Screen>
     );

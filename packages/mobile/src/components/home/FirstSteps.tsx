@@ -8,7 +8,7 @@ import { SectionHeader } from '../common/SectionHeader';
 
 interface FirstStepsProps {
     playerCount: number;
-    hasEvents: boolean;
+    hasGames: boolean;
     hasMembers: boolean;
 }
 
@@ -20,10 +20,10 @@ interface Step {
     isDone: boolean;
 }
 
-const FULL_LINEUP_SIZE = 8;
+const MINIMUM_LINEUP_SIZE = 8;
 
 /** A new team's checklist. It disappears once every step is done. */
-export function FirstSteps({ playerCount, hasEvents, hasMembers }: FirstStepsProps): ReactNode {
+export function FirstSteps({ playerCount, hasGames, hasMembers }: FirstStepsProps): ReactNode {
     const { colors } = useAppTheme();
     const steps: Step[] = [
         {
@@ -31,14 +31,14 @@ export function FirstSteps({ playerCount, hasEvents, hasMembers }: FirstStepsPro
             subtitle: playerCount === 0 ? 'One by one, or from a spreadsheet' : `${playerCount} so far`,
             icon: 'account-plus-outline',
             path: '/roster',
-            isDone: playerCount >= FULL_LINEUP_SIZE,
+            isDone: playerCount >= MINIMUM_LINEUP_SIZE,
         },
         {
             title: 'Put a game on the schedule',
             subtitle: 'Or import the league’s calendar',
             icon: 'calendar-plus',
             path: '/schedule',
-            isDone: hasEvents,
+            isDone: hasGames,
         },
         {
             title: 'Invite the parents',

@@ -1,4 +1,5 @@
 import type { Schemas } from '@homestand/shared/api/types';
+import { isGameType } from '@homestand/shared/format/eventTitle';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useNow } from '../../hooks/useNow';
@@ -24,14 +25,14 @@ import { UnsentPlaysNotice } from '../sync/UnsentPlaysNotice';
 import { FirstSteps } from './FirstSteps';
 import { RecordBadge } from './RecordBadge';
 
-function StaffFirstSteps({ hasEvents }: { hasEvents: boolean }): ReactNode {
+function StaffFirstSteps({ hasGames }: { hasGames: boolean }): ReactNode {
     const players = usePlayers().data;
     const members = useMembers().data;
     if (!players || !members) return null;
     return (
         <FirstSteps
             playerCount={players.filter(({ archived }) => !archived).length}
-            hasEvents={hasEvents}
+            hasGames={hasGames}
             hasMembers={members.length > 1}
         />
     );
@@ -66,7 +67,9 @@ function HomeContent({ events }: { events: Schemas['TeamEvent'][] }): ReactNode 
             {live.map((liveGame) => (
                 <LiveBanner key={liveGame.id} {...liveGame} />
             ))}
-            {isStaff && !lastGame && live.length === 0 && <StaffFirstSteps hasEvents={events.length > 0} />}
+            {isStaff && !lastGame && live.length === 0 && (
+                <StaffFirstSteps hasGames={events.some(({ type }) => isGameType(type))} />
+            )}
             <LinkPlayerNotice />
             <SectionHeader title="Next up" />
             {nextEvent ? <NextEventCard event={nextEvent} /> : <EmptySchedule />}

@@ -49,7 +49,7 @@ export function ConflictSheet({ draft, part, getName, onClose }: ConflictSheetPr
     }
 
     return (
-        <Sheet title={part === 'batting' ? 'Which batting order?' : `Which inning ${part + 1}?`} onClose={onClose}>
+        <Sheet title={part === 'batting' ? 'Which batting order?' : `Which defense for inning ${part + 1}?`} onClose={onClose}>
             <Text isMuted>You both changed this part. Everything else is already combined.</Text>
             <View style={styles.versions}>
                 {versions.map(({ title, buttonLabel, lineup, lines }) => (

@@ -5,11 +5,12 @@ import { useField } from 'formik';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToast } from '../../hooks/useToast';
-import { useTeam } from '../../state/teams/TeamContext';
+import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { useTeamMutation } from '../../state/teams/teamQuery';
 import { RowCard } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { navigateBack } from '../common/ScreenHeader';
+import { StaffOnlyScreen } from '../common/StaffOnlyScreen';
 import { Form } from '../forms/Form';
 import { FormScreen } from '../forms/FormScreen';
 import { FormSwitchField } from '../forms/FormSwitchField';
@@ -36,6 +37,7 @@ export function AnnouncementScreen(): ReactNode {
     const { mutateAsync: sendAnnouncement } = useTeamMutation((api, teamId, body: Schemas['AnnouncementInput']) =>
         api.POST('/teams/{teamId}/announcements', { params: { path: { teamId } }, body })
     );
+    if (!useIsStaff()) return <StaffOnlyScreen title="Message team" />;
     return (
         <Form
             initialValues={{ message: '', isUrgent: true }}

@@ -65,7 +65,7 @@ export function AgeBandFields(): ReactNode {
     return (
         <View style={styles.table}>
             <Text variant="caption" isMuted>
-                The most pitches in a day, and the most for each length of rest. Any more needs one more day.
+                Enter the daily limit, then the most pitches allowed for each length of rest. Above the last number, add a day.
             </Text>
             <View style={styles.row}>
                 {COLUMN_TITLES.map((title, index) => (

@@ -13,7 +13,9 @@ import { formatAgeBand } from './pitchRulesValues';
 type PitchRules = Schemas['PitchRules'];
 
 function describeRest(restThresholds: readonly number[]): string {
-    return restThresholds.map((threshold, index) => `${formatCount(index + 1, 'day')} from ${threshold + 1}`).join(', ');
+    return restThresholds
+        .map((threshold, index) => `${threshold + 1}+ pitches: ${formatCount(index + 1, 'day')} of rest`)
+        .join('\n');
 }
 
 function listRuleSentences({ inningLimits, ...rules }: PitchRules): string[] {
@@ -45,7 +47,7 @@ export function PitchRulesSummary({ rules }: { rules: PitchRules }): ReactNode {
                         <ListRow
                             key={maximumAge}
                             title={`Ages ${formatAgeBand(rules.ageBands, index).toLowerCase()}: ${dailyPitchLimit ?? 'unlimited'} pitches a day`}
-                            subtitle={`Rest: ${describeRest(restThresholds) || 'none'}`}
+                            subtitle={describeRest(restThresholds) || 'No rest required'}
                         />
                     ))}
                 </RowCard>

@@ -3,8 +3,9 @@ import { POSITION_NAMES, ROSTER_POSITIONS } from '@homestand/shared/roster/posit
 import { playerInputSchema } from '@homestand/shared/schemas/player';
 import type { ReactNode } from 'react';
 import { useSavePlayer } from '../../state/roster/usePlayers';
-import { useTeam } from '../../state/teams/TeamContext';
+import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { navigateBack } from '../common/ScreenHeader';
+import { StaffOnlyScreen } from '../common/StaffOnlyScreen';
 import { FieldRow } from '../forms/FieldFrame';
 import { Form } from '../forms/Form';
 import { FormChoiceField } from '../forms/FormChoiceField';
@@ -26,6 +27,8 @@ const NEW_PLAYER = { firstName: '', lastInitial: '', primaryPos: null, secondary
 export function PlayerForm({ player }: { player?: Schemas['Player'] }): ReactNode {
     const team = useTeam();
     const savePlayer = useSavePlayer(player?.id);
+    const title = player ? 'Edit player' : 'New player';
+    if (!useIsStaff()) return <StaffOnlyScreen title={title} />;
     return (
         <Form
             initialValues={{
@@ -44,7 +47,7 @@ export function PlayerForm({ player }: { player?: Schemas['Player'] }): ReactNod
             errorFields={{ DUPLICATE_JERSEY: 'jersey' }}
             onSubmit={(input) => savePlayer.mutateAsync(input).then(navigateBack)}
         >
-            <FormScreen title={player ? 'Edit player' : 'New player'} subtitle={team.name} submitLabel="Save player">
+            <FormScreen title={title} subtitle={team.name} submitLabel="Save player">
                 <FieldRow>
                     <FormTextField
                         name="firstName"

@@ -4,9 +4,9 @@ import { useEvent } from '../../state/schedule/useEvents';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
+import { StaffOnlyScreen } from '../common/StaffOnlyScreen';
 import { EventForm } from './EventForm';
 import { createEditEventValues } from './eventFormValues';
-import { StaffOnlyScreen } from './StaffOnlyScreen';
 
 export function EditEventScreen(): ReactNode {
     const { id } = useLocalSearchParams<{ id: string }>();

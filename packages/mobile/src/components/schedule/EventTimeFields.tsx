@@ -3,7 +3,14 @@ import { formatCount } from '@homestand/shared/format/count';
 import { formatDate, formatDateTime } from '@homestand/shared/format/dateTime';
 import { formatEventTitle } from '@homestand/shared/format/eventTitle';
 import { formatArrival } from '@homestand/shared/schedule/eventText';
-import { hasOverlap, listOccurrences, type TimeRange } from '@homestand/shared/schedule/recurrence';
+import {
+    countCalendarDays,
+    getLocalDate,
+    hasOverlap,
+    listOccurrences,
+    shiftByDays,
+    type TimeRange,
+} from '@homestand/shared/schedule/recurrence';
 import { useFormikContext } from 'formik';
 import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
@@ -26,11 +33,22 @@ function listPlannedRanges(values: EventFormValues, timeZone: string, event?: Sc
     return isValid ? listOccurrences({ start, end }, repeatUntil, timeZone) : [];
 }
 
-function OverlapNotice({ ranges, eventId }: { ranges: TimeRange[]; eventId?: string }): ReactNode {
+/** The later events of the series that an edit of `event` with the scope `following` also changes. */
+function listFollowingEvents(events: Schemas['TeamEvent'][], event: Schemas['TeamEvent']): Schemas['TeamEvent'][] {
+    return events.filter(({ seriesId, start }) => seriesId === event.seriesId && Date.parse(start) > Date.parse(event.start));
+}
+
+function OverlapNotice({ ranges, event }: { ranges: TimeRange[]; event?: Schemas['TeamEvent'] }): ReactNode {
     const { timeZone } = useTeam();
-    const events = useEvents(useFormikContext<EventFormValues>().values.seasonId).data ?? [];
+    const { seasonId, scope } = useFormikContext<EventFormValues>().values;
+    const events = (useEvents(seasonId).data ?? []).filter(({ status }) => status !== 'cancelled');
+    const editedEvents = event ? [event, ...(scope === 'following' ? listFollowingEvents(events, event) : [])] : [];
+    const dayOffsets = event
+        ? editedEvents.map(({ start }) => countCalendarDays(getLocalDate(event.start, timeZone), getLocalDate(start, timeZone)))
+        : [0];
+    const savedRanges = ranges.flatMap((range) => dayOffsets.map((dayOffset) => shiftByDays(range, dayOffset, timeZone)));
     const [first, ...others] = events.filter(
-        (other) => other.id !== eventId && other.status !== 'cancelled' && ranges.some((range) => hasOverlap(range, other))
+        (other) => !editedEvents.some(({ id }) => id === other.id) && savedRanges.some((range) => hasOverlap(range, other))
     );
     if (!first) return null;
     const suffix = others.length > 0 ? `, and ${formatCount(others.length, 'more event')}` : '';
@@ -101,7 +119,7 @@ export function EventTimeFields({ event }: { event?: Schemas['TeamEvent'] }): Re
             {teamTime.offset !== DateTime.now().offset && (
                 <Notice tone="neutral" message="Times are in the team’s time zone, not your phone’s." />
             )}
-            <OverlapNotice ranges={ranges} eventId={event?.id} />
+            <OverlapNotice ranges={ranges} event={event} />
             <FormChoiceField name="arrivalMinutes" label="Arrive early" options={ARRIVAL_OPTIONS} hint={arrival ?? undefined} />
             {!event && <RepeatFields ranges={ranges} />}
         </>

@@ -2,9 +2,9 @@ import { EVENT_TYPES } from '@homestand/shared/format/eventTitle';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
+import { StaffOnlyScreen } from '../common/StaffOnlyScreen';
 import { EventForm } from './EventForm';
 import { createNewEventValues } from './eventFormValues';
-import { StaffOnlyScreen } from './StaffOnlyScreen';
 
 export function NewEventScreen(): ReactNode {
     const { type } = useLocalSearchParams<{ type?: string }>();

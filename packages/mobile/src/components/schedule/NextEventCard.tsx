@@ -22,6 +22,7 @@ export function NextEventCard({ event }: { event: Schemas['TeamEvent'] }): React
     const { colors } = useAppTheme();
     const openDirections = useOpenDirections();
     const isWithinWeek = Date.parse(event.start) - useNow() < WEEK_MS;
+    const timeText = [formatTimeRange(event, timeZone), formatArrival(event, timeZone)].filter(Boolean).join(' · ');
     const { location } = event;
     return (
         <Card style={styles.card}>
@@ -32,9 +33,7 @@ export function NextEventCard({ event }: { event: Schemas['TeamEvent'] }): React
                             <DateBadge instant={event.start} timeZone={timeZone} caption={isWithinWeek ? 'weekday' : 'month'} />
                         }
                         title={formatEventTitle(event)}
-                        subtitle={[formatTimeRange(event, timeZone), location?.name, formatArrival(event, timeZone)]
-                            .filter(Boolean)
-                            .join(' · ')}
+                        subtitle={[timeText, location?.name].filter(Boolean).join('\n')}
                         trailing={location ? null : undefined}
                         onPress={() => router.push(`/event/${event.id}`)}
                     />

@@ -5,16 +5,18 @@ import { useTeam } from '../../state/teams/TeamContext';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
+import { StaffOnlyScreen } from '../common/StaffOnlyScreen';
 import { Text } from '../common/Text';
 import { Form } from '../forms/Form';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitButton } from '../forms/SubmitButton';
 
 export function DeleteTeamScreen(): ReactNode {
-    const { name } = useTeam();
+    const { name, role } = useTeam();
     const { mutateAsync: deleteTeam } = useDeleteTeam();
     const isTeamName = (text: string): boolean => text.trim().toLowerCase() === name.toLowerCase();
     const schema = z.object({ typedName: z.string().refine(isTeamName, `Type ${name} to confirm.`) });
+    if (role !== 'coach') return <StaffOnlyScreen title="Delete team" />;
     return (
         <Form initialValues={{ typedName: '' }} schema={schema} onSubmit={() => deleteTeam()}>
             <Screen

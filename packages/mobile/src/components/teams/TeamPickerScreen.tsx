@@ -8,22 +8,28 @@ import { RowCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { JerseyBadge } from '../common/JerseyBadge';
 import { ListRow } from '../common/ListRow';
+import { Pill } from '../common/Pill';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { HeaderButton } from '../common/ScreenHeader';
 import { ScrollContent } from '../common/ScrollContent';
 
-function TeamActions(): ReactNode {
+function TeamActions({ hasTeams = false }: { hasTeams?: boolean }): ReactNode {
     return (
         <>
-            <Button label="Create team" variant="accent" icon="plus" onPress={() => router.push('/teams/new')} />
+            <Button
+                label="Create team"
+                variant={hasTeams ? 'outline' : 'accent'}
+                icon="plus"
+                onPress={() => router.push('/teams/new')}
+            />
             <Button label="Join with code" variant="outline" onPress={() => router.push('/teams/join')} />
         </>
     );
 }
 
 export function TeamPickerScreen(): ReactNode {
-    const { user } = useSession();
+    const { user, teamId } = useSession();
     const openTeam = useOpenTeam();
     return (
         <Screen
@@ -51,11 +57,16 @@ export function TeamPickerScreen(): ReactNode {
                                             leading={<JerseyBadge jersey={team.ageGroup} />}
                                             title={team.name}
                                             subtitle={`${team.seasonName} · ${ROLE_NAMES[team.role]}`}
+                                            trailing={
+                                                teams.length > 1 && team.id === teamId ? (
+                                                    <Pill tone="success" icon="check" label="Current" />
+                                                ) : undefined
+                                            }
                                             onPress={() => openTeam(team)}
                                         />
                                     ))}
                                 </RowCard>
-                                <TeamActions />
+                                <TeamActions hasTeams />
                             </>
                         )}
                     </ScrollContent>

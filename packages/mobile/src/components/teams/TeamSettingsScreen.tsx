@@ -3,11 +3,12 @@ import { teamSettingsSchema } from '@homestand/shared/schemas/team';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToast } from '../../hooks/useToast';
-import { useTeam } from '../../state/teams/TeamContext';
+import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { useTeamMutation } from '../../state/teams/teamQuery';
 import { Button } from '../common/Button';
 import type { Option } from '../common/Chip';
 import { navigateBack } from '../common/ScreenHeader';
+import { StaffOnlyScreen } from '../common/StaffOnlyScreen';
 import { Form } from '../forms/Form';
 import { FormChoiceField } from '../forms/FormChoiceField';
 import { FormScreen } from '../forms/FormScreen';
@@ -38,6 +39,7 @@ export function TeamSettingsScreen(): ReactNode {
     const { mutateAsync: saveSettings } = useTeamMutation((api, teamId, body: Schemas['TeamSettings']) =>
         api.PUT('/teams/{teamId}', { params: { path: { teamId } }, body })
     );
+    if (!useIsStaff()) return <StaffOnlyScreen title="Team settings" />;
     return (
         <Form
             initialValues={{ name, ageGroup, timeZone }}

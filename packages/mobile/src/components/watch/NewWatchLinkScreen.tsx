@@ -6,10 +6,11 @@ import { useFormikContext } from 'formik';
 import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { useGameSchedule } from '../../state/game/useGameSchedule';
-import { useTeam } from '../../state/teams/TeamContext';
+import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { useCreateWatchLink } from '../../state/watch/useWatchLinks';
 import { Notice } from '../common/Notice';
 import { navigateBack } from '../common/ScreenHeader';
+import { StaffOnlyScreen } from '../common/StaffOnlyScreen';
 import { Form } from '../forms/Form';
 import { FormChoiceField } from '../forms/FormChoiceField';
 import { FormDateTimeField } from '../forms/FormDateTimeField';
@@ -64,6 +65,7 @@ export function NewWatchLinkScreen(): ReactNode {
         return { gameId, expiresAt: gameId ? null : DateTime.fromISO(lastDay, { zone: timeZone }).endOf('day').toISO() };
     }
 
+    if (!useIsStaff()) return <StaffOnlyScreen title="New watch link" />;
     return (
         <Form
             initialValues={initialValues}

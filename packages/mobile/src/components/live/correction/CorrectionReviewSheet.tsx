@@ -9,7 +9,7 @@ import {
 } from '@homestand/shared/scoring/corrections';
 import { describePlay } from '@homestand/shared/scoring/describePlay';
 import type { GameLog } from '@homestand/shared/scoring/gameLog';
-import type { GameState } from '@homestand/shared/scoring/gameState';
+import type { GameState, PlayRecord } from '@homestand/shared/scoring/gameState';
 import { formatHalfInning, formatScoreLine } from '@homestand/shared/scoring/labels';
 import { MAX_CORRECTION_CHANGE_COUNT } from '@homestand/shared/scoring/playTypes';
 import { REFUSAL_MESSAGES } from '@homestand/shared/scoring/refusals';
@@ -21,6 +21,7 @@ import { ListRow } from '../../common/ListRow';
 import { Notice } from '../../common/Notice';
 import { Sheet } from '../../common/Sheet';
 import { Text } from '../../common/Text';
+import { countShiftedAtBats } from './countShiftedAtBats';
 
 interface CorrectionReviewSheetProps {
     log: GameLog;
@@ -76,7 +77,13 @@ function ConflictChoices({
     );
 }
 
-function CorrectionOutcome({ log, state, onSave }: CorrectionReviewSheetProps & { state: GameState }): ReactNode {
+function CorrectionOutcome({
+    log,
+    state,
+    plays,
+    onSave,
+}: CorrectionReviewSheetProps & { state: GameState; plays: PlayRecord[] }): ReactNode {
+    const shiftedCount = countShiftedAtBats(log, plays);
     return (
         <>
             <ListRow title={formatScoreLine(state)} subtitle={`It was ${formatScoreLine(log.state)}`} />
@@ -85,6 +92,11 @@ function CorrectionOutcome({ log, state, onSave }: CorrectionReviewSheetProps & 
                     message={
                         state.status === 'final' ? 'This change ends the game.' : 'With this change, the game is no longer over.'
                     }
+                />
+            )}
+            {shiftedCount > 0 && (
+                <Notice
+                    message={`This moves the batting order: ${formatCount(shiftedCount, 'later at-bat')} will go to a different batter.`}
                 />
             )}
             <Button variant="accent" label="Save all changes" onPress={onSave} />
@@ -100,7 +112,7 @@ export function CorrectionReviewSheet(props: CorrectionReviewSheetProps): ReactN
     function renderStep(): ReactNode {
         if (changes.length > MAX_CORRECTION_CHANGE_COUNT)
             return <Notice tone="danger" message="Too many plays would change. Fix the score from the game menu instead." />;
-        if (preview.ok) return <CorrectionOutcome {...props} state={preview.state} />;
+        if (preview.ok) return <CorrectionOutcome {...props} state={preview.state} plays={preview.plays} />;
         if (preview.conflict) return <ConflictChoices {...props} conflict={preview.conflict} />;
         return <Notice tone="danger" message={REFUSAL_MESSAGES[preview.code]} />;
     }

@@ -16,6 +16,7 @@ import { Screen } from '../../common/Screen';
 import { ScrollContent } from '../../common/ScrollContent';
 import { Text } from '../../common/Text';
 import { CorrectionReviewSheet } from './CorrectionReviewSheet';
+import { countShiftedAtBats } from './countShiftedAtBats';
 import { ErrorFields, FielderFields } from './FielderFields';
 import { HitLocationField } from './HitLocationField';
 import { PlayActions } from './PlayActions';
@@ -57,8 +58,12 @@ export function PlayEditor({ gameId, log, play, stateBefore, onSave }: PlayEdito
 
     function submitChanges(changes: CorrectionChange[]): void {
         const preview = previewCorrection(log, changes);
-        if (preview.ok && preview.state.status === log.state.status) onSave(changes);
-        else setReviewedChanges(changes);
+        // The confirmation of a deletion has already warned that later batters shift.
+        const isDeletion = changes.every(({ type }) => type === 'delete');
+        const needsReview =
+            !preview.ok || preview.state.status !== log.state.status || (!isDeletion && countShiftedAtBats(log, preview.plays) > 0);
+        if (needsReview) setReviewedChanges(changes);
+        else onSave(changes);
     }
 
     const footer = (
