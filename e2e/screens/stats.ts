@@ -48,6 +48,13 @@ export const screens = [
     { name: 'seasons', open: openAsCoach('/seasons') },
     { name: 'new-season', open: openAsCoach('/seasons/new') },
     {
+        name: 'edit-season',
+        async open(page) {
+            const coach = await getDemoAccount('coach');
+            await openApp(page, coach, `/seasons/${coach.team.seasonId}`);
+        },
+    },
+    {
         name: 'import-refused',
         expectsFailedRequests: true,
         async open(page) {

@@ -4,7 +4,8 @@ import { getText, openApp, openTab } from '../support/app';
 import { createScoredGame } from '../support/games';
 import { DESKTOP_VIEWPORT, PHONE_VIEWPORTS } from '../support/viewports';
 import { getScoreboard } from '../support/scoring';
-import { controlSockets, createGameLink } from '../support/watchLinks';
+import { createNetworkSwitch } from '../support/sync';
+import { createGameLink } from '../support/watchLinks';
 
 const viewports = [...PHONE_VIEWPORTS, DESKTOP_VIEWPORT];
 
@@ -41,9 +42,9 @@ export const screens = [
     {
         name: 'page-reconnecting',
         async open(page) {
-            const setOnline = await controlSockets(page);
+            const network = await createNetworkSwitch(page);
             await openDemoLink(page);
-            await setOnline(false);
+            await network.blockSockets();
             await getText(page, 'Reconnecting').waitFor();
         },
     },

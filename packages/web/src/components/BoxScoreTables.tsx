@@ -44,7 +44,9 @@ function StatTable<Line>({ label, heading, columns, lines, getName }: StatTableP
                         <tr key={index}>
                             <th scope="row">{getName(line)}</th>
                             {columns.map((column) => (
-                                <td key={column.label}>{column.formatValue(line)}</td>
+                                <td key={column.label} data-column={column.label}>
+                                    {column.formatValue(line)}
+                                </td>
                             ))}
                         </tr>
                     ))}
@@ -111,6 +113,7 @@ const TableCard = styled.div({
     table: { width: '100%', borderCollapse: 'collapse', fontSize: '0.875rem', fontVariantNumeric: 'tabular-nums' },
     'th, td': { padding: `${spacing.sm}px 0 ${spacing.sm}px ${spacing.sm}px`, textAlign: 'right' },
     'th:first-of-type': { ...truncatedText, maxWidth: 104, paddingLeft: 0, fontWeight: 600, textAlign: 'left' },
+    'td[data-column="R"]': { fontWeight: 600 },
     'thead th': { ...overlineText, letterSpacing: 0 },
     'tbody tr': { borderTop: `1px solid ${darkColors.border}` },
 });

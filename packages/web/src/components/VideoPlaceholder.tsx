@@ -27,7 +27,13 @@ function renderStatus({ game, gameStatus, ...connection }: VideoPlaceholderProps
     if (game.isCancelled)
         return <StatusPanel iconPath={mdiCalendarRemove} title="Game cancelled" message="Check with the team for a new date." />;
     if (gameStatus === 'final')
-        return <StatusPanel iconPath={mdiFlagCheckered} title="That’s the game" message="Thanks for cheering them on." />;
+        return (
+            <StatusPanel
+                iconPath={mdiFlagCheckered}
+                title="Stream offline"
+                message="That’s the game. Thanks for cheering them on."
+            />
+        );
 
     // Relatives often watch from another time zone, so the start is shown in theirs.
     const start = formatInstant(game.start, Intl.DateTimeFormat().resolvedOptions().timeZone, START_FORMAT);

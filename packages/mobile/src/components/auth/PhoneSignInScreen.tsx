@@ -9,6 +9,7 @@ import { Text } from '../common/Text';
 import { Form } from '../forms/Form';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitButton } from '../forms/SubmitButton';
+import { formatContact } from '../members/formatContact';
 import { AuthScreen } from './AuthScreen';
 import { CODE_ERROR_FIELDS, CODE_ERROR_MESSAGES, CodeField, ResendCodeButton } from './VerificationCode';
 
@@ -28,7 +29,9 @@ function PhoneCodeStep({ phone, onChangeNumber }: { phone: string; onChangeNumbe
 
     return (
         <AuthScreen title={isNewAccount ? 'Welcome to Homestand' : 'Check your texts'}>
-            <Text isMuted>{isNewAccount ? 'Add the name your team will see.' : `We sent a code to ${phone}.`}</Text>
+            <Text isMuted>
+                {isNewAccount ? 'Add the name your team will see.' : `We sent a code to ${formatContact({ email: null, phone })}.`}
+            </Text>
             <Form
                 initialValues={{ code: '', displayName: '' }}
                 schema={phoneSignInSchema}

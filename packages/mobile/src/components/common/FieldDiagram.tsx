@@ -5,6 +5,9 @@ import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 /** The diagram's coordinate space. Scale a point by `width / FIELD_SIZE.width` to place a view over it. */
 export const FIELD_SIZE = { width: 340, height: 280 };
 
+/** From home plate to the center-field fence, in the diagram's coordinates. */
+export const FENCE_DISTANCE = 240;
+
 /** Home, first, second and third. */
 export const BASE_POINTS = [
     { x: 170, y: 256 },

@@ -31,6 +31,11 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, hasBackButton, titleAction, headerRight }: ScreenHeaderProps): ReactNode {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
+    const padding = {
+        paddingTop: insets.top + spacing.md,
+        paddingLeft: insets.left + spacing.lg,
+        paddingRight: insets.right + spacing.sm,
+    };
     const titles = (
         <>
             <View style={styles.titleRow}>
@@ -54,7 +59,7 @@ export function ScreenHeader({ title, subtitle, hasBackButton, titleAction, head
         </>
     );
     return (
-        <View style={[styles.header, { backgroundColor: colors.header, paddingTop: insets.top + spacing.md }]}>
+        <View style={[styles.header, padding, { backgroundColor: colors.header }]}>
             {hasBackButton && (
                 <IconButton icon="arrow-left" label="Back" color={palette.white} style={styles.back} onPress={navigateBack} />
             )}
@@ -74,8 +79,6 @@ const styles = StyleSheet.create({
     header: {
         flexDirection: 'row',
         alignItems: 'center',
-        paddingLeft: spacing.lg,
-        paddingRight: spacing.sm,
         paddingBottom: spacing.md,
     },
     back: { marginLeft: -spacing.md },

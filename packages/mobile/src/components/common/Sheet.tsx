@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { palette, radius, spacing } from '@homestand/shared/theme/tokens';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAXIMUM_CONTENT_WIDTH, useAppTheme } from '../../styles/theme';
@@ -22,6 +22,9 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
+
+    // The keyboard of the form underneath would cover the sheet.
+    useLayoutEffect(() => Keyboard.dismiss(), []);
 
     useEffect(() => {
         if (Platform.OS !== 'android') return;

@@ -1,4 +1,4 @@
-import { EVENT_TYPE_NAMES, EVENT_TYPES, isGameType } from '@homestand/shared/format/eventTitle';
+import { isGameType } from '@homestand/shared/format/eventTitle';
 import { importedEventSchema } from '@homestand/shared/schemas/import';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
@@ -13,9 +13,9 @@ import { FormDateTimeField } from '../forms/FormDateTimeField';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitButton } from '../forms/SubmitButton';
 import { moveStart } from '../schedule/eventFormValues';
+import { EVENT_TYPE_OPTIONS } from '../schedule/eventTypeOptions';
 import type { DraftFormProps } from './ImportReview';
 
-const TYPE_OPTIONS = EVENT_TYPES.map((value) => ({ value, label: EVENT_TYPE_NAMES[value] }));
 const SIDE_OPTIONS = [
     { value: 'home', label: 'Home' },
     { value: 'away', label: 'Away' },
@@ -53,7 +53,7 @@ function EventFields(): ReactNode {
     const { values, initialValues, errors } = useFormikContext<EventValues & { location: string }>();
     return (
         <>
-            <FormChoiceField name="type" label="Type" options={TYPE_OPTIONS} />
+            <FormChoiceField name="type" label="Type" options={EVENT_TYPE_OPTIONS} />
             {isGameType(values.type) && (
                 <FieldRow>
                     <FormTextField isInSheet name="opponent" label="Opponent" flex={1} autoCapitalize="words" />
@@ -80,7 +80,7 @@ export function EventDraftForm({ values, onSave }: DraftFormProps<EventValues>):
             onSubmit={async (input) => onSave(mergeEventInput(values, input, timeZone))}
         >
             <EventFields />
-            <SubmitButton label="Save" variant="primary" />
+            <SubmitButton label="Save" />
         </Form>
     );
 }

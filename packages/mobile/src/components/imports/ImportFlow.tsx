@@ -15,6 +15,7 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
+import { StaffOnlyScreen } from '../common/StaffOnlyScreen';
 import { IMPORT_ERROR_MESSAGES } from './importMessages';
 
 export interface ImportFlowText {
@@ -61,13 +62,7 @@ export function ImportFlow<Preview>({ text, preview, renderReview }: ImportFlowP
         const controls = { title, fileName: document.name, chooseFile, selectTeamName };
         return <Fragment key={preview.submittedAt}>{renderReview(preview.data, controls)}</Fragment>;
     }
-    if (!isStaff) {
-        return (
-            <Screen title={title} subtitle={team.name} hasBackButton>
-                <EmptyState icon="lock-outline" title="Coaches only" message="Send the file to a coach, who can import it." />
-            </Screen>
-        );
-    }
+    if (!isStaff) return <StaffOnlyScreen title={title} />;
 
     const { error } = preview;
     const errorMessage = hasErrorCode(error, 'IMPORT_NO_HEADER')

@@ -1,4 +1,3 @@
-import { POSITION_NAMES, ROSTER_POSITIONS } from '@homestand/shared/roster/positions';
 import { playerInputSchema } from '@homestand/shared/schemas/player';
 import type { ReactNode } from 'react';
 import { convertPlayerValues, type PlayerValues } from '../../state/imports/rosterDrafts';
@@ -7,9 +6,8 @@ import { Form } from '../forms/Form';
 import { FormChoiceField } from '../forms/FormChoiceField';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitButton } from '../forms/SubmitButton';
+import { POSITION_OPTIONS } from '../roster/positionOptions';
 import type { DraftFormProps } from './ImportReview';
-
-const POSITION_OPTIONS = ROSTER_POSITIONS.map((value) => ({ value, label: value, accessibilityLabel: POSITION_NAMES[value] }));
 
 export function PlayerDraftForm({ values, onSave }: DraftFormProps<PlayerValues>): ReactNode {
     return (
@@ -40,7 +38,7 @@ export function PlayerDraftForm({ values, onSave }: DraftFormProps<PlayerValues>
             </FieldRow>
             <FormChoiceField name="primaryPos" label="Main position" options={POSITION_OPTIONS} />
             {values.notes !== '' && <FormTextField isInSheet name="notes" label="Notes" multiline />}
-            <SubmitButton label="Save" variant="primary" />
+            <SubmitButton label="Save" />
         </Form>
     );
 }

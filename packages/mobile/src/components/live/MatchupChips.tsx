@@ -55,7 +55,11 @@ function MatchupChip({ caption, figure, name, accessibilityLabel, status, onPres
                 </Text>
                 <Icon name="chevron-down" size={16} />
             </View>
-            <View style={[styles.usage, { width: `${usedPercent}%`, backgroundColor: limitColor ?? palette.amber }]} />
+            {status && (
+                <View style={[styles.track, { backgroundColor: colors.border }]}>
+                    <View style={[styles.fill, { width: `${usedPercent}%`, backgroundColor: limitColor ?? palette.amber }]} />
+                </View>
+            )}
         </Touchable>
     );
 }
@@ -90,9 +94,24 @@ export function MatchupChips({ state, summary, pitchCountStatus, onPressBatter, 
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.sm },
-    chip: { flex: 1, minHeight: 54, justifyContent: 'center', overflow: 'hidden', borderWidth: 1, borderRadius: radius.button },
+    chip: {
+        flex: 1,
+        minHeight: 54,
+        justifyContent: 'center',
+        paddingBottom: spacing.xs,
+        borderWidth: 1,
+        borderRadius: radius.button,
+    },
     line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.md },
     fill: { flex: 1 },
     figure: { fontFamily: fonts.display, fontSize: 18, lineHeight: 21 },
-    usage: { position: 'absolute', left: 0, bottom: 0, height: 4 },
+    track: {
+        position: 'absolute',
+        left: spacing.md,
+        right: spacing.md,
+        bottom: 3,
+        height: 3,
+        overflow: 'hidden',
+        borderRadius: radius.round,
+    },
 });

@@ -89,7 +89,7 @@ function AlbumTiles({
                         title="Share the first photo"
                         message="Photos and videos you add here go to the team’s coaches and families."
                     >
-                        <Button label="Upload" icon="camera-plus" variant="accent" onPress={() => openUploadForm()} />
+                        <Button label="Upload" icon="camera-plus" onPress={() => openUploadForm()} />
                         <Button label="Create an album" variant="outline" onPress={onNewAlbum} />
                     </EmptyState>
                 }

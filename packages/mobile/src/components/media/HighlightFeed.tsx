@@ -100,7 +100,7 @@ function EmptyHighlights(): ReactNode {
                 title="No highlights yet"
                 message="Upload a video of a big moment. Clips from streamed games land here too."
             >
-                <Button label="Upload a video" icon="video-plus" variant="accent" onPress={openHighlightUpload} />
+                <Button label="Upload a video" icon="video-plus" onPress={openHighlightUpload} />
             </EmptyState>
         </ScrollContent>
     );

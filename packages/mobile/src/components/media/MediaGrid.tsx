@@ -44,7 +44,7 @@ export function MediaGrid({ filter }: { filter: MediaFilter }): ReactNode {
                                 title="Nothing here yet"
                                 message="Add the first photo or video."
                             >
-                                <Button {...uploadProps} variant="accent" />
+                                <Button {...uploadProps} />
                             </EmptyState>
                         }
                     />

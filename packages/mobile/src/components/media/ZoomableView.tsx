@@ -32,10 +32,10 @@ export function ZoomableView({ size: { width, height }, isZoomed, onZoomChange, 
         'worklet';
         const maxX = (width * (nextScale - 1)) / 2;
         const maxY = (height * (nextScale - 1)) / 2;
-        const toValue = (value: number): number => (isAnimated ? withTiming(value) : value);
-        scale.set(toValue(nextScale));
-        offsetX.set(toValue(clamp(x, -maxX, maxX)));
-        offsetY.set(toValue(clamp(y, -maxY, maxY)));
+        const getTargetValue = (value: number): number => (isAnimated ? withTiming(value) : value);
+        scale.set(getTargetValue(nextScale));
+        offsetX.set(getTargetValue(clamp(x, -maxX, maxX)));
+        offsetY.set(getTargetValue(clamp(y, -maxY, maxY)));
     }
 
     /** Keeps the content under the focal point stationary. */

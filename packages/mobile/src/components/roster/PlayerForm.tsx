@@ -1,5 +1,4 @@
 import type { Schemas } from '@homestand/shared/api/types';
-import { POSITION_NAMES, ROSTER_POSITIONS } from '@homestand/shared/roster/positions';
 import { playerInputSchema } from '@homestand/shared/schemas/player';
 import type { ReactNode } from 'react';
 import { useSavePlayer } from '../../state/roster/usePlayers';
@@ -13,8 +12,8 @@ import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import { parseNumberText } from '../forms/parseNumberText';
 import { ArchivePlayerButton } from './ArchivePlayerButton';
+import { POSITION_OPTIONS } from './positionOptions';
 
-const POSITION_OPTIONS = ROSTER_POSITIONS.map((value) => ({ value, label: value, accessibilityLabel: POSITION_NAMES[value] }));
 const SECONDARY_POSITION_OPTIONS = [{ value: null, label: 'None' }, ...POSITION_OPTIONS];
 const THROWS_OPTIONS = [
     { value: 'R', label: 'Right' },

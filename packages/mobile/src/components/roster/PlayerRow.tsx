@@ -12,7 +12,7 @@ interface PlayerRowProps {
     onPress?: () => void;
 }
 
-export function formatPlayerDetails({ primaryPos, secondaryPos, bats, throws }: Schemas['Player']): string {
+function formatPlayerDetails({ primaryPos, secondaryPos, bats, throws }: Schemas['Player']): string {
     return [primaryPos, secondaryPos, `B/T ${bats}/${throws}`].filter(Boolean).join(' · ');
 }
 

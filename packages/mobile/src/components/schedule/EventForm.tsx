@@ -1,5 +1,5 @@
 import type { Schemas } from '@homestand/shared/api/types';
-import { EVENT_TYPE_NAMES, EVENT_TYPES, isGameType } from '@homestand/shared/format/eventTitle';
+import { isGameType } from '@homestand/shared/format/eventTitle';
 import { router } from 'expo-router';
 import { useFormikContext } from 'formik';
 import { useState, type ReactNode } from 'react';
@@ -16,10 +16,10 @@ import { FormTextField } from '../forms/FormTextField';
 import { CompetitionField } from './CompetitionField';
 import { convertEventValues, eventFormSchema, type EventFormValues } from './eventFormValues';
 import { EventTimeFields } from './EventTimeFields';
+import { EVENT_TYPE_OPTIONS } from './eventTypeOptions';
 import { LocationField } from './LocationField';
 import { SERIES_SCOPE_OPTIONS } from './seriesOptions';
 
-const TYPE_OPTIONS = EVENT_TYPES.map((value) => ({ value, label: EVENT_TYPE_NAMES[value] }));
 const HOME_AWAY_OPTIONS = [
     { value: 'home', label: 'Home' },
     { value: 'away', label: 'Away' },
@@ -92,7 +92,7 @@ export function EventForm(props: { initialValues: EventFormValues; event?: Schem
         >
             <FormScreen title={event ? 'Edit event' : 'New event'} subtitle={team.name} submitLabel="Save event">
                 {event?.seriesId && <FormChoiceField name="scope" label="Change" options={SERIES_SCOPE_OPTIONS} />}
-                <FormChoiceField name="type" label="Type" options={TYPE_OPTIONS} />
+                <FormChoiceField name="type" label="Type" options={EVENT_TYPE_OPTIONS} />
                 <TypeFields />
                 <EventTimeFields event={event} />
                 <LocationField />

@@ -34,7 +34,7 @@ function ForgetLocationButton({ place }: { place: Schemas['Place'] }): ReactNode
     const undoAction = { label: 'Undo', onPress: () => saveLocation.mutateAsync(place.location).catch(showError) };
 
     // The row unmounts once the list refreshes, after which `mutate` would skip its callbacks.
-    function forgetLocation(): void {
+    function deleteSavedLocation(): void {
         deleteLocation
             .mutateAsync(place.id)
             .then(() => showToast(`${place.location.name} is off your saved fields.`, undoAction), showError);
@@ -45,7 +45,7 @@ function ForgetLocationButton({ place }: { place: Schemas['Place'] }): ReactNode
             icon="trash-can-outline"
             label={`Forget ${place.location.name}`}
             disabled={deleteLocation.isPending}
-            onPress={forgetLocation}
+            onPress={deleteSavedLocation}
         />
     );
 }

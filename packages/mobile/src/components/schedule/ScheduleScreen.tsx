@@ -1,16 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useEvents } from '../../state/schedule/useEvents';
-import { useSeasons } from '../../state/seasons/useSeasons';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { Button } from '../common/Button';
-import { ChipGroup } from '../common/Chip';
 import { EmptyState } from '../common/EmptyState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { HeaderButton } from '../common/ScreenHeader';
 import { ScrollContent } from '../common/ScrollContent';
-import { Sheet } from '../common/Sheet';
+import { useSeasonPicker } from '../seasons/useSeasonPicker';
 import { Agenda } from './Agenda';
 import { CalendarFeedSheet } from './CalendarFeedSheet';
 
@@ -33,26 +31,18 @@ function EmptySchedule({ isCurrentSeason }: { isCurrentSeason: boolean }): React
 export function ScheduleScreen(): ReactNode {
     const team = useTeam();
     const isStaff = useIsStaff();
-    const seasons = useSeasons().data ?? [];
-    const [pickedSeasonId, setPickedSeasonId] = useState<string | null>(null);
-    const [openSheet, setOpenSheet] = useState<'season' | 'calendar' | null>(null);
-    const season = seasons.find(({ id }) => id === pickedSeasonId) ?? { id: team.seasonId, name: team.seasonName };
+    const { season, titleAction, seasonSheet } = useSeasonPicker();
+    const [isCalendarOpen, setIsCalendarOpen] = useState(false);
     const eventsQuery = useEvents(season.id);
-
-    function pickSeason(seasonId: string): void {
-        setPickedSeasonId(seasonId === team.seasonId ? null : seasonId);
-        setOpenSheet(null);
-    }
-
     return (
         <Screen
             title="Schedule"
             subtitle={`${team.name} · ${season.name}`}
-            titleAction={seasons.length > 1 ? { label: 'Choose season', onPress: () => setOpenSheet('season') } : undefined}
+            titleAction={titleAction}
             headerRight={
                 <>
                     {isStaff && <HeaderButton icon="file-upload-outline" label="Import schedule" onPress={openImport} />}
-                    <HeaderButton icon="calendar-sync" label="Add to your calendar" onPress={() => setOpenSheet('calendar')} />
+                    <HeaderButton icon="calendar-sync" label="Add to your calendar" onPress={() => setIsCalendarOpen(true)} />
                 </>
             }
         >
@@ -67,17 +57,8 @@ export function ScheduleScreen(): ReactNode {
                     )
                 }
             </QueryBoundary>
-            {openSheet === 'calendar' && <CalendarFeedSheet onClose={() => setOpenSheet(null)} />}
-            {openSheet === 'season' && (
-                <Sheet title="Season" onClose={() => setOpenSheet(null)}>
-                    <ChipGroup
-                        label="Season"
-                        options={seasons.map(({ id, name }) => ({ value: id, label: name }))}
-                        value={season.id}
-                        onChange={pickSeason}
-                    />
-                </Sheet>
-            )}
+            {isCalendarOpen && <CalendarFeedSheet onClose={() => setIsCalendarOpen(false)} />}
+            {seasonSheet}
         </Screen>
     );
 }

@@ -3,10 +3,12 @@ import { seasonInputSchema } from '@homestand/shared/schemas/season';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSeasons, useUpdateSeason } from '../../state/seasons/useSeasons';
+import { useIsStaff } from '../../state/teams/TeamContext';
 import { EmptyState } from '../common/EmptyState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { navigateBack } from '../common/ScreenHeader';
+import { StaffOnlyScreen } from '../common/StaffOnlyScreen';
 import { Form } from '../forms/Form';
 import { FormScreen } from '../forms/FormScreen';
 import { SeasonFields } from './SeasonFields';
@@ -30,6 +32,7 @@ export function EditSeasonScreen(): ReactNode {
     const { id } = useLocalSearchParams<{ id: string }>();
     const seasonsQuery = useSeasons();
     const season = seasonsQuery.data?.find((candidate) => candidate.id === id);
+    if (!useIsStaff()) return <StaffOnlyScreen title="Edit season" />;
     if (season) return <EditSeasonForm season={season} />;
     return (
         <Screen title="Edit season" hasBackButton>

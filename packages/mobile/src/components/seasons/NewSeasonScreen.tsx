@@ -7,12 +7,13 @@ import type { ReactNode } from 'react';
 import { useToast } from '../../hooks/useToast';
 import { usePlayers } from '../../state/roster/usePlayers';
 import { useStartSeason } from '../../state/seasons/useSeasons';
-import { useTeam } from '../../state/teams/TeamContext';
+import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { RowCard } from '../common/Card';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { navigateBack } from '../common/ScreenHeader';
 import { SectionHeader } from '../common/SectionHeader';
+import { StaffOnlyScreen } from '../common/StaffOnlyScreen';
 import { SwitchRow } from '../common/SwitchRow';
 import { Text } from '../common/Text';
 import { Form } from '../forms/Form';
@@ -96,6 +97,7 @@ function NewSeasonForm({ players }: { players: Player[] }): ReactNode {
 
 export function NewSeasonScreen(): ReactNode {
     const playersQuery = usePlayers();
+    if (!useIsStaff()) return <StaffOnlyScreen title="New season" />;
     if (playersQuery.data) return <NewSeasonForm players={playersQuery.data} />;
     return (
         <Screen title="New season" hasBackButton>

@@ -14,14 +14,14 @@ const THROWING_TEXTS = { L: 'Throws left', R: 'Throws right' };
 /** The server sends notes and birth year only to staff. */
 export function PlayerProfileCard({ player }: { player: Schemas['Player'] }): ReactNode {
     const { id, jersey, primaryPos, secondaryPos, bats, throws, birthYear, notes } = player;
-    const details = [BATTING_TEXTS[bats], THROWING_TEXTS[throws], birthYear && `Born\u00A0${birthYear}`];
+    const details = [`${BATTING_TEXTS[bats]} · ${THROWING_TEXTS[throws]}`, birthYear && `Born ${birthYear}`];
     const editButton = <IconButton icon="pencil-outline" label="Edit player" onPress={() => router.push(`/player/${id}/edit`)} />;
     return (
         <RowCard>
             <ListRow
                 leading={<JerseyBadge jersey={jersey} />}
                 title={[primaryPos, secondaryPos].flatMap((position) => (position ? POSITION_NAMES[position] : [])).join(' · ')}
-                subtitle={details.filter(Boolean).join(' · ')}
+                subtitle={details.filter(Boolean).join('\n')}
                 trailing={useIsStaff() && editButton}
             />
             {notes ? <ListRow icon="note-text-outline" title="Coaches’ notes" subtitle={notes} /> : null}

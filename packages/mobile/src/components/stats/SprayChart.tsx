@@ -5,15 +5,13 @@ import { palette, spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
-import { BASE_POINTS, FIELD_SIZE, FieldDiagram } from '../common/FieldDiagram';
+import { BASE_POINTS, FENCE_DISTANCE, FIELD_SIZE, FieldDiagram } from '../common/FieldDiagram';
 import { Text } from '../common/Text';
 import { ChartCard } from './ChartCard';
 
 const MAX_WIDTH = 400;
 const MARKER_RADIUS = 6;
 const [HOME_PLATE] = BASE_POINTS;
-/** One unit of a hit location, in the diagram's coordinates. */
-const FENCE_DISTANCE = 240;
 
 /** A hit differs in shape as well as in colour. */
 function Marker({ x, y, isForHit }: { x: number; y: number; isForHit: boolean }): ReactNode {

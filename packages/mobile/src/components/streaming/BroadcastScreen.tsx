@@ -32,7 +32,8 @@ export function BroadcastScreen(): ReactNode {
             return <EmptyState icon="video-off-outline" title="Ask a coach first" message={message} />;
         }
         if (!hasReadyServer) {
-            const message = 'This server has no live video. Family can still follow the score and every play from a watch link.';
+            const message =
+                'Live video isn’t available right now. Family can still follow the score and every play from a watch link.';
             return (
                 <EmptyState icon="video-off-outline" title="No live video" message={message}>
                     <Button variant="outline" label="Check again" onPress={() => streamQuery.refetch()} />

@@ -18,7 +18,7 @@ const openNewLink = (): void => router.push('/watch-links/new');
 function WatchLinkList(): ReactNode {
     const emptyState = (
         <EmptyState icon="link-variant" title="Bring the family along" message={EXPLANATION}>
-            <Button label="Create a link" variant="accent" icon="plus" onPress={openNewLink} />
+            <Button label="Create a link" icon="plus" onPress={openNewLink} />
         </EmptyState>
     );
     return (

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Card } from '../../common/Card';
 import { ChipGroup } from '../../common/Chip';
-import { BASE_POINTS, FIELD_SIZE, FieldDiagram } from '../../common/FieldDiagram';
+import { BASE_POINTS, FENCE_DISTANCE, FIELD_SIZE, FieldDiagram } from '../../common/FieldDiagram';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Text } from '../../common/Text';
 import type { EntryFieldsProps } from './ResultFields';
@@ -12,7 +12,7 @@ import type { EntryFieldsProps } from './ResultFields';
 const DIAGRAM_WIDTH = 280;
 const SCALE = DIAGRAM_WIDTH / FIELD_SIZE.width;
 const HOME_PLATE = { x: BASE_POINTS[0].x * SCALE, y: BASE_POINTS[0].y * SCALE };
-const FENCE_DISTANCE = 240 * SCALE;
+const SCALED_FENCE_DISTANCE = FENCE_DISTANCE * SCALE;
 const MARKER_SIZE = 16;
 
 /** The same choice for those who cannot tap the diagram. */
@@ -24,13 +24,13 @@ const ZONE_OPTIONS = [
 ];
 
 function convertToFenceUnits(offset: number): number {
-    return Math.round((offset / FENCE_DISTANCE) * 100) / 100;
+    return Math.round((offset / SCALED_FENCE_DISTANCE) * 100) / 100;
 }
 
 export function HitLocationField({ entry, onChange }: EntryFieldsProps<ResultEntry>): ReactNode {
     const { hitLocation } = entry;
 
-    function placeMarker({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
+    function setMarkerPosition({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
         // A touch that is released outside the diagram would give coordinates that the schema refuses.
         if (locationX < 0 || locationX > DIAGRAM_WIDTH || locationY < 0 || locationY > FIELD_SIZE.height * SCALE) return;
         const x = convertToFenceUnits(locationX - HOME_PLATE.x);
@@ -52,8 +52,8 @@ export function HitLocationField({ entry, onChange }: EntryFieldsProps<ResultEnt
                             style={[
                                 styles.marker,
                                 {
-                                    left: HOME_PLATE.x + hitLocation.x * FENCE_DISTANCE,
-                                    top: HOME_PLATE.y - hitLocation.y * FENCE_DISTANCE,
+                                    left: HOME_PLATE.x + hitLocation.x * SCALED_FENCE_DISTANCE,
+                                    top: HOME_PLATE.y - hitLocation.y * SCALED_FENCE_DISTANCE,
                                 },
                             ]}
                         />
@@ -63,7 +63,7 @@ export function HitLocationField({ entry, onChange }: EntryFieldsProps<ResultEnt
                         aria-label="Field"
                         style={StyleSheet.absoluteFill}
                         onStartShouldSetResponder={() => true}
-                        onResponderRelease={placeMarker}
+                        onResponderRelease={setMarkerPosition}
                     />
                 </View>
                 <ChipGroup

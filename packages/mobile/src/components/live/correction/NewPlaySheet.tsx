@@ -9,7 +9,7 @@ import { MorePlaysSheet } from '../sheets/MorePlaysSheet';
 import { RunnerSheet } from '../sheets/RunnerSheet';
 import type { SheetProps } from '../sheets/useSheetHost';
 
-const PITCHES = ['ball', 'calledStrike', 'swingingStrike', 'foul', 'hitByPitch'] as const;
+const COMMON_PITCHES = ['ball', 'calledStrike', 'swingingStrike', 'foul', 'hitByPitch'] as const;
 
 /** Offers what the live screen would have offered in `state`. */
 export function NewPlaySheet(props: SheetProps): ReactNode {
@@ -19,7 +19,7 @@ export function NewPlaySheet(props: SheetProps): ReactNode {
         {
             title: `Pitch at ${state.balls}-${state.strikes}`,
             choices: [
-                ...PITCHES.map((pitch) => createEntryChoice(props, PITCH_LABELS[pitch], createPitchEntry(state, pitch))),
+                ...COMMON_PITCHES.map((pitch) => createEntryChoice(props, PITCH_LABELS[pitch], createPitchEntry(state, pitch))),
                 canBat && { label: PITCH_LABELS.inPlay, tone: 'warning', onPress: () => openSheet(InPlaySheet, {}) },
                 canBat && { label: 'More plays', onPress: () => openSheet(MorePlaysSheet, {}) },
                 createEntryChoice(props, 'Automatic out', { kind: 'automaticOut' }),
