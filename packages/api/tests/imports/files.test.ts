@@ -8,7 +8,7 @@ const ROSTER_TEXT = 'First,Last,Jersey\r\nJosé,Álvarez,12\r\nZoë,Núñez,4\r\
 const context = setUpTestApp();
 let team;
 
-beforeAll(async () => {
+beforeEach(async () => {
     team = await createTestTeam(context);
 });
 

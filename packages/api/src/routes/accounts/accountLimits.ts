@@ -65,3 +65,8 @@ export function createJoinLimiters(dependencies: Dependencies): RequestHandler[]
 export function createMessageLimiters(dependencies: Dependencies): RequestHandler[] {
     return [createRateLimiter(dependencies, { name: 'messageAccount', limit: 20, windowMs: HOUR_MS, getKey: getUserId })];
 }
+
+/** Reading an import file occupies the event loop. */
+export function createPreviewLimiter(dependencies: Dependencies): RequestHandler {
+    return createRateLimiter(dependencies, { name: 'importPreview', limit: 30, windowMs: QUARTER_HOUR_MS, getKey: getUserId });
+}

@@ -2,8 +2,10 @@ import { MAX_IMPORT_BYTE_COUNT } from '@homestand/shared/schemas/import';
 import type { RequestHandler } from 'express';
 import multer, { MulterError } from 'multer';
 import { z } from 'zod';
+import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import { createFileTooLargeError } from '../../services/imports/importErrors';
+import { createPreviewLimiter } from '../accounts/accountLimits';
 
 // The file stays in memory, because it holds surnames and birth dates that must never be stored.
 const parseMultipartBody = multer({
@@ -23,7 +25,7 @@ const receiveFile: RequestHandler = (request, response, next) => {
 /** The part of a route declaration that gives its handler `body.file`. */
 export const FILE_UPLOAD = {
     requestContentType: 'multipart/form-data',
-    createMiddleware: (): RequestHandler[] => [receiveFile],
+    createMiddleware: (dependencies: Dependencies): RequestHandler[] => [createPreviewLimiter(dependencies), receiveFile],
     body: z.object({ file: z.custom<Buffer>(Buffer.isBuffer, 'Attach a file.').meta({ type: 'string', format: 'binary' }) }),
     emitsTeamChange: false,
 };

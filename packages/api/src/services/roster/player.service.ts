@@ -7,6 +7,8 @@ import { ApiError, createNotFoundError } from '../../errors';
 import type { MemberActor } from '../actors';
 import { removePlayerFromUpcomingLineups } from '../lineups/storedLineups';
 
+const MAXIMUM_PLAYER_COUNT = 1000;
+
 /** Lists active and archived players by jersey number. Notes and birth year reach only staff. */
 export async function listPlayers({ database }: Dependencies, { teamId, role }: MemberActor): Promise<Player[]> {
     const players = await database.selectFrom('players').selectAll().where('teamId', '=', teamId).orderBy('jersey').execute();
@@ -39,15 +41,33 @@ async function assertJerseyAvailable(transaction: Database, teamId: string, jers
     }
 }
 
+/** Call it after adding players. Jersey numbers bound only the active roster, and archived players stay. */
+export async function assertPlayerCount(transaction: Database, teamId: string): Promise<void> {
+    const { playerCount } = await transaction
+        .selectFrom('players')
+        .select(({ fn }) => fn.countAll<number>().as('playerCount'))
+        .where('teamId', '=', teamId)
+        .executeTakeFirstOrThrow();
+    if (playerCount > MAXIMUM_PLAYER_COUNT) {
+        throw new ApiError(
+            409,
+            'TOO_MANY_PLAYERS',
+            `playerCount=${playerCount} exceeds ${MAXIMUM_PLAYER_COUNT} in teamId=${teamId}`
+        );
+    }
+}
+
 export function createPlayer({ database }: Dependencies, teamId: string, input: PlayerInput): Promise<Player> {
     return database.transaction().execute(async (transaction) => {
         await lockRoster(transaction, teamId);
         await assertJerseyAvailable(transaction, teamId, input.jersey);
-        return transaction
+        const player = await transaction
             .insertInto('players')
             .values({ ...input, teamId })
             .returningAll()
             .executeTakeFirstOrThrow();
+        await assertPlayerCount(transaction, teamId);
+        return player;
     });
 }
 

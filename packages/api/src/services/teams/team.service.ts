@@ -7,6 +7,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
 import { getUser } from '../accounts/account.service';
 import { notifyStaff } from '../notifications/notifyTeam';
+import { addMembership } from './addMembership';
 
 /** Omits 0, O, 1, I and L, which are confused when read aloud or typed. */
 const JOIN_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -50,7 +51,7 @@ export async function createTeam(dependencies: Dependencies, userId: string, { s
             .values({ ...fields, ownerId: userId, joinCode: await generateUnusedJoinCode(transaction) })
             .returning('id')
             .executeTakeFirstOrThrow();
-        await transaction.insertInto('memberships').values({ teamId: id, userId, role: 'coach' }).execute();
+        await addMembership(transaction, { teamId: id, userId, role: 'coach' });
         await transaction
             .insertInto('seasons')
             .values({ teamId: id, name: seasonName, startDate, endDate, isCurrent: true })
@@ -70,13 +71,10 @@ export async function joinTeam(dependencies: Dependencies, userId: string, joinC
         .select('id')
         .where('joinCode', '=', joinCode)
         .executeTakeFirstOrThrow(() => new ApiError(404, 'UNKNOWN_JOIN_CODE', 'joinCode matches no team'));
-    const newMembership = await database
-        .insertInto('memberships')
-        .values({ teamId, userId, role: 'parent' })
-        .onConflict((conflict) => conflict.doNothing())
-        .returning('userId')
-        .executeTakeFirst();
-    if (newMembership) {
+    const isNewMember = await database
+        .transaction()
+        .execute((transaction) => addMembership(transaction, { teamId, userId, role: 'parent' }));
+    if (isNewMember) {
         realtime.disconnectRoom(`user:${userId}`);
         realtime.emit(`team:${teamId}`, 'team:changed', { teamId });
         const { displayName } = await getUser(dependencies, userId);

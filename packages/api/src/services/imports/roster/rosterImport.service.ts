@@ -8,7 +8,7 @@ import type { Dependencies } from '../../../dependencies';
 import { ApiError } from '../../../errors';
 import type { MemberActor } from '../../actors';
 import { notifyTeam } from '../../notifications/notifyTeam';
-import { listPlayers, lockRoster } from '../../roster/player.service';
+import { assertPlayerCount, listPlayers, lockRoster } from '../../roster/player.service';
 import { getTeam } from '../../teams/team.service';
 import { parseRoster } from './parseRoster';
 
@@ -90,6 +90,7 @@ export async function importRoster(dependencies: Dependencies, actor: MemberActo
         await lockRoster(transaction, teamId);
         const changes = planRosterChanges(await listPlayers({ ...dependencies, database: transaction }, actor), inputs);
         await savePlayers(transaction, teamId, changes);
+        await assertPlayerCount(transaction, teamId);
         return changes.length;
     });
     if (importedCount > 0) {
