@@ -3,29 +3,30 @@ import { setUpTestApp } from '../support/testApp';
 import { EVERYONE, getRefusalStatus, STAFF } from './callers';
 import { createAccountFixture, createTeamFixture, prepareOperation, PRIVATE_NOTES } from './fixture';
 import { DOCUMENTED_OPERATIONS, OPERATION_TABLE, OPERATIONS } from './operationTable';
-import { buildInput, getResponseText, listFields, replaceField, sendInput } from './requests';
+import { buildInput, isRateLimited, listFields, replaceField, sendInput } from './requests';
 import { createRowReader, saveSnapshot } from './snapshot';
 
 const context = setUpTestApp();
 setUpFakeMediaMtx(context);
 
-let fixture, otherTeam, otherTeamRows, readRows, restoreSnapshot;
+let fixture, fixtureRows, otherTeam, otherTeamRows, readRows, restoreSnapshot;
 
 beforeAll(async () => {
     readRows = await createRowReader(context);
     otherTeam = await createTeamFixture(context, 'Wolverines');
     otherTeamRows = await readRows();
     fixture = { ...(await createTeamFixture(context, 'Hawks')), account: await createAccountFixture(context) };
+    fixtureRows = await readRows();
     restoreSnapshot = await saveSnapshot(context);
 });
 
 /** Sends the request, reports what it changed and disclosed, and undoes its changes. */
 async function observeRequest(operation, caller, input = buildInput(operation, fixture)) {
     await prepareOperation(context, operation, fixture, caller);
-    const rowsBefore = await readRows();
+    const rowsBefore = operation.isCallerBroadcasting ? await readRows() : fixtureRows;
     const response = await sendInput(operation, fixture, caller, input);
     const rowsAfter = await readRows();
-    if (operation.method !== 'get') await restoreSnapshot();
+    if (rowsAfter.join() !== fixtureRows.join() || isRateLimited(response)) await restoreSnapshot();
 
     // An error message may quote the ids that the request itself contained.
     const otherTeamValues = [otherTeam.name, ...Object.values(otherTeam.ids)].filter(
@@ -36,7 +37,7 @@ async function observeRequest(operation, caller, input = buildInput(operation, f
     return {
         status: response.status,
         code: response.body.code,
-        leakedValues: secrets.filter((secret) => getResponseText(response).includes(secret)),
+        leakedValues: secrets.filter((secret) => response.text?.includes(secret)),
         hasChangedData: rowsAfter.join() !== rowsBefore.join(),
         hasChangedOtherTeam: otherTeamRows.some((row) => !rowsAfter.includes(row)),
     };

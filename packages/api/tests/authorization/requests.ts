@@ -23,8 +23,9 @@ export function sendInput(operation, fixture, caller, input = buildInput(operati
     return input.body === undefined ? request : request.type('json').send(JSON.stringify(input.body));
 }
 
-export function getResponseText(response) {
-    return response.text ?? '';
+/** True if the request counted against a rate limit, which would refuse later ones unless the snapshot is restored. */
+export function isRateLimited(response) {
+    return response.get('X-RateLimit-Limit') !== undefined;
 }
 
 /** Lists `{ keys, value }` for every value nested in `parent`. Of an array, only the first item is visited. */

@@ -1,7 +1,7 @@
 import { cpSync } from 'node:fs';
 import { sql } from 'kysely';
 
-const STATIC_TABLES = ['places', 'place_words', 'pgmigrations'];
+const STATIC_TABLES = ['places', 'place_words', 'migrations'];
 
 /** Returns the tables in the order of their creation, in which each follows those that it refers to. */
 async function listTables(database) {

@@ -38,6 +38,10 @@ async function listGameOutings(database: Database, teamId: string, { startDate, 
         .select(sql<number>`coalesce((innings_by_position ->> 'C')::integer, 0)`.as('catcherInnings'))
         .where('gameId', 'in', gameIds)
         .execute();
+    // A replayed log also holds guests and placeholders, whose ids are not those of roster players.
+    const roster = await database.selectFrom('players').select('id').where('teamId', '=', teamId).execute();
+    const rosterIds = new Set(roster.map(({ id }) => id));
+
     const outingsByGame = games.map(async (game) => {
         if (game.needsReplay) return computeGameOutings(game, timeZone, await getGameLog(database, teamId, game.id));
         const date = getCalendarDate(game.start, timeZone);
@@ -56,6 +60,7 @@ async function listGameOutings(database: Database, teamId: string, { startDate, 
     });
     return (await Promise.all(outingsByGame))
         .flat()
+        .filter(({ playerId }) => rosterIds.has(playerId))
         .filter((outing) => hasWorkload(outing) && outing.date >= startDate && outing.date <= endDate);
 }
 
