@@ -1,0 +1,55 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { connectClient } from '../../src/database/connection';
+import { createTestClient } from '../support/factories';
+import { createTestDatabase, startServerProcess } from './faultSupport';
+
+// One plain `pg_dump --inserts` for each released version. A dump is never edited: a later version must migrate it.
+const DUMP_DIRECTORY = path.join(__dirname, '../fixtures/upgrades');
+
+async function restoreDump(fileName) {
+    const databaseUrl = await createTestDatabase();
+    const client = await connectClient(databaseUrl);
+    await client.query(String(gunzipSync(readFileSync(path.join(DUMP_DIRECTORY, fileName))))).finally(() => client.end());
+    return databaseUrl;
+}
+
+describe.each(readdirSync(DUMP_DIRECTORY))('a server that starts on %s', (fileName) => {
+    let getTeamData, gameId;
+
+    beforeAll(async () => {
+        const server = await startServerProcess({ DATABASE_URL: await restoreDump(fileName) });
+        const credentials = { email: 'dana@homestand.test', password: 'fixture password' };
+        const { body: session } = await createTestClient(server).post('/auth/login', credentials).expect(200);
+        const coach = createTestClient(server, session.token);
+        const [team] = (await coach.get('/teams').expect(200)).body;
+        getTeamData = async (resourcePath) => (await coach.get(`/teams/${team.id}/${resourcePath}`).expect(200)).body;
+        [{ gameId }] = await getTeamData('games');
+    });
+
+    test('has the record and the stats', async () => {
+        const { games, players } = await getTeamData('stats');
+        expect(games).toMatchObject([{ opponent: 'Otters', competitionName: 'City League', ourScore: 1, theirScore: 0 }]);
+        expect(players.map(({ batting }) => batting.h)).toEqual([0, 0, 1, 0, 0, 1, 1, 0, 0]);
+    });
+
+    test('replays the play log', async () => {
+        expect((await getTeamData(`games/${gameId}/plays`)).events).toHaveLength(59);
+    });
+
+    test('has the lineup', async () => {
+        const playerIds = (await getTeamData('players')).map(({ id }) => id);
+        const expectedLineup = { battingOrder: playerIds, defense: [{ P: playerIds[0], C: playerIds[1] }] };
+        expect(await getTeamData(`events/${gameId}/lineup`)).toMatchObject(expectedLineup);
+    });
+
+    test('has the RSVP', async () => {
+        expect((await getTeamData(`events/${gameId}/rsvps`))[0]).toMatchObject({ jersey: 1, answer: 'yes' });
+    });
+
+    test("has the team's rules", async () => {
+        expect(await getTeamData('rules')).toMatchObject({ innings: 3 });
+        expect((await getTeamData('pitching')).rules).toMatchObject({ maximumConsecutiveDays: 1 });
+    });
+});
