@@ -75,7 +75,7 @@ export async function listPeers(config: Config): Promise<Peer[]> {
     });
 }
 
-export async function kickPeer(config: Config, peerId: string): Promise<void> {
+export async function disconnectPeer(config: Config, peerId: string): Promise<void> {
     const response = await sendRequest(config, config.MEDIAMTX_API_PORT, `/v3/webrtcsessions/kick/${peerId}`, { method: 'POST' });
     await response.body?.cancel();
 }

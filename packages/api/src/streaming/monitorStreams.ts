@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Dependencies } from '../dependencies';
 import { listUnauthorizedPeers } from '../services/streaming/peerAccess.service';
 import { updateStreamStatuses } from '../services/streaming/streamStatus.service';
-import { kickPeer, listPeers, listSources } from './mediaMtxClient';
+import { disconnectPeer, listPeers, listSources } from './mediaMtxClient';
 import { recordSource } from './recordSource';
 
 const POLL_INTERVAL_MS = 1_000;
@@ -33,7 +33,7 @@ export async function monitorStreams(dependencies: Dependencies, signal: AbortSi
         }
         if (sources.length === 0) return;
         const unauthorizedPeers = await listUnauthorizedPeers(dependencies, await listPeers(config));
-        await Promise.all(unauthorizedPeers.map(({ id }) => kickPeer(config, id)));
+        await Promise.all(unauthorizedPeers.map(({ id }) => disconnectPeer(config, id)));
     }
 
     while (!signal.aborted) {

@@ -5,14 +5,14 @@ const MINIMUM_PASSWORD_LENGTH = 8;
 /** bcrypt ignores bytes past this length. */
 const MAXIMUM_PASSWORD_BYTES = 72;
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email('Enter an email like name@example.com.'));
+const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email('Enter an email like name@example.com.'));
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
     .string()
     .min(MINIMUM_PASSWORD_LENGTH, `Use at least ${MINIMUM_PASSWORD_LENGTH} characters.`)
     .refine((password) => new TextEncoder().encode(password).length <= MAXIMUM_PASSWORD_BYTES, 'Use a shorter password.');
 
-export const displayNameSchema = createRequiredTextSchema(60, 'Enter your name.');
+const displayNameSchema = createRequiredTextSchema(60, 'Enter your name.');
 
 export const signUpSchema = z
     .object({ displayName: displayNameSchema, email: emailSchema, password: newPasswordSchema })

@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { countDaysBetween } from '../pitching/calendarDates';
 import { EVENT_TYPES, isGameType } from '../format/eventTitle';
 import { locationSchema } from './location';
 import { createTextSchema } from './text';
 
-const DAY_MS = 86_400_000;
 const MAXIMUM_DURATION_DAYS = 31;
 const MAXIMUM_REPEAT_DAYS = 365;
 
@@ -13,10 +13,6 @@ const instantSchema = z.iso
 
 // With `.nullable()`, the OpenAPI generator would make the Location component itself nullable.
 const nullableLocationSchema = z.union([locationSchema, z.null()]);
-
-function countDaysBetween(start: string, end: string): number {
-    return (Date.parse(end) - Date.parse(start)) / DAY_MS;
-}
 
 export const eventInputSchema = z
     .object({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createRequiredTextSchema } from './text';
 
 /** `reminders`, `changes` and `media` follow the user's preferences. `team` is always delivered. */
-export const NOTIFICATION_CATEGORIES = ['reminders', 'changes', 'media', 'team'] as const;
+const NOTIFICATION_CATEGORIES = ['reminders', 'changes', 'media', 'team'] as const;
 export const REMINDER_LEAD_MS = 2 * 3_600_000;
 export const MAXIMUM_ANNOUNCEMENT_LENGTH = 300;
 

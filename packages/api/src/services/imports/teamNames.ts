@@ -8,7 +8,7 @@ function listWords(name: string): string[] {
 }
 
 /** Returns 2 for the same words, 1 if one name has all words of the other ("Peoria Hawks 10U" and "Hawks"), or else 0. */
-function rateMatch(ourWords: string[], name: string): number {
+function computeMatchScore(ourWords: string[], name: string): number {
     const words = listWords(name);
     if (words.length === 0 || ourWords.length === 0) return 0;
     return Number(ourWords.every((word) => words.includes(word))) + Number(words.every((word) => ourWords.includes(word)));
@@ -19,6 +19,6 @@ export function findOwnNames(teamName: string, names: readonly string[]): Set<st
     const exactNames = names.filter((name) => normalizeKey(name) === normalizeKey(teamName));
     if (exactNames.length > 0) return new Set(exactNames);
     const ourWords = listWords(teamName);
-    const bestRating = Math.max(1, ...names.map((name) => rateMatch(ourWords, name)));
-    return new Set(names.filter((name) => rateMatch(ourWords, name) === bestRating));
+    const bestRating = Math.max(1, ...names.map((name) => computeMatchScore(ourWords, name)));
+    return new Set(names.filter((name) => computeMatchScore(ourWords, name) === bestRating));
 }

@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies';
 import { createNotFoundError } from '../../errors';
 import type { MediaVariant } from './mediaSchemas';
 
-export function getMediaDirectoryKey(mediaId: string): string {
+function getMediaDirectoryKey(mediaId: string): string {
     return `items/${mediaId}`;
 }
 

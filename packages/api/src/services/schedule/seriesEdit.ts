@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { countCalendarDays, getLocalDate, shiftByDays } from '@homestand/shared/schedule/recurrence';
+import { countDaysBetween, getCalendarDate } from '@homestand/shared/pitching/calendarDates';
+import { shiftByDays } from '@homestand/shared/schedule/recurrence';
 import type { TeamEvent } from '@homestand/shared/schemas/event';
 import { normalizeEventFields, type EventFields } from './eventStore';
 
@@ -23,7 +24,7 @@ const COPIED_FIELDS: Record<keyof EventFields, (keyof EventFields)[]> = {
  * `later` keeps its own opponent or notes. A new time moves `later` by as many calendar days, to the new wall-clock time.
  */
 export function applySeriesEdit(later: TeamEvent, previous: TeamEvent, edited: EventFields, timeZone: string): EventFields {
-    const dayCount = countCalendarDays(getLocalDate(previous.start, timeZone), getLocalDate(later.start, timeZone));
+    const dayCount = countDaysBetween(getCalendarDate(previous.start, timeZone), getCalendarDate(later.start, timeZone));
     const source = { ...edited, ...shiftByDays(edited, dayCount, timeZone) };
     const copiedEntries = (Object.keys(COPIED_FIELDS) as (keyof EventFields)[])
         .filter((fieldName) => !isDeepStrictEqual(previous[fieldName], edited[fieldName]))

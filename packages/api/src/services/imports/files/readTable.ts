@@ -80,11 +80,11 @@ function findHeader<Field extends string>(sheet: string[][], layout: TableLayout
 
 /** The delimiter is the header's. Papa Parse's own guess takes the commas of a title or of "Reyes, Maya". */
 function parseDelimitedText<Field extends string>(text: string, layout: TableLayout<Field>): string[][] {
-    const rateDelimiter = (delimiter: string): number => {
+    const computeDelimiterScore = (delimiter: string): number => {
         const header = findHeader(Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_INDEX }).data, layout);
         return header?.cellCount ?? 0;
     };
-    const [delimiter] = [...DELIMITERS].sort((first, second) => rateDelimiter(second) - rateDelimiter(first));
+    const [delimiter] = [...DELIMITERS].sort((first, second) => computeDelimiterScore(second) - computeDelimiterScore(first));
     const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, preview: MAX_LINE_COUNT });
     if (meta.truncated) throw createTooManyRowsError();
     const quoteError = errors.find(({ code }) => code === 'MissingQuotes');
