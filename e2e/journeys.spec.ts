@@ -131,6 +131,20 @@ test('a parent answers for a child on each of two teams and sees one team at a t
     await expect(page.getByText(/Ruby|Comets/)).toHaveCount(0);
 });
 
+test('a coach finds last season’s box score from the Games tab', async ({ page }) => {
+    const coach = await createCoach();
+    await createScoredGame(coach);
+    const season = { name: 'Fall', startDate: '2090-09-01', endDate: '2090-11-01', returningPlayerIds: [] };
+    await callApi(coach, 'POST', `${coach.teamPath}/seasons`, season);
+    await openApp(page, coach, '/games');
+    await getText(page, 'No games yet').waitFor();
+
+    await getButton(page, 'Choose season').click();
+    await chooseOption(page, 'Season', 'Spring');
+    await getButton(page, /vs Otters/).click();
+    await expect(page.getByRole('table', { name: 'Line score' })).toBeVisible();
+});
+
 test('a spectator reads the plays and the box score of a live game without an account', async ({ page }) => {
     const coach = await createCoach({ playerCount: 9 });
     const { event } = await createScoredGame(coach, { shouldStop: ({ inning }) => inning === 3 });

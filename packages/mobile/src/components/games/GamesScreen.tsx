@@ -12,6 +12,7 @@ import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { HeaderButton } from '../common/ScreenHeader';
 import { ScrollContent } from '../common/ScrollContent';
+import { useSeasonPicker } from '../seasons/useSeasonPicker';
 import { GameRow } from './GameRow';
 import { LiveBanner } from './LiveBanner';
 
@@ -20,16 +21,18 @@ const NEXT_GAME_COUNT = 2;
 
 const openNewGame = (): void => router.push('/event/new?type=game');
 
-function GameList({ live, upcoming, past }: GameSchedule): ReactNode {
-    const isStaff = useIsStaff();
+function GameList({ live, upcoming, past, isCurrentSeason }: GameSchedule & { isCurrentSeason: boolean }): ReactNode {
+    const canAddGame = useIsStaff() && isCurrentSeason;
     if (live.length + upcoming.length + past.length === 0) {
-        const message = isStaff
+        if (!isCurrentSeason)
+            return <EmptyState title="No games that season" message="Tap Games at the top to pick another season." />;
+        const message = canAddGame
             ? 'Add a game, then score it pitch by pitch. It works without a signal.'
             : 'Live scores and box scores show up here.';
         return (
             <ScrollContent>
                 <EmptyState title="No games yet" message={message}>
-                    {isStaff && <Button label="New game" icon="plus" onPress={openNewGame} />}
+                    {canAddGame && <Button label="New game" icon="plus" onPress={openNewGame} />}
                 </EmptyState>
             </ScrollContent>
         );
@@ -48,10 +51,10 @@ function GameList({ live, upcoming, past }: GameSchedule): ReactNode {
                     { title: 'Results', data: past },
                     { title: 'Later', data: upcoming.slice(NEXT_GAME_COUNT) },
                 ]}
-                hasFloatingButton={isStaff}
+                hasFloatingButton={canAddGame}
                 renderRow={(scheduledGame) => <GameRow {...scheduledGame} />}
             />
-            {isStaff && <FloatingButton label="New game" onPress={openNewGame} />}
+            {canAddGame && <FloatingButton label="New game" onPress={openNewGame} />}
         </>
     );
 }
@@ -59,15 +62,20 @@ function GameList({ live, upcoming, past }: GameSchedule): ReactNode {
 export function GamesScreen(): ReactNode {
     const team = useTeam();
     const isStaff = useIsStaff();
+    const { season, titleAction, seasonSheet } = useSeasonPicker();
     return (
         <Screen
             title="Games"
-            subtitle={`${team.name} · ${team.seasonName}`}
+            subtitle={`${team.name} · ${season.name}`}
+            titleAction={titleAction}
             headerRight={
                 isStaff && <HeaderButton icon="link-variant" label="Watch links" onPress={() => router.push('/watch-links')} />
             }
         >
-            <QueryBoundary query={useGameSchedule()}>{(schedule) => <GameList {...schedule} />}</QueryBoundary>
+            <QueryBoundary query={useGameSchedule(season.id)}>
+                {(schedule) => <GameList {...schedule} isCurrentSeason={season.id === team.seasonId} />}
+            </QueryBoundary>
+            {seasonSheet}
         </Screen>
     );
 }
