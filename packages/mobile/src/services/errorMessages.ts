@@ -11,6 +11,9 @@ const COMMON_MESSAGES: ErrorMessages = {
     INVALID_INPUT: 'Something here doesn’t look right. Check it and try again.',
     PAYLOAD_TOO_LARGE: 'That’s too large to send.',
     RATE_LIMITED: 'Too many tries. Wait a few minutes and try again.',
+    TOO_MANY_PLAYERS: 'This team has as many players as it can hold.',
+    TOO_MANY_MEMBERS: 'This team is full. Check with your coach.',
+    TOO_MANY_TEAMS: 'You’re on too many teams. Leave one first.',
 };
 
 /** `messages` holds the codes that are particular to the caller. The server's own message is never shown. */
