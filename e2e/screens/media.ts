@@ -27,7 +27,7 @@ async function startStalledUploads(page) {
     await getButton(page, 'Upload').click();
     await pickFiles(page, [TEAM_PICTURE, TROPHY_PICTURE, TEAM_PICTURE]);
     await getButton(page, 'Upload 3 items').click();
-    await getButton(page, 'Uploading 1 of 2').waitFor();
+    await getButton(page, 'Uploading 1 of 2 · 1 failed').waitFor();
 }
 
 /** Reports the album's first two items as processing and failed. */

@@ -113,7 +113,7 @@ const TableCard = styled.div({
     table: { width: '100%', borderCollapse: 'collapse', fontSize: '0.875rem', fontVariantNumeric: 'tabular-nums' },
     'th, td': { padding: `${spacing.sm}px 0 ${spacing.sm}px ${spacing.sm}px`, textAlign: 'right' },
     'th:first-of-type': { ...truncatedText, maxWidth: 104, paddingLeft: 0, fontWeight: 600, textAlign: 'left' },
-    'td[data-column="R"]': { fontWeight: 600 },
+    'table[aria-label="Line score"] td[data-column="R"]': { fontWeight: 600 },
     'thead th': { ...overlineText, letterSpacing: 0 },
     'tbody tr': { borderTop: `1px solid ${darkColors.border}` },
 });

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
         paddingBottom: spacing.md,
     },
     back: { marginLeft: -spacing.md },
-    titles: { flex: 1 },
+    titles: { flex: 1, minHeight: 56, justifyContent: 'center' },
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     title: { flexShrink: 1, textTransform: 'uppercase' },
 });

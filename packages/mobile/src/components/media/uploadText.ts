@@ -24,7 +24,8 @@ export function describeUpload(upload: QueuedUpload, { transfer, isPausedForScor
 export function describeQueue({ uploads, transfer, completedCount, isPausedForScoring }: UploadsState): string {
     const failedCount = uploads.filter(({ nextAttemptMs }) => nextAttemptMs === null).length;
     const pendingCount = uploads.length - failedCount;
-    if (transfer && pendingCount > 0) return `Uploading ${completedCount + 1} of ${completedCount + pendingCount}`;
+    const failureSuffix = failedCount > 0 ? ` · ${failedCount} failed` : '';
+    if (transfer && pendingCount > 0) return `Uploading ${completedCount + 1} of ${completedCount + pendingCount}${failureSuffix}`;
     if (failedCount > 0) return `${formatCount(failedCount, 'upload')} failed`;
     return isPausedForScoring
         ? `${formatCount(pendingCount, 'upload')} paused while you score`

@@ -65,7 +65,7 @@ export function Agenda({ seasonId, events }: { seasonId: string; events: TeamEve
                 sections={sections}
                 hasFloatingButton={hasFloatingButton}
                 ListHeaderComponent={
-                    <View style={styles.header}>
+                    <View style={[styles.header, earlierCount === 0 && styles.spaced]}>
                         <ChipGroup label="Event type" options={TYPE_FILTER_OPTIONS} value={type} isScrollable onChange={setType} />
                         {earlierCount > 0 && (
                             <Button
@@ -95,4 +95,5 @@ export function Agenda({ seasonId, events }: { seasonId: string; events: TeamEve
 
 const styles = StyleSheet.create({
     header: { marginTop: -spacing.sm },
+    spaced: { marginBottom: spacing.md },
 });

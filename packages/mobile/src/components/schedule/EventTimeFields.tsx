@@ -2,15 +2,9 @@ import type { Schemas } from '@homestand/shared/api/types';
 import { formatCount } from '@homestand/shared/format/count';
 import { formatDate, formatDateTime } from '@homestand/shared/format/dateTime';
 import { formatEventTitle } from '@homestand/shared/format/eventTitle';
+import { countDaysBetween, getCalendarDate } from '@homestand/shared/pitching/calendarDates';
 import { formatArrival } from '@homestand/shared/schedule/eventText';
-import {
-    countCalendarDays,
-    getLocalDate,
-    hasOverlap,
-    listOccurrences,
-    shiftByDays,
-    type TimeRange,
-} from '@homestand/shared/schedule/recurrence';
+import { hasOverlap, listOccurrences, shiftByDays, type TimeRange } from '@homestand/shared/schedule/recurrence';
 import { useFormikContext } from 'formik';
 import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
@@ -44,7 +38,9 @@ function OverlapNotice({ ranges, event }: { ranges: TimeRange[]; event?: Schemas
     const events = (useEvents(seasonId).data ?? []).filter(({ status }) => status !== 'cancelled');
     const editedEvents = event ? [event, ...(scope === 'following' ? listFollowingEvents(events, event) : [])] : [];
     const dayOffsets = event
-        ? editedEvents.map(({ start }) => countCalendarDays(getLocalDate(event.start, timeZone), getLocalDate(start, timeZone)))
+        ? editedEvents.map(({ start }) =>
+              countDaysBetween(getCalendarDate(event.start, timeZone), getCalendarDate(start, timeZone))
+          )
         : [0];
     const savedRanges = ranges.flatMap((range) => dayOffsets.map((dayOffset) => shiftByDays(range, dayOffset, timeZone)));
     const [first, ...others] = events.filter(
