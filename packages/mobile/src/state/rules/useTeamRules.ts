@@ -10,5 +10,7 @@ export function useTeamRules(): UseQueryResult<GameRules> {
 }
 
 export function useSaveTeamRules(): UseMutationResult<GameRules, Error, GameRules> {
-    return useTeamMutation((api, teamId, body: GameRules) => api.PUT('/teams/{teamId}/rules', { params: { path: { teamId } }, body }));
+    return useTeamMutation((api, teamId, body: GameRules) =>
+        api.PUT('/teams/{teamId}/rules', { params: { path: { teamId } }, body })
+    );
 }

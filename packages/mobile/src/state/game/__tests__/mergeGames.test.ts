@@ -20,7 +20,11 @@ test.each([
     ['unsent plays over a later row', { localGames: buildLocalGames(20, 15), fetchedGames: [buildRow(30)] }, 20],
     ['sent plays over an older row', { localGames: buildLocalGames(20, 20), fetchedGames: [buildRow(10)] }, 20],
     ['a later row over a cached log', { localGames: buildLocalGames(20, 20), fetchedGames: [buildRow(30)] }, 30],
-    ['a shorter replacement over a cached log', { localGames: buildLocalGames(20, 20), fetchedGames: [buildRow(10, events[40].ts)] }, 10],
+    [
+        'a shorter replacement over a cached log',
+        { localGames: buildLocalGames(20, 20), fetchedGames: [buildRow(10, events[40].ts)] },
+        10,
+    ],
     ['a score update over an older row', { scoreUpdates: { game: buildRow(30) }, fetchedGames: [buildRow(10)] }, 30],
     ['a refetched row over an older score update', { scoreUpdates: { game: buildRow(10) }, fetchedGames: [buildRow(30)] }, 30],
 ])('shows %s', (_description, sources, expectedLastSeq) => {
