@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { countDaysBetween, getCalendarDate } from '../pitching/calendarDates';
 
 export interface TimeRange {
     start: string;
@@ -12,19 +13,9 @@ export function shiftByDays({ start, end }: TimeRange, dayCount: number, timeZon
     return { start: new Date(startMs).toISOString(), end: new Date(endMs).toISOString() };
 }
 
-/** Returns the `YYYY-MM-DD` of `instant` in `timeZone`. */
-export function getLocalDate(instant: string, timeZone: string): string {
-    return DateTime.fromISO(instant, { zone: timeZone }).toFormat('yyyy-MM-dd');
-}
-
-/** Both dates are `YYYY-MM-DD`. */
-export function countCalendarDays(startDate: string, endDate: string): number {
-    return DateTime.fromISO(endDate, { zone: 'utc' }).diff(DateTime.fromISO(startDate, { zone: 'utc' }), 'days').days;
-}
-
 /** Returns `first`, and its weekly repeats through the local date `repeatUntil`. */
 export function listOccurrences(first: TimeRange, repeatUntil: string | null | undefined, timeZone: string): TimeRange[] {
-    const dayCount = repeatUntil ? Math.max(0, countCalendarDays(getLocalDate(first.start, timeZone), repeatUntil)) : 0;
+    const dayCount = repeatUntil ? Math.max(0, countDaysBetween(getCalendarDate(first.start, timeZone), repeatUntil)) : 0;
     return Array.from({ length: Math.floor(dayCount / 7) + 1 }, (_, weekIndex) => shiftByDays(first, weekIndex * 7, timeZone));
 }
 

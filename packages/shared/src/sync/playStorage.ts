@@ -5,7 +5,7 @@ import { countCommonEvents } from './logComparison';
 
 /** A key is `plays/v1/<userId>/<teamId>/<gameId>/<seq>`. A new format needs a new prefix and a migration from this one. */
 const KEY_PREFIX = 'plays/v1';
-/** Games without queued events that stay readable offline. Android limits AsyncStorage to 6 MB, and a game takes 0.15. */
+/** Games without queued events that stay readable offline. Each takes about 0.15 MB and is loaded at start. */
 export const MAX_CACHED_GAME_COUNT = 6;
 
 /** The part of AsyncStorage that is used. */
