@@ -86,7 +86,9 @@ export function PlayByPlayList({ log, isOldestFirst, includesBookkeeping, header
             sections={sections}
             renderRow={(item) => <PlayRow item={item} {...rowOptions} />}
             ListHeaderComponent={header}
-            ListEmptyComponent={<EmptyState icon="baseball" title="No plays yet" message="Plays appear here from the first pitch." />}
+            ListEmptyComponent={
+                <EmptyState icon="baseball" title="No plays yet" message="Plays appear here from the first pitch." />
+            }
         />
     );
 }
