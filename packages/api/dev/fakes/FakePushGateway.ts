@@ -9,8 +9,8 @@ export class FakePushGateway implements PushGateway {
         this.registrations.push(token);
     }
 
-    async send(userId: string, payload: PushMessage): Promise<void> {
-        this.messages.push({ ...payload, userId });
+    async send(userId: string | string[], payload: PushMessage): Promise<void> {
+        for (const recipientId of [userId].flat()) this.messages.push({ ...payload, userId: recipientId });
     }
 
     async schedule(eventId: string, at: Date | null): Promise<void> {

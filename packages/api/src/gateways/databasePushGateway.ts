@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Dependencies } from '../dependencies';
-import { enqueueJob, removeJob } from '../jobs/queue';
+import { enqueueJob, enqueueJobs, removeJob } from '../jobs/queue';
 import { getPreferences } from '../services/notifications/device.service';
 import { reminderJobType } from '../services/notifications/reminder.service';
 import { urgentMailJobType } from '../services/notifications/urgentMail.service';
@@ -32,42 +33,50 @@ async function storeDeviceToken(database: Database, registration: DeviceRegistra
     await database.deleteFrom('deviceTokens').where('userId', '=', userId).where('token', 'in', staleTokens).execute();
 }
 
+/** Returns the members among `userIds`. The lock stops a concurrent removal from failing the notification's foreign key. */
+function lockRecipients(
+    transaction: Database,
+    userIds: string[],
+    { teamId, category }: PushMessage
+): Promise<{ userId: string; isMuted: boolean }[]> {
+    const isMuted = sql<boolean>`EXISTS (
+        SELECT FROM device_tokens WHERE device_tokens.user_id = memberships.user_id AND prefs ->> ${category} = 'false')`;
+    return transaction
+        .selectFrom('memberships')
+        .select(['userId', isMuted.as('isMuted')])
+        .where('teamId', '=', teamId)
+        .where('userId', 'in', userIds)
+        .forKeyShare()
+        .execute();
+}
+
 /** A notification of a muted category is stored as read: it is in the inbox, with no alert, badge or mail. */
 async function deliverNotification(
     { database, realtime }: GatewayDependencies,
-    userId: string,
+    userIds: string[],
     message: PushMessage
 ): Promise<void> {
+    if (userIds.length === 0) return;
     const { id = randomUUID(), teamId, category, title, body, path, isUrgent } = message;
     const payload = { id, teamId, category, title, body, path };
-    const isMuted = category !== 'team' && !(await getPreferences(database, userId))[category];
 
-    const isNew = await database.transaction().execute(async (transaction) => {
-        // The lock stops a concurrent removal of the member from failing the insert's foreign key.
-        const membership = await transaction
-            .selectFrom('memberships')
-            .select('userId')
-            .where((expression) => expression.and({ teamId, userId }))
-            .forKeyShare()
-            .executeTakeFirst();
-        if (!membership) return false;
-        const { numInsertedOrUpdatedRows } = await transaction
+    const alertedUserIds = await database.transaction().execute(async (transaction) => {
+        const recipients = await lockRecipients(transaction, userIds, message);
+        if (recipients.length === 0) return [];
+        const newRows = await transaction
             .insertInto('notifications')
-            .values({ ...payload, userId, isRead: isMuted })
+            .values(recipients.map(({ userId, isMuted }) => ({ ...payload, userId, isRead: isMuted })))
             .onConflict((conflict) => conflict.doNothing())
-            .executeTakeFirstOrThrow();
-        if (!numInsertedOrUpdatedRows) return false;
-        if (isUrgent && !isMuted) {
-            await enqueueJob(
-                transaction,
-                urgentMailJobType,
-                { userId, notificationId: id },
-                { maxAttempts: URGENT_MAIL_ATTEMPT_COUNT }
-            );
+            .returning(['userId', 'isRead'])
+            .execute();
+        const unreadUserIds = newRows.filter(({ isRead }) => !isRead).map(({ userId }) => userId);
+        if (isUrgent) {
+            const mails = unreadUserIds.map((userId) => ({ userId, notificationId: id }));
+            await enqueueJobs(transaction, urgentMailJobType, mails, { maxAttempts: URGENT_MAIL_ATTEMPT_COUNT });
         }
-        return true;
+        return unreadUserIds;
     });
-    if (isNew && !isMuted) realtime.emit(`user:${userId}`, 'notification:new', payload);
+    for (const userId of alertedUserIds) realtime.emit(`user:${userId}`, 'notification:new', payload);
 }
 
 /** A time in the past sets no reminder, because the notification of the save itself has just gone out. */
@@ -81,7 +90,7 @@ async function scheduleReminder({ database, clock }: GatewayDependencies, eventI
 export function createDatabasePushGateway(dependencies: GatewayDependencies): PushGateway {
     return {
         register: (registration) => storeDeviceToken(dependencies.database, registration),
-        send: (userId, message) => deliverNotification(dependencies, userId, message),
+        send: (userId, message) => deliverNotification(dependencies, [userId].flat(), message),
         schedule: (eventId, at) => scheduleReminder(dependencies, eventId, at),
     };
 }

@@ -13,7 +13,8 @@ export interface PushMessage extends NotificationPayload {
 
 export interface PushGateway {
     register(token: DeviceRegistration): Promise<void>;
-    send(userId: string, payload: PushMessage): Promise<void>;
+    /** Several ids send the same message to each user, at the cost of one. */
+    send(userId: string | string[], payload: PushMessage): Promise<void>;
     /** Sets, moves or (with null) removes the event's reminder. */
     schedule(eventId: string, at: Date | null): Promise<void>;
 }

@@ -17,16 +17,25 @@ interface JobOptions {
     maxAttempts?: number;
 }
 
-/** Pass a transaction as `database` to commit the job together with the change that causes it. */
-export async function enqueueJob<Payload>(
+/** Enqueues one job for each payload, in one statement. Pass a transaction to commit them with the change that causes them. */
+export async function enqueueJobs<Payload>(
+    database: Database,
+    jobType: JobType<Payload>,
+    payloads: Payload[],
+    { runAt, jobKey, queueName, maxAttempts }: JobOptions = {}
+): Promise<void> {
+    await sql`SELECT 1 FROM json_array_elements(${JSON.stringify(payloads)}::json) AS element, graphile_worker.add_job(
+        ${jobType.name}, element, run_at => ${runAt ?? null}, job_key => ${jobKey ?? null},
+        queue_name => ${queueName ?? null}, max_attempts => ${maxAttempts ?? null})`.execute(database);
+}
+
+export function enqueueJob<Payload>(
     database: Database,
     jobType: JobType<Payload>,
     payload: Payload,
-    { runAt, jobKey, queueName, maxAttempts }: JobOptions = {}
+    options?: JobOptions
 ): Promise<void> {
-    await sql`SELECT 1 FROM graphile_worker.add_job(
-        ${jobType.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt ?? null}, job_key => ${jobKey ?? null},
-        queue_name => ${queueName ?? null}, max_attempts => ${maxAttempts ?? null})`.execute(database);
+    return enqueueJobs(database, jobType, [payload], options);
 }
 
 export async function removeJob(database: Database, jobKey: string): Promise<void> {
