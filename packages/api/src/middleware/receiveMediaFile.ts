@@ -1,17 +1,17 @@
 import { promisify } from 'node:util';
-import { MAX_VIDEO_BYTES } from '@homestand/shared/media/limits';
+import { MAXIMUM_VIDEO_BYTES } from '@homestand/shared/media/limits';
 import type { RequestHandler } from 'express';
 import multer, { MulterError } from 'multer';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors';
 import { removeDirectory } from '../gateways/mediaStorage';
 
-const MULTIPART_LIMITS = { fileSize: MAX_VIDEO_BYTES, files: 1, fields: 10, fieldSize: 4096, fieldNestingDepth: 0 };
+const MULTIPART_LIMITS = { fileSize: MAXIMUM_VIDEO_BYTES, files: 1, fields: 10, fieldSize: 4096, fieldNestingDepth: 0 };
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT'];
 
 function convertUploadError({ logger }: Dependencies, error: NodeJS.ErrnoException): Error {
     if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
-        return new ApiError(413, 'VIDEO_TOO_LARGE', `file exceeds MAX_VIDEO_BYTES=${MAX_VIDEO_BYTES}`);
+        return new ApiError(413, 'VIDEO_TOO_LARGE', `file exceeds MAXIMUM_VIDEO_BYTES=${MAXIMUM_VIDEO_BYTES}`);
     }
     if (DISK_FULL_CODES.includes(error.code ?? '')) {
         logger.error({ err: error }, 'MEDIA_DIRECTORY is full');

@@ -8,7 +8,7 @@ import { getStoredGame } from '../services/scoring/storedGames';
 import { startViewerCounter, type ViewerCounter } from './gameViewerCounter';
 import type { ServerSocket, SocketIdentity, SocketServer } from './types';
 
-const MAX_PENDING_MESSAGE_COUNT = 50;
+const MAXIMUM_PENDING_MESSAGE_COUNT = 50;
 
 const leaveSchema = z.object({ gameId: z.uuid().lowercase() });
 const joinSchema = leaveSchema.extend({ afterSeq: z.int().min(0), previousId: z.uuid().nullable() });
@@ -27,7 +27,7 @@ function handleGameMessages(dependencies: Dependencies, socket: ServerSocket, vi
 
     /** Messages run in order, so that a leave cannot overtake its join. A socket that floods the queue is closed. */
     function queueTask(task: () => Promise<void>): void {
-        if (pendingCount >= MAX_PENDING_MESSAGE_COUNT) return void socket.disconnect();
+        if (pendingCount >= MAXIMUM_PENDING_MESSAGE_COUNT) return void socket.disconnect();
         pendingCount += 1;
         lastTask = lastTask
             .then(task)

@@ -1,7 +1,7 @@
 import type { Defense } from '../roster/positions';
 import type { TeamEvent } from '../schemas/event';
 import type { Lineup } from '../schemas/lineup';
-import { MAX_BATTER_COUNT } from '../scoring/playTypes';
+import { MAXIMUM_BATTER_COUNT } from '../scoring/playTypes';
 
 export const PLAYER_GROUPS = ['battingOrder', 'bench', 'absent'] as const;
 export type PlayerGroup = (typeof PLAYER_GROUPS)[number];
@@ -35,14 +35,14 @@ export function reconcileLineup(lineup: Lineup, activePlayerIds: readonly string
 export function createDefaultLineup(previous: Lineup, activePlayerIds: readonly string[]): Lineup {
     const addedIds = activePlayerIds.filter((playerId) => ![...previous.battingOrder, ...previous.bench].includes(playerId));
     const battingOrder = [...previous.battingOrder, ...addedIds].filter((playerId) => activePlayerIds.includes(playerId));
-    return reconcileLineup({ ...EMPTY_LINEUP, battingOrder: battingOrder.slice(0, MAX_BATTER_COUNT) }, activePlayerIds);
+    return reconcileLineup({ ...EMPTY_LINEUP, battingOrder: battingOrder.slice(0, MAXIMUM_BATTER_COUNT) }, activePlayerIds);
 }
 
 /** Moves a player to `index` of `group`, by default its end. An absent player also leaves the defense. */
 export function movePlayer(lineup: Lineup, playerId: string, group: PlayerGroup, index: number = Infinity): Lineup {
     const remainder = filterLineup(lineup, (otherId) => otherId !== playerId);
     const playerIds = [...remainder[group].slice(0, index), playerId, ...remainder[group].slice(index)];
-    if (group === 'battingOrder' && playerIds.length > MAX_BATTER_COUNT) return lineup;
+    if (group === 'battingOrder' && playerIds.length > MAXIMUM_BATTER_COUNT) return lineup;
     return { ...remainder, [group]: playerIds, defense: group === 'absent' ? remainder.defense : lineup.defense };
 }
 

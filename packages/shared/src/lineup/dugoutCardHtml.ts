@@ -6,7 +6,7 @@ import { listAssignments } from './rotation';
 
 /** US Letter is 792 points high. The rest is for margins, the heading and the column titles. */
 const TABLE_HEIGHT_PT = 560;
-const MAX_ROW_HEIGHT_PT = 40;
+const MAXIMUM_ROW_HEIGHT_PT = 40;
 
 interface CardPlayer extends PlayerName {
     id: string;
@@ -42,7 +42,7 @@ function renderRow({ players, lineup }: DugoutCard, playerId: string, orderLabel
 /** Returns a document whose rows shrink as needed to fit one US Letter page. */
 export function createDugoutCardHtml(card: DugoutCard): string {
     const { title, subtitle, lineup } = card;
-    const rowHeight = Math.min(MAX_ROW_HEIGHT_PT, TABLE_HEIGHT_PT / (lineup.battingOrder.length + lineup.bench.length));
+    const rowHeight = Math.min(MAXIMUM_ROW_HEIGHT_PT, TABLE_HEIGHT_PT / (lineup.battingOrder.length + lineup.bench.length));
     return String(
         html`<!doctype html>
             <html lang="en">

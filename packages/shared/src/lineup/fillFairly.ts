@@ -5,7 +5,7 @@ import { getFieldPositions } from './positionGroups';
 import { countAssignments, listAssignments, type Rotation } from './rotation';
 import { countPitchLimitViolations } from './rotationCost';
 
-const MAX_ATTEMPT_COUNT = 3;
+const MAXIMUM_ATTEMPT_COUNT = 3;
 
 interface Slot {
     inningIndex: number;
@@ -61,7 +61,7 @@ function isFairRotation(rows: readonly RotationRow[], isCoachPitch: boolean): bo
 /** With most slots set, a search can end in a local minimum. An unfair result is retried with other seeds, and the best is kept. */
 function searchRotation(rotation: Rotation, defense: readonly Defense[], closedSlots: readonly Slot[]): RotationRow[] {
     let best = { rows: [] as RotationRow[], cost: Infinity };
-    for (let seed = 1; seed <= MAX_ATTEMPT_COUNT; seed += 1) {
+    for (let seed = 1; seed <= MAXIMUM_ATTEMPT_COUNT; seed += 1) {
         const rows = createRows(rotation, defense, closedSlots);
         const cost = optimizeRotation(rows, rotation, seed);
         if (cost < best.cost) best = { rows, cost };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_BATCH_EVENT_COUNT, MAX_VERSION_EVENT_COUNT } from '../sync/limits';
+import { MAXIMUM_BATCH_EVENT_COUNT, MAXIMUM_VERSION_EVENT_COUNT } from '../sync/limits';
 import { playEventSchema } from './playEvent';
 import { scoreboardSummarySchema } from './scoreboardSummary';
 
@@ -28,7 +28,7 @@ export const playBatchSchema = z
         deviceId,
         /** The id of the event before the batch, or null for a batch that opens the log. */
         previousId: z.uuid().nullable(),
-        events: newEvents.max(MAX_BATCH_EVENT_COUNT),
+        events: newEvents.max(MAXIMUM_BATCH_EVENT_COUNT),
         /** The device's clock at sending. It lets the server align `ts` with its own recordings. */
         sentAt: z.iso.datetime().optional(),
     })
@@ -39,7 +39,7 @@ export const logSuffixSchema = z.object({ afterSeq: z.int(), events: z.array(pla
 
 export const deviceInputSchema = z.object({ deviceId }).meta({ id: 'ScorerDevice' });
 
-export const versionInputSchema = z.object({ events: newEvents.max(MAX_VERSION_EVENT_COUNT) }).meta({ id: 'GameVersionInput' });
+export const versionInputSchema = z.object({ events: newEvents.max(MAXIMUM_VERSION_EVENT_COUNT) }).meta({ id: 'GameVersionInput' });
 
 export const logReplacementSchema = versionInputSchema.extend({ deviceId }).meta({ id: 'LogReplacement' });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createRangeSchema } from './numbers';
 
-export const MAX_RUN_RULE_COUNT = 5;
+export const MAXIMUM_RUN_RULE_COUNT = 5;
 
 /** Presets are in `scoring/rulePresets`, which does not import zod. */
 export const gameRulesSchema = z
@@ -13,7 +13,9 @@ export const gameRulesSchema = z
         /** Also applies to extra innings. */
         isRunCapLiftedInLastInning: z.boolean(),
         /** Ending the game is offered at a lead of `lead` runs after `inning` innings. */
-        runRules: z.array(z.object({ inning: createRangeSchema(1, 9), lead: createRangeSchema(1, 50) })).max(MAX_RUN_RULE_COUNT),
+        runRules: z
+            .array(z.object({ inning: createRangeSchema(1, 9), lead: createRangeSchema(1, 50) }))
+            .max(MAXIMUM_RUN_RULE_COUNT),
         timeLimitMinutes: createRangeSchema(15, 360).nullable(),
         allowsExtraInnings: z.boolean(),
         extraInningRunnerBase: createRangeSchema(1, 3).nullable(),

@@ -5,8 +5,8 @@ import { eventInputSchema } from './event';
 import { playerInputSchema } from './player';
 import { createTextSchema } from './text';
 
-export const MAX_IMPORT_BYTE_COUNT = 2 * 1024 * 1024;
-export const MAX_IMPORT_ROW_COUNT = 5000;
+export const MAXIMUM_IMPORT_BYTE_COUNT = 2 * 1024 * 1024;
+export const MAXIMUM_IMPORT_ROW_COUNT = 5000;
 
 /** `rowNumber` counts the rows of a spreadsheet or the entries of a calendar, from 1. `reason` is in the user's words. */
 const skippedRowSchema = z.object({ rowNumber: z.int(), reason: z.string() }).meta({ id: 'SkippedImportRow' });
@@ -72,7 +72,7 @@ export const schedulePreviewSchema = z
 export type SchedulePreview = z.output<typeof schedulePreviewSchema>;
 
 export const rosterImportSchema = z
-    .object({ players: z.array(playerInputSchema).min(1).max(MAX_IMPORT_ROW_COUNT) })
+    .object({ players: z.array(playerInputSchema).min(1).max(MAXIMUM_IMPORT_ROW_COUNT) })
     .meta({ id: 'RosterImport' });
 
 export const importedEventSchema = eventInputSchema
@@ -84,7 +84,7 @@ export const importedEventSchema = eventInputSchema
 export type ImportedEvent = z.output<typeof importedEventSchema>;
 
 export const scheduleImportSchema = z
-    .object({ events: z.array(importedEventSchema).min(1).max(MAX_IMPORT_ROW_COUNT) })
+    .object({ events: z.array(importedEventSchema).min(1).max(MAXIMUM_IMPORT_ROW_COUNT) })
     .meta({ id: 'ScheduleImport' });
 
 export const importResultSchema = z.object({ importedCount: z.int(), duplicateCount: z.int() }).meta({ id: 'ImportResult' });

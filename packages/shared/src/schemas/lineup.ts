@@ -1,19 +1,19 @@
 import { z } from 'zod';
 import { FIELD_POSITIONS } from '../roster/positions';
-import { MAX_BATTER_COUNT, MAX_PLANNED_INNING_COUNT } from '../scoring/playTypes';
+import { MAXIMUM_BATTER_COUNT, MAXIMUM_PLANNED_INNING_COUNT } from '../scoring/playTypes';
 
 /** Jersey numbers run from 0 to 99, which bounds the active roster. */
-const MAX_ROSTER_SIZE = 100;
+const MAXIMUM_ROSTER_SIZE = 100;
 
 const playerId = z.uuid().lowercase();
 
 const lineupShape = {
-    battingOrder: z.array(playerId).max(MAX_BATTER_COUNT),
+    battingOrder: z.array(playerId).max(MAXIMUM_BATTER_COUNT),
     /** Present, but not in the batting order. */
-    bench: z.array(playerId).max(MAX_ROSTER_SIZE),
-    absent: z.array(playerId).max(MAX_ROSTER_SIZE),
+    bench: z.array(playerId).max(MAXIMUM_ROSTER_SIZE),
+    absent: z.array(playerId).max(MAXIMUM_ROSTER_SIZE),
     /** Index 0 is the first inning. Empty slots and duplicates are warnings, so they can be saved. */
-    defense: z.array(z.partialRecord(z.enum(FIELD_POSITIONS), playerId)).max(MAX_PLANNED_INNING_COUNT),
+    defense: z.array(z.partialRecord(z.enum(FIELD_POSITIONS), playerId)).max(MAXIMUM_PLANNED_INNING_COUNT),
 };
 
 export const lineupInputSchema = z

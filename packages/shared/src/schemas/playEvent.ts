@@ -2,10 +2,10 @@ import { z } from 'zod';
 import {
     ADVANCE_REASONS,
     MANUAL_END_REASONS,
-    MAX_BATTER_COUNT,
-    MAX_CORRECTION_CHANGE_COUNT,
-    MAX_PLANNED_INNING_COUNT,
-    MAX_PLAYER_COUNT,
+    MAXIMUM_BATTER_COUNT,
+    MAXIMUM_CORRECTION_CHANGE_COUNT,
+    MAXIMUM_PLANNED_INNING_COUNT,
+    MAXIMUM_PLAYER_COUNT,
     PITCH_TYPES,
     RESULT_TYPES,
     SIDES,
@@ -13,8 +13,8 @@ import {
 import { gameRulesSchema } from './gameRules';
 import { createRequiredTextSchema, createTextSchema } from './text';
 
-export const MAX_FIELDER_SEQUENCE_LENGTH = 12;
-export const MAX_ERROR_COUNT = 6;
+export const MAXIMUM_FIELDER_SEQUENCE_LENGTH = 12;
+export const MAXIMUM_ERROR_COUNT = 6;
 
 const side = z.enum(SIDES);
 /** A roster player's UUID, or a generated id such as "opponent-batter-3". */
@@ -26,14 +26,14 @@ const occupiedBase = z.int().min(1).max(3);
 const battingIndex = z
     .int()
     .min(0)
-    .max(MAX_BATTER_COUNT - 1);
+    .max(MAXIMUM_BATTER_COUNT - 1);
 const runCount = z.int('Enter the runs.').min(0).max(199);
 /** 1 is the pitcher and 10 the tenth fielder; see FIELD_POSITIONS. */
 const positionNumber = z.int().min(1).max(10);
 /** The fielders who handled the ball, in order: [6, 3]. */
-const fielders = z.array(positionNumber).max(MAX_FIELDER_SEQUENCE_LENGTH);
+const fielders = z.array(positionNumber).max(MAXIMUM_FIELDER_SEQUENCE_LENGTH);
 /** One item per error: the fielder's position number, or null if unknown. */
-const errors = z.array(positionNumber.nullable()).max(MAX_ERROR_COUNT);
+const errors = z.array(positionNumber.nullable()).max(MAXIMUM_ERROR_COUNT);
 
 /** Spectators receive the log, so a participant has no other field. */
 export const participantSchema = z
@@ -61,14 +61,14 @@ const defense = z
     .partial()
     .meta({ id: 'GameDefense' });
 /** Index 0 is the first inning. An empty or missing inning keeps the previous defense. */
-const defensePlan = z.array(defense).max(MAX_PLANNED_INNING_COUNT);
+const defensePlan = z.array(defense).max(MAXIMUM_PLANNED_INNING_COUNT);
 
 export const teamSnapshotSchema = z
     .object({
         name: createRequiredTextSchema(120, 'Enter a team name.'),
         /** Everyone present. Those not in `battingOrder` are the bench. */
-        players: z.array(participantSchema).max(MAX_PLAYER_COUNT),
-        battingOrder: z.array(playerId).max(MAX_BATTER_COUNT),
+        players: z.array(participantSchema).max(MAXIMUM_PLAYER_COUNT),
+        battingOrder: z.array(playerId).max(MAXIMUM_BATTER_COUNT),
         /** An open order gains a placeholder batter instead of returning to the top. */
         isOrderOpen: z.boolean(),
         defensePlan,
@@ -150,7 +150,7 @@ export const playEntrySchema = z
         z.object({ kind: z.literal('addBatter'), side, player: participantSchema, battingIndex: battingIndex.optional() }),
         z.object({ kind: z.literal('removePlayer'), side, playerId, isAutomaticOut: z.boolean() }),
         z.object({ kind: z.literal('setBatter'), battingIndex }),
-        z.object({ kind: z.literal('closeOrder'), side, batterCount: z.int().min(1).max(MAX_BATTER_COUNT) }),
+        z.object({ kind: z.literal('closeOrder'), side, batterCount: z.int().min(1).max(MAXIMUM_BATTER_COUNT) }),
         z.object({ kind: z.literal('editPlayer'), side, player: participantSchema }),
         z.object({ kind: z.literal('changePitcher'), side, player: participantSchema }),
         z.object({ kind: z.literal('changeDefense'), side, defense }),
@@ -189,7 +189,10 @@ export const correctionChangeSchema = z
 const logEntrySchema = z.discriminatedUnion('kind', [
     ...playEntrySchema.options,
     z.object({ kind: z.literal('undo'), targetId: z.uuid() }),
-    z.object({ kind: z.literal('correction'), changes: z.array(correctionChangeSchema).min(1).max(MAX_CORRECTION_CHANGE_COUNT) }),
+    z.object({
+        kind: z.literal('correction'),
+        changes: z.array(correctionChangeSchema).min(1).max(MAXIMUM_CORRECTION_CHANGE_COUNT),
+    }),
 ]);
 
 const eventHeaderSchema = z.object({

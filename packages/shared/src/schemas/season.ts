@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { seasonNameSchema } from './team';
 
-const MAX_RETURNING_PLAYER_COUNT = 100;
+const MAXIMUM_RETURNING_PLAYER_COUNT = 100;
 
 const seasonDateSchema = z.iso.date('Pick a date.').regex(/^20/, 'Pick a year from 2000 to 2099.');
 
@@ -13,7 +13,7 @@ export type SeasonInput = z.output<typeof seasonInputSchema>;
 
 /** `returningPlayerIds` becomes the active roster, and every other player is archived. */
 export const newSeasonInputSchema = seasonInputSchema
-    .safeExtend({ returningPlayerIds: z.array(z.uuid().lowercase()).max(MAX_RETURNING_PLAYER_COUNT) })
+    .safeExtend({ returningPlayerIds: z.array(z.uuid().lowercase()).max(MAXIMUM_RETURNING_PLAYER_COUNT) })
     .meta({ id: 'NewSeasonInput' });
 export type NewSeasonInput = z.output<typeof newSeasonInputSchema>;
 

@@ -3,7 +3,7 @@ import type { GameRules } from '../schemas/gameRules';
 import type { Participant, StartEntry, TeamSnapshot } from '../schemas/playEvent';
 import { assignPosition } from './engine/defense';
 import { createParticipant } from './participants';
-import { MAX_PLANNED_INNING_COUNT, type Side } from './playTypes';
+import { MAXIMUM_PLANNED_INNING_COUNT, type Side } from './playTypes';
 
 export interface TeamSetup {
     name: string;
@@ -28,7 +28,7 @@ export function normalizeDefensePlan(
     players: readonly Participant[],
     rules: GameRules
 ): Defense[] {
-    return defensePlan.slice(0, MAX_PLANNED_INNING_COUNT).map((plannedDefense) => {
+    return defensePlan.slice(0, MAXIMUM_PLANNED_INNING_COUNT).map((plannedDefense) => {
         const unassignedIds = new Set(players.map((player) => player.id));
         const defense: Defense = {};
         for (const position of FIELD_POSITIONS.slice(0, rules.fielderCount)) {

@@ -12,7 +12,7 @@ import type { GameState } from './gameState';
 import { ADVANCE_REASONS, PITCH_TYPES, RESULT_TYPES, type AdvanceReason, type PitchType, type ResultType } from './playTypes';
 import { validateEntry } from './validateEntry';
 
-const MIN_BATTER_COUNT = 8;
+const MINIMUM_BATTER_COUNT = 8;
 
 export interface LegalEntries {
     /** Arguments for `createPitchEntry`. */
@@ -60,6 +60,6 @@ export function getLegalEntries(state: GameState): LegalEntries {
 export function getCloseOrderOffer(state: GameState): EntryOfKind<'closeOrder'> | null {
     const { isOrderOpen, battingIndex, battingOrder } = getBattingTeam(state);
     const isOffered =
-        state.status === 'live' && isOrderOpen && battingIndex >= MIN_BATTER_COUNT && battingIndex === battingOrder.length - 1;
+        state.status === 'live' && isOrderOpen && battingIndex >= MINIMUM_BATTER_COUNT && battingIndex === battingOrder.length - 1;
     return isOffered ? { kind: 'closeOrder', side: getBattingSide(state), batterCount: battingIndex } : null;
 }

@@ -62,10 +62,10 @@ export const BATTER_BASE = 0;
 export const HOME_BASE = 4;
 export const OUTS_PER_HALF = 3;
 
-export const MAX_PLAYER_COUNT = 60;
-export const MAX_BATTER_COUNT = 30;
-export const MAX_PLANNED_INNING_COUNT = 20;
-export const MAX_CORRECTION_CHANGE_COUNT = 200;
+export const MAXIMUM_PLAYER_COUNT = 60;
+export const MAXIMUM_BATTER_COUNT = 30;
+export const MAXIMUM_PLANNED_INNING_COUNT = 20;
+export const MAXIMUM_CORRECTION_CHANGE_COUNT = 200;
 
 const HIT_BASE_COUNTS: Partial<Record<ResultType, number>> = { single: 1, double: 2, triple: 3, homeRun: 4 };
 

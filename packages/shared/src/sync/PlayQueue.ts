@@ -3,7 +3,7 @@ import type { ScorerLock } from '../realtime/gameEvents';
 import { playEventSchema, type LogEntry, type PlayEvent } from '../schemas/playEvent';
 import { appendPlayEvents, createPlayEvent, loadGameLog, type AppendResult, type GameLog } from '../scoring/gameLog';
 import type { GameState } from '../scoring/gameState';
-import { MAX_BATCH_EVENT_COUNT } from './limits';
+import { MAXIMUM_BATCH_EVENT_COUNT } from './limits';
 import { adoptServerLog, countUnsentEvents, createLocalGame, mergeServerEvents, type GameKey, type LocalGame } from './localGame';
 import { applyLogSuffix, containsCursor, getLogCursor } from './logComparison';
 import type { PlayStorage } from './playStorage';
@@ -175,7 +175,7 @@ export class PlayQueue {
 
     private async sendBatch(key: GameKey): Promise<void> {
         const { log, acknowledgedSeq } = this.getGame(key);
-        const sentEvents = log.events.slice(0, acknowledgedSeq + MAX_BATCH_EVENT_COUNT);
+        const sentEvents = log.events.slice(0, acknowledgedSeq + MAXIMUM_BATCH_EVENT_COUNT);
         try {
             const { previousId } = getLogCursor(sentEvents, acknowledgedSeq);
             await this.options.transport.appendEvents(key, previousId, sentEvents.slice(acknowledgedSeq));

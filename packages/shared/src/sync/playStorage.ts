@@ -6,7 +6,7 @@ import { countCommonEvents } from './logComparison';
 /** A key is `plays/v1/<userId>/<teamId>/<gameId>/<seq>`. A new format needs a new prefix and a migration from this one. */
 const KEY_PREFIX = 'plays/v1';
 /** Games without queued events that stay readable offline. Each takes about 0.15 MB and is loaded at start. */
-export const MAX_CACHED_GAME_COUNT = 6;
+export const MAXIMUM_CACHED_GAME_COUNT = 6;
 
 /** The part of AsyncStorage that is used. */
 export interface KeyValueStorage {
@@ -83,7 +83,7 @@ export function createPlayStorage(storage: KeyValueStorage, userId: string): Pla
 
         savedGames.delete(game.gameId);
         if (game.log.events.length > 0) savedGames.set(game.gameId, game);
-        await evictCachedGames(MAX_CACHED_GAME_COUNT);
+        await evictCachedGames(MAXIMUM_CACHED_GAME_COUNT);
     }
 
     async function loadGames(): Promise<LocalGame[]> {

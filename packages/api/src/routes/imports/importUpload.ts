@@ -1,4 +1,4 @@
-import { MAX_IMPORT_BYTE_COUNT } from '@homestand/shared/schemas/import';
+import { MAXIMUM_IMPORT_BYTE_COUNT } from '@homestand/shared/schemas/import';
 import type { RequestHandler } from 'express';
 import multer, { MulterError } from 'multer';
 import { z } from 'zod';
@@ -10,7 +10,7 @@ import { createPreviewLimiter } from '../accounts/accountLimits';
 // The file stays in memory, because it holds surnames and birth dates that must never be stored.
 const parseMultipartBody = multer({
     storage: multer.memoryStorage(),
-    limits: { fileSize: MAX_IMPORT_BYTE_COUNT, files: 1, fields: 5, fieldSize: 1024 },
+    limits: { fileSize: MAXIMUM_IMPORT_BYTE_COUNT, files: 1, fields: 5, fieldSize: 1024 },
 }).single('file');
 
 const receiveFile: RequestHandler = (request, response, next) => {

@@ -1,16 +1,16 @@
-import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '@homestand/shared/schemas/import';
+import { MAXIMUM_IMPORT_BYTE_COUNT, MAXIMUM_IMPORT_ROW_COUNT } from '@homestand/shared/schemas/import';
 import { ApiError } from '../../errors';
 
 export function createFileTooLargeError(): ApiError {
-    return new ApiError(413, 'IMPORT_TOO_LARGE', `file exceeds ${MAX_IMPORT_BYTE_COUNT} bytes, as sent or decompressed`);
+    return new ApiError(413, 'IMPORT_TOO_LARGE', `file exceeds ${MAXIMUM_IMPORT_BYTE_COUNT} bytes, as sent or decompressed`);
 }
 
 export function createTooManyRowsError(): ApiError {
-    return new ApiError(413, 'IMPORT_TOO_MANY_ROWS', `file exceeds ${MAX_IMPORT_ROW_COUNT} rows or occurrences`);
+    return new ApiError(413, 'IMPORT_TOO_MANY_ROWS', `file exceeds ${MAXIMUM_IMPORT_ROW_COUNT} rows or occurrences`);
 }
 
 export function assertRowCount(rowCount: number): void {
-    if (rowCount > MAX_IMPORT_ROW_COUNT) throw createTooManyRowsError();
+    if (rowCount > MAXIMUM_IMPORT_ROW_COUNT) throw createTooManyRowsError();
 }
 
 /** Replaces a parser's exception, whose message can quote the file and must not be logged. */

@@ -1,7 +1,7 @@
 import { DateTime, type TokenParser } from 'luxon';
 
 const PARSE_OPTIONS = { zone: 'utc', locale: 'en-US' };
-const MAX_DATE_LENGTH = 40;
+const MAXIMUM_DATE_LENGTH = 40;
 const EXCEL_EPOCH = DateTime.utc(1899, 12, 30);
 const WEEKDAY_PATTERN = /\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\b/i;
 
@@ -13,7 +13,7 @@ const DATE_PARSERS = buildParsers([...MONTH_DAY_FORMATS.map((format) => `${forma
 const FULL_YEAR_PARSERS = buildParsers(MONTH_DAY_FORMATS.map((format) => `${format} yyyy`));
 
 function applyParsers(text: string, parsers: readonly TokenParser[]): DateTime | null {
-    if (text === '' || text.length > MAX_DATE_LENGTH) return null;
+    if (text === '' || text.length > MAXIMUM_DATE_LENGTH) return null;
     const words = text
         .replace(WEEKDAY_PATTERN, '')
         .replace(/(?<=\d)(st|nd|rd|th)\b/i, '')

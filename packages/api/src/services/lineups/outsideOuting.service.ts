@@ -6,7 +6,7 @@ import { ApiError, createNotFoundError } from '../../errors';
 import type { MemberActor } from '../actors';
 import { getPlayer } from '../roster/player.service';
 
-const MAX_DAILY_OUTING_COUNT = 4;
+const MAXIMUM_DAILY_OUTING_COUNT = 4;
 
 async function assertCanRecord({ database }: Dependencies, actor: MemberActor, playerId: string): Promise<void> {
     await getPlayer(database, actor.teamId, playerId);
@@ -36,7 +36,7 @@ export async function createOutsideOuting(
         .select('id')
         .where((where) => where.and({ teamId, playerId, date: input.date }))
         .execute();
-    if (sameDayOutings.length >= MAX_DAILY_OUTING_COUNT) {
+    if (sameDayOutings.length >= MAXIMUM_DAILY_OUTING_COUNT) {
         throw new ApiError(
             409,
             'TOO_MANY_OUTINGS',

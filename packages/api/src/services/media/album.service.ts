@@ -7,7 +7,7 @@ import type { Album, AlbumList } from './mediaSchemas';
 import { createMediaUrl } from './mediaUrls';
 import { assertCanEdit, canActorEdit } from './permissions';
 
-const MAX_ALBUM_COUNT = 200;
+const MAXIMUM_ALBUM_COUNT = 200;
 
 /** Newest first. The cover is the chosen item while that is in the album, and otherwise the newest one that is ready. */
 async function selectAlbums(dependencies: Dependencies, actor: MemberActor, albumId?: string): Promise<Album[]> {
@@ -57,8 +57,8 @@ export async function listAlbums(dependencies: Dependencies, actor: MemberActor)
 
 export async function createAlbum(dependencies: Dependencies, actor: MemberActor, title: string): Promise<Album> {
     const { teamId, userId } = actor;
-    if ((await countTeamRows(dependencies, 'albums', teamId)) >= MAX_ALBUM_COUNT) {
-        throw new ApiError(409, 'TOO_MANY_ALBUMS', `teamId=${teamId} has MAX_ALBUM_COUNT=${MAX_ALBUM_COUNT} albums`);
+    if ((await countTeamRows(dependencies, 'albums', teamId)) >= MAXIMUM_ALBUM_COUNT) {
+        throw new ApiError(409, 'TOO_MANY_ALBUMS', `teamId=${teamId} has MAXIMUM_ALBUM_COUNT=${MAXIMUM_ALBUM_COUNT} albums`);
     }
     const album = await dependencies.database
         .insertInto('albums')

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_CAPTION_LENGTH } from '@homestand/shared/schemas/media';
+import { MAXIMUM_CAPTION_LENGTH } from '@homestand/shared/schemas/media';
 import type { Dependencies } from '../../dependencies';
 import { announceMedia } from './announceMedia';
 import { filterTeamPlayerIds } from './media.service';
@@ -7,7 +7,7 @@ import { getMediaFileKey, removeMediaFiles } from './mediaFiles';
 import { createVideoThumbnail, probeVideo } from './videoFiles';
 
 interface HighlightDetails {
-    /** Truncated to `MAX_CAPTION_LENGTH`. */
+    /** Truncated to `MAXIMUM_CAPTION_LENGTH`. */
     caption: string;
     /** Ids that are not on the team's roster, such as an opponent's, are ignored. */
     playerIds: string[];
@@ -25,7 +25,7 @@ async function resolveHighlightDetails(
     teamId: string,
     { caption, playerIds }: HighlightDetails
 ): Promise<HighlightDetails> {
-    return { caption: caption.slice(0, MAX_CAPTION_LENGTH), playerIds: await filterTeamPlayerIds(database, teamId, playerIds) };
+    return { caption: caption.slice(0, MAXIMUM_CAPTION_LENGTH), playerIds: await filterTeamPlayerIds(database, teamId, playerIds) };
 }
 
 /** Adds a video that the server made to the highlight feed, ready to play. Returns its mediaId. */

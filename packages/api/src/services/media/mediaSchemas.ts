@@ -2,7 +2,7 @@ import { mediaDetailsSchema } from '@homestand/shared/schemas/media';
 import { z } from 'zod';
 
 const DEFAULT_PAGE_SIZE = 60;
-const MAX_PAGE_SIZE = 100;
+const MAXIMUM_PAGE_SIZE = 100;
 
 export const mediaVariantSchema = z.enum(['full', 'thumbnail']);
 export type MediaVariant = z.output<typeof mediaVariantSchema>;
@@ -39,7 +39,7 @@ export const mediaListQuerySchema = z.object({
     playerId: z.uuid().optional(),
     isHighlight: z.enum(['true']).optional().describe('Lists only highlights that are ready to play'),
     cursor: z.coerce.number().int().positive().optional().describe('The nextCursor of the previous page'),
-    limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+    limit: z.coerce.number().int().min(1).max(MAXIMUM_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 });
 export type MediaListQuery = z.output<typeof mediaListQuerySchema>;
 

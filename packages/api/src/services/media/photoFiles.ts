@@ -5,16 +5,16 @@ import { runProgram } from './runProgram';
 
 export const THUMBNAIL_SIZE = 640;
 const FULL_SIZE = 2560;
-const MAX_INPUT_PIXEL_COUNT = 120_000_000;
+const MAXIMUM_INPUT_PIXEL_COUNT = 120_000_000;
 const PHOTO_TIMEOUT_SEC = 120;
 const HEIC_WORKER_PATH = path.join(PACKAGE_DIRECTORY, 'workers/convertHeic.js');
 /** Many phones write JPEGs with harmless warnings, which sharp refuses by default. */
-const INPUT_OPTIONS = { limitInputPixels: MAX_INPUT_PIXEL_COUNT, failOn: 'error' } as const;
+const INPUT_OPTIONS = { limitInputPixels: MAXIMUM_INPUT_PIXEL_COUNT, failOn: 'error' } as const;
 
 // Each file is read once, so the cache would only hold memory and deleted files.
 sharp.cache(false);
 
-/** Reads only the header. Rejects if that is damaged or exceeds `MAX_INPUT_PIXEL_COUNT`. */
+/** Reads only the header. Rejects if that is damaged or exceeds `MAXIMUM_INPUT_PIXEL_COUNT`. */
 export function probePhoto(filePath: string): Promise<Metadata> {
     return sharp(filePath, INPUT_OPTIONS).metadata();
 }

@@ -1,4 +1,4 @@
-import { MAX_ACCEPTED_DURATION_SEC } from '@homestand/shared/media/limits';
+import { MAXIMUM_ACCEPTED_DURATION_SEC } from '@homestand/shared/media/limits';
 import { z } from 'zod';
 import type { Config } from '../../config/env';
 import { getMp4InputArguments, H264_AAC_OUTPUT_ARGUMENTS, runFfmpeg } from './ffmpeg';
@@ -7,7 +7,7 @@ import { runProgram } from './runProgram';
 
 export const TRANSCODE_TIMEOUT_MS = 20 * 60_000;
 const INSPECTION_TIMEOUT_MS = 30_000;
-const MAX_INPUT_SIZE = 8192;
+const MAXIMUM_INPUT_SIZE = 8192;
 const OUTPUT_SIZE = 1280;
 const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
 /** Phones record HDR by default, which looks washed out in 8-bit H.264 unless it is tone-mapped. */
@@ -19,7 +19,7 @@ const TONE_MAP_FILTER = [
     'zscale=transfer=bt709:matrix=bt709:range=tv',
 ].join(',');
 
-const dimensionSchema = z.int().min(2).max(MAX_INPUT_SIZE);
+const dimensionSchema = z.int().min(2).max(MAXIMUM_INPUT_SIZE);
 const probeSchema = z.object({
     format: z.object({ duration: z.coerce.number().positive() }),
     streams: z.tuple([
@@ -53,7 +53,7 @@ export async function transcodeVideo(config: Config, inputPath: string, outputPa
         ...['-threads', '2', ...getMp4InputArguments(inputPath)],
         ...['-map', '0:V:0', '-map', '0:a:0?', '-vf', filters.join(','), '-fpsmax', '60'],
         // The header's duration was checked at upload, but the tracks can be longer than it says.
-        ...['-t', String(MAX_ACCEPTED_DURATION_SEC), ...H264_AAC_OUTPUT_ARGUMENTS, outputPath],
+        ...['-t', String(MAXIMUM_ACCEPTED_DURATION_SEC), ...H264_AAC_OUTPUT_ARGUMENTS, outputPath],
     ];
     await runFfmpeg(config, args, TRANSCODE_TIMEOUT_MS, signal);
 }

@@ -7,7 +7,7 @@ import type { Database } from '../../database/connection';
 import { createNotFoundError } from '../../errors';
 
 /** About 100 whole games. */
-const MAX_CACHED_EVENT_COUNT = 40_000;
+const MAXIMUM_CACHED_EVENT_COUNT = 40_000;
 
 export interface StoredGame {
     teamId: string;
@@ -21,7 +21,7 @@ export interface StoredGame {
 
 /** Keyed by `games.revision`, so an entry is never stale, whichever process wrote last. Concurrent misses share one replay. */
 export const logsByRevision = new LRUCache<string, GameLog, { database: Database; gameId: string }>({
-    maxSize: MAX_CACHED_EVENT_COUNT,
+    maxSize: MAXIMUM_CACHED_EVENT_COUNT,
     sizeCalculation: (log) => log.events.length + 1,
     ignoreFetchAbort: true,
     async fetchMethod(_revision, _staleLog, { context: { database, gameId } }) {

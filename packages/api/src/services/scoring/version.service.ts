@@ -13,7 +13,7 @@ import { broadcastScorerLock } from './scorerLock.service';
 import { changeStoredGame, getStoredGame, type StoredGame } from './storedGames';
 import { extendLog, writeLog } from './writeLog';
 
-const MAX_LISTED_VERSION_COUNT = 20;
+const MAXIMUM_LISTED_VERSION_COUNT = 20;
 
 function assertStarted({ gameId, revision }: StoredGame): void {
     if (!revision) throw new ApiError(409, 'GAME_NOT_STARTED', `gameId=${gameId} has no log; lastSeq=0`, { lastSeq: 0 });
@@ -89,7 +89,7 @@ export async function listVersions(database: Database, teamId: string, gameId: s
         .select(['id', 'summary', 'playCount', 'createdAt'])
         .where('gameId', '=', gameId)
         .orderBy('createdAt', 'desc')
-        .limit(MAX_LISTED_VERSION_COUNT)
+        .limit(MAXIMUM_LISTED_VERSION_COUNT)
         .$castTo<GameVersion>()
         .execute();
 }

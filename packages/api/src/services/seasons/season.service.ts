@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
 import { lockRoster } from '../roster/player.service';
 
-const MAX_SEASON_COUNT = 100;
+const MAXIMUM_SEASON_COUNT = 100;
 
 /** Lists the latest season first. */
 export function listSeasons(database: Database, teamId: string): Promise<Season[]> {
@@ -56,8 +56,8 @@ export function startSeason({ database }: Dependencies, teamId: string, input: N
     const { returningPlayerIds, ...fields } = input;
     return database.transaction().execute(async (transaction) => {
         await lockRoster(transaction, teamId);
-        if ((await listSeasons(transaction, teamId)).length >= MAX_SEASON_COUNT) {
-            throw new ApiError(409, 'TOO_MANY_SEASONS', `teamId=${teamId} already has ${MAX_SEASON_COUNT} seasons`);
+        if ((await listSeasons(transaction, teamId)).length >= MAXIMUM_SEASON_COUNT) {
+            throw new ApiError(409, 'TOO_MANY_SEASONS', `teamId=${teamId} already has ${MAXIMUM_SEASON_COUNT} seasons`);
         }
         await setActivePlayers(transaction, teamId, returningPlayerIds);
         await clearCurrentSeason(transaction, teamId);

@@ -24,8 +24,8 @@ import { DraftRow, type DraftSummary } from './DraftRow';
 import type { ReviewControls } from './ImportFlow';
 import { IMPORT_ERROR_MESSAGES } from './importMessages';
 
-const MAX_LISTED_ROW_COUNT = 8;
-const MAX_REASON_COUNT = 12;
+const MAXIMUM_LISTED_ROW_COUNT = 8;
+const MAXIMUM_REASON_COUNT = 12;
 
 export interface DraftFormProps<Values> {
     values: Values;
@@ -51,10 +51,11 @@ function SkippedRows({ skipped }: { skipped: Schemas['SkippedImportRow'][] }): R
         <View style={styles.section}>
             <SectionHeader title="Left out" />
             <RowCard>
-                {[...groupBy(skipped, ({ reason }) => reason)].slice(0, MAX_REASON_COUNT).map(([reason, rows]) => {
+                {[...groupBy(skipped, ({ reason }) => reason)].slice(0, MAXIMUM_REASON_COUNT).map(([reason, rows]) => {
                     const numbers = [...new Set(rows.map(({ rowNumber }) => rowNumber))];
-                    const rest = numbers.length > MAX_LISTED_ROW_COUNT ? ` and ${numbers.length - MAX_LISTED_ROW_COUNT} more` : '';
-                    const title = `${numbers.length > 1 ? 'Rows' : 'Row'} ${numbers.slice(0, MAX_LISTED_ROW_COUNT).join(', ')}${rest}`;
+                    const rest =
+                        numbers.length > MAXIMUM_LISTED_ROW_COUNT ? ` and ${numbers.length - MAXIMUM_LISTED_ROW_COUNT} more` : '';
+                    const title = `${numbers.length > 1 ? 'Rows' : 'Row'} ${numbers.slice(0, MAXIMUM_LISTED_ROW_COUNT).join(', ')}${rest}`;
                     return <ListRow key={reason} icon="minus-circle-outline" title={title} subtitle={reason} />;
                 })}
             </RowCard>

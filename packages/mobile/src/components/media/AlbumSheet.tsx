@@ -1,5 +1,5 @@
 import type { Schemas } from '@homestand/shared/api/types';
-import { albumInputSchema, MAX_ALBUM_TITLE_LENGTH } from '@homestand/shared/schemas/media';
+import { albumInputSchema, MAXIMUM_ALBUM_TITLE_LENGTH } from '@homestand/shared/schemas/media';
 import type { ReactNode } from 'react';
 import { useSaveAlbum } from '../../state/media/useAlbums';
 import { Sheet } from '../common/Sheet';
@@ -35,7 +35,7 @@ export function AlbumSheet({ album, onSaved, onClose }: AlbumSheetProps): ReactN
                     name="title"
                     label="Album name"
                     placeholder="Opening Day"
-                    maxLength={MAX_ALBUM_TITLE_LENGTH}
+                    maxLength={MAXIMUM_ALBUM_TITLE_LENGTH}
                     autoCapitalize="words"
                     isInSheet
                     isLast

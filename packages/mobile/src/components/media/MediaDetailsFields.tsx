@@ -1,5 +1,5 @@
 import { formatPlayerName } from '@homestand/shared/format/playerName';
-import { MAX_CAPTION_LENGTH } from '@homestand/shared/schemas/media';
+import { MAXIMUM_CAPTION_LENGTH } from '@homestand/shared/schemas/media';
 import { spacing } from '@homestand/shared/theme/tokens';
 import { useField } from 'formik';
 import type { ReactNode } from 'react';
@@ -43,7 +43,7 @@ function PlayerTagsField(): ReactNode {
 export function MediaDetailsFields({ hasVideo }: { hasVideo: boolean }): ReactNode {
     return (
         <>
-            <FormTextField name="caption" label="Caption" placeholder="Optional" maxLength={MAX_CAPTION_LENGTH} />
+            <FormTextField name="caption" label="Caption" placeholder="Optional" maxLength={MAXIMUM_CAPTION_LENGTH} />
             <AlbumField />
             {hasVideo && (
                 <RowCard>

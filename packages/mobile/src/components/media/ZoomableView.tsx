@@ -5,7 +5,7 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'r
 import { scheduleOnRN } from 'react-native-worklets';
 import type { PageSize } from './MediaPager';
 
-const MAX_SCALE = 5;
+const MAXIMUM_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 
 interface ZoomableViewProps extends PropsWithChildren {
@@ -49,7 +49,7 @@ export function ZoomableView({ size: { width, height }, isZoomed, onZoomChange, 
 
     const pinch = Gesture.Pinch()
         .onChange(({ scaleChange, focalX, focalY }) =>
-            zoomAround(clamp(scale.get() * scaleChange, 1, MAX_SCALE), focalX, focalY, false)
+            zoomAround(clamp(scale.get() * scaleChange, 1, MAXIMUM_SCALE), focalX, focalY, false)
         )
         .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));
     const pan = Gesture.Pan()

@@ -1,5 +1,5 @@
 import { formatCount } from '@homestand/shared/format/count';
-import { MAX_RUN_RULE_COUNT, type GameRules } from '@homestand/shared/schemas/gameRules';
+import { MAXIMUM_RUN_RULE_COUNT, type GameRules } from '@homestand/shared/schemas/gameRules';
 import type { ReactNode } from 'react';
 import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
@@ -51,7 +51,7 @@ export function RunRuleFields({ runRules, onChange }: { runRules: RunRules; onCh
                     </RowCard>
                 );
             })}
-            {runRules.length < MAX_RUN_RULE_COUNT && (
+            {runRules.length < MAXIMUM_RUN_RULE_COUNT && (
                 <Button
                     variant="outline"
                     icon="plus"

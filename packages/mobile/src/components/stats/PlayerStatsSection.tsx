@@ -23,7 +23,7 @@ import { StatTable, type StatTableRow } from './StatTable';
 import { StatTiles } from './StatTiles';
 import { TrendChart } from './TrendChart';
 
-const MAX_GAME_LOG_LENGTH = 60;
+const MAXIMUM_GAME_LOG_LENGTH = 60;
 const HEADLINE_LABELS: Record<StatCategory, string[]> = {
     batting: ['AVG', 'OBP', 'SLG', 'OPS'],
     pitching: ['IP', 'ERA', 'WHIP', 'S%'],
@@ -66,7 +66,7 @@ function SeasonStats({ category, games, columns, inningsPerGame }: CategoryStats
     const totals = computePlayerTotals(games);
     const isHeadline = ({ label }: StatColumn<PlayerTotals>): boolean => HEADLINE_LABELS[category].includes(label);
     const otherColumns = columns.filter((column) => !isHeadline(column) && (!column.isHiddenWhenZero || column.getValue(totals)));
-    const gameRows = games.slice(-MAX_GAME_LOG_LENGTH).map((game) => createGameRow(game, timeZone));
+    const gameRows = games.slice(-MAXIMUM_GAME_LOG_LENGTH).map((game) => createGameRow(game, timeZone));
     return (
         <>
             <StatTiles columns={columns.filter(isHeadline)} line={totals} />
@@ -84,7 +84,7 @@ function SeasonStats({ category, games, columns, inningsPerGame }: CategoryStats
                 </>
             )}
             <StatTable
-                title={games.length > MAX_GAME_LOG_LENGTH ? `Last ${MAX_GAME_LOG_LENGTH} games` : 'Game log'}
+                title={games.length > MAXIMUM_GAME_LOG_LENGTH ? `Last ${MAXIMUM_GAME_LOG_LENGTH} games` : 'Game log'}
                 columns={columns.filter(({ label }) => !SEASON_ONLY_LABELS.includes(label))}
                 rows={gameRows.reverse()}
             />

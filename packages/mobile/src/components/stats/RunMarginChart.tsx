@@ -7,9 +7,9 @@ import { ChartCard } from './ChartCard';
 
 const PLOT_HEIGHT = 84;
 const LABEL_HEIGHT = 16;
-const MAX_GAME_COUNT = 60;
-const MAX_SLOT_WIDTH = 40;
-const MIN_LABELED_SLOT_WIDTH = 19;
+const MAXIMUM_GAME_COUNT = 60;
+const MAXIMUM_SLOT_WIDTH = 40;
+const MINIMUM_LABELED_SLOT_WIDTH = 19;
 const BAR_WIDTH_SHARE = 0.72;
 const TIE_BAR_HEIGHT = 3;
 
@@ -23,7 +23,7 @@ function MarginBars({ margins, width }: { margins: number[]; width: number }): R
     const highest = Math.max(1, ...margins);
     const scale = PLOT_HEIGHT / (highest - Math.min(0, ...margins));
     const baseline = LABEL_HEIGHT + highest * scale;
-    const slotWidth = Math.min(MAX_SLOT_WIDTH, width / margins.length);
+    const slotWidth = Math.min(MAXIMUM_SLOT_WIDTH, width / margins.length);
     const barWidth = slotWidth * BAR_WIDTH_SHARE;
     return (
         <Svg width={width} height={PLOT_HEIGHT + 2 * LABEL_HEIGHT}>
@@ -43,7 +43,7 @@ function MarginBars({ margins, width }: { margins: number[]; width: number }): R
                             rx={Math.min(4, barWidth / 2)}
                             fill={margin === 0 ? colors.inputBorder : decidedColor}
                         />
-                        {slotWidth >= MIN_LABELED_SLOT_WIDTH && (
+                        {slotWidth >= MINIMUM_LABELED_SLOT_WIDTH && (
                             <SvgText
                                 x={center}
                                 y={margin < 0 ? top + height + 13 : top - 4}
@@ -64,11 +64,11 @@ function MarginBars({ margins, width }: { margins: number[]; width: number }): R
 
 export function RunMarginChart({ games }: { games: Schemas['CountedGame'][] }): ReactNode {
     const { colors } = useAppTheme();
-    const margins = games.slice(-MAX_GAME_COUNT).map(({ ourScore, theirScore }) => ourScore - theirScore);
+    const margins = games.slice(-MAXIMUM_GAME_COUNT).map(({ ourScore, theirScore }) => ourScore - theirScore);
     const total = margins.reduce((sum, margin) => sum + margin, 0);
     return (
         <ChartCard
-            title={games.length > MAX_GAME_COUNT ? `Run margin, last ${MAX_GAME_COUNT} games` : 'Run margin by game'}
+            title={games.length > MAXIMUM_GAME_COUNT ? `Run margin, last ${MAXIMUM_GAME_COUNT} games` : 'Run margin by game'}
             summary={formatMargin(total)}
             summaryColor={total > 0 ? colors.successText : colors.muted}
             description={`Run margin by game: ${margins.map(formatMargin).join(', ')}`}

@@ -9,7 +9,7 @@ import { BASE_POINTS, FENCE_DISTANCE, FIELD_SIZE, FieldDiagram } from '../common
 import { Text } from '../common/Text';
 import { ChartCard } from './ChartCard';
 
-const MAX_WIDTH = 400;
+const MAXIMUM_WIDTH = 400;
 const MARKER_RADIUS = 6;
 const [HOME_PLATE] = BASE_POINTS;
 
@@ -58,7 +58,7 @@ export function SprayChart({ battedBalls }: { battedBalls: BattedBall[] }): Reac
         <ChartCard
             title="Spray chart"
             description={`Spray chart: ${leftCount} to the left side and ${battedBalls.length - leftCount} to the right`}
-            renderChart={(width) => <Field battedBalls={battedBalls} width={Math.min(width, MAX_WIDTH)} />}
+            renderChart={(width) => <Field battedBalls={battedBalls} width={Math.min(width, MAXIMUM_WIDTH)} />}
         >
             <View style={styles.legend}>
                 <LegendItem label={formatCount(hitCount, 'hit')} isForHit />

@@ -10,7 +10,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { StatExplanationSheet } from './StatExplanationSheet';
 
-const MAX_FONT_SCALE = 1.5;
+const MAXIMUM_FONT_SCALE = 1.5;
 const CHARACTER_WIDTH = 9;
 const CELL_PADDING = 12;
 
@@ -53,11 +53,11 @@ function NameCell({ row, height }: { row: Omit<StatTableRow<unknown>, 'line'>; h
     const style = [styles.nameCell, styles.divided, { height, borderColor: colors.border }];
     const content = (
         <>
-            <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={!row.isTotal && styles.name}>
+            <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE} style={!row.isTotal && styles.name}>
                 {row.label}
             </Text>
             {row.sublabel ? (
-                <Text isMuted numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.sublabel}>
+                <Text isMuted numberOfLines={1} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE} style={styles.sublabel}>
                     {row.sublabel}
                 </Text>
             ) : null}
@@ -74,7 +74,7 @@ function NameCell({ row, height }: { row: Omit<StatTableRow<unknown>, 'line'>; h
 /** The name column stays in view while the values scroll sideways. */
 export function StatTable<Line>({ title, columns, rows, isSortable }: StatTableProps<Line>): ReactNode {
     const { colors } = useAppTheme();
-    const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+    const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAXIMUM_FONT_SCALE);
     const [selection, setSelection] = useState<Selection | null>(null);
     const height = MINIMUM_TOUCH_SIZE * fontScale;
 
@@ -104,7 +104,13 @@ export function StatTable<Line>({ title, columns, rows, isSortable }: StatTableP
             <View style={styles.row}>
                 <View style={styles.names}>
                     <View style={[styles.nameCell, { height }]}>
-                        <Text variant="overline" role="heading" isMuted numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                        <Text
+                            variant="overline"
+                            role="heading"
+                            isMuted
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+                        >
                             {title}
                         </Text>
                     </View>
@@ -121,7 +127,7 @@ export function StatTable<Line>({ title, columns, rows, isSortable }: StatTableP
                                 style={[styles.headerCell, { width, height }]}
                                 onPress={() => selectColumn(column.label)}
                             >
-                                <Text variant="overline" isMuted={column !== sortColumn} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                                <Text variant="overline" isMuted={column !== sortColumn} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
                                     {column.label}
                                 </Text>
                                 <View style={styles.sortIcon}>
@@ -142,7 +148,7 @@ export function StatTable<Line>({ title, columns, rows, isSortable }: StatTableP
                                 <Text
                                     key={column.label}
                                     variant={row.isTotal || column === sortColumn ? 'label' : 'caption'}
-                                    maxFontSizeMultiplier={MAX_FONT_SCALE}
+                                    maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
                                     style={[styles.value, { width }]}
                                 >
                                     {column.formatValue(row.line)}

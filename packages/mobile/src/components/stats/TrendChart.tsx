@@ -9,7 +9,7 @@ import { ChartCard } from './ChartCard';
 const HEIGHT = 104;
 const PADDING = 10;
 const AXIS_WIDTH = 48;
-const MAX_GAME_COUNT = 30;
+const MAXIMUM_GAME_COUNT = 30;
 
 interface TrendPoint {
     value: number;
@@ -47,7 +47,7 @@ function TrendLine({ points, width }: { points: TrendPoint[]; width: number }): 
 
 /** Draws the running value of `column` after each game. Renders nothing with fewer than two values. */
 export function TrendChart({ games, column }: { games: GameLines[]; column: StatColumn<PlayerTotals> }): ReactNode {
-    const points = games.slice(-MAX_GAME_COUNT).flatMap((game) => {
+    const points = games.slice(-MAXIMUM_GAME_COUNT).flatMap((game) => {
         const totals = computePlayerTotals(games.slice(0, games.indexOf(game) + 1));
         const value = column.getValue(totals);
         return value === null ? [] : { value, text: column.formatValue(totals) };

@@ -1,4 +1,4 @@
-import { MAX_VIDEO_DURATION_SEC } from '@homestand/shared/media/limits';
+import { MAXIMUM_VIDEO_DURATION_SEC } from '@homestand/shared/media/limits';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import * as Sharing from 'expo-sharing';
@@ -10,7 +10,7 @@ const UPLOAD_DIRECTORY_NAME = 'uploads';
 function launchPicker(source: MediaSource): Promise<ImagePicker.ImagePickerResult> {
     if (source === 'photoCamera') return ImagePicker.launchCameraAsync({ mediaTypes: 'images', quality: 0.9 });
     if (source === 'videoCamera') {
-        return ImagePicker.launchCameraAsync({ mediaTypes: 'videos', videoMaxDuration: MAX_VIDEO_DURATION_SEC });
+        return ImagePicker.launchCameraAsync({ mediaTypes: 'videos', videoMaxDuration: MAXIMUM_VIDEO_DURATION_SEC });
     }
     return ImagePicker.launchImageLibraryAsync({
         mediaTypes: ['images', 'videos'],

@@ -1,8 +1,8 @@
 import { dehydrate, QueryClient, QueryObserver } from '@tanstack/react-query';
-import { MAX_QUERY_CACHE_BYTE_COUNT, serializeQueryCache } from '../serializeQueryCache';
+import { MAXIMUM_QUERY_CACHE_BYTE_COUNT, serializeQueryCache } from '../serializeQueryCache';
 
 /** Two of these fit within the limit, and three do not. */
-const LARGE_DATA = 'x'.repeat(MAX_QUERY_CACHE_BYTE_COUNT * 0.4);
+const LARGE_DATA = 'x'.repeat(MAXIMUM_QUERY_CACHE_BYTE_COUNT * 0.4);
 
 /** Each query is newer than the one before it. */
 function createQueryClient(dataByKey) {
@@ -35,6 +35,6 @@ test('keeps an observed query in preference to a newer one', () => {
 });
 
 test('skips a query whose UTF-8 size alone exceeds the limit', () => {
-    const queryClient = createQueryClient({ teams: [], oversized: '⚾'.repeat(MAX_QUERY_CACHE_BYTE_COUNT / 2) });
+    const queryClient = createQueryClient({ teams: [], oversized: '⚾'.repeat(MAXIMUM_QUERY_CACHE_BYTE_COUNT / 2) });
     expect(listPersistedKeys(queryClient)).toEqual(['teams']);
 });

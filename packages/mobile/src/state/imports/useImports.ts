@@ -1,6 +1,6 @@
 import { readData, RequestError } from '@homestand/shared/api/client';
 import type { Schemas } from '@homestand/shared/api/types';
-import { MAX_IMPORT_BYTE_COUNT } from '@homestand/shared/schemas/import';
+import { MAXIMUM_IMPORT_BYTE_COUNT } from '@homestand/shared/schemas/import';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { PickedDocument } from '../../services/device/file';
 import { useApi } from '../session/SessionProvider';
@@ -15,8 +15,11 @@ export interface PreviewRequest {
 
 /** Refuses an oversized file before it is read. The generated type of a binary part is a string, so the serializer supplies it. */
 function createUploadOptions({ name, content }: PickedDocument): { body: { file: string }; bodySerializer: () => FormData } {
-    if (content.size > MAX_IMPORT_BYTE_COUNT) {
-        throw new RequestError(413, { code: 'IMPORT_TOO_LARGE', message: `size=${content.size} exceeds ${MAX_IMPORT_BYTE_COUNT}` });
+    if (content.size > MAXIMUM_IMPORT_BYTE_COUNT) {
+        throw new RequestError(413, {
+            code: 'IMPORT_TOO_LARGE',
+            message: `size=${content.size} exceeds ${MAXIMUM_IMPORT_BYTE_COUNT}`,
+        });
     }
     const formData = new FormData();
     formData.append('file', content);

@@ -2,9 +2,9 @@ import { UNREACHABLE_CODE, type RequestError } from '@homestand/shared/api/clien
 import type { QueuedUpload, UploadChanges } from './uploadsSlice';
 
 const INITIAL_BACKOFF_MS = 2_000;
-const MAX_BACKOFF_MS = 5 * 60_000;
+const MAXIMUM_BACKOFF_MS = 5 * 60_000;
 /** A server error comes after the whole file was sent, so repeating it without end would use up the data plan. */
-const MAX_SERVER_FAILURE_COUNT = 5;
+const MAXIMUM_SERVER_FAILURE_COUNT = 5;
 /** These pass without the user changing the upload. A signed-out queue resumes at the next sign-in. */
 const TRANSIENT_CODES = [UNREACHABLE_CODE, 'UNAUTHENTICATED', 'RATE_LIMITED'];
 
@@ -15,7 +15,7 @@ export function planRetry(upload: QueuedUpload, { code, status }: RequestError, 
     if (code === 'ALBUM_NOT_FOUND') return { id, details: { ...details, albumId: null } };
 
     const failureCount = upload.failureCount + 1;
-    const isRetryable = TRANSIENT_CODES.includes(code) || (status >= 500 && failureCount < MAX_SERVER_FAILURE_COUNT);
-    const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** upload.failureCount, MAX_BACKOFF_MS);
+    const isRetryable = TRANSIENT_CODES.includes(code) || (status >= 500 && failureCount < MAXIMUM_SERVER_FAILURE_COUNT);
+    const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** upload.failureCount, MAXIMUM_BACKOFF_MS);
     return { id, failureCount, errorCode: code, nextAttemptMs: isRetryable ? nowMs + backoffMs : null };
 }

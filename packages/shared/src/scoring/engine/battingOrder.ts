@@ -2,7 +2,7 @@ import type { EntryOfKind } from '../../schemas/playEvent';
 import { findBattingIndex, getBattingSide } from '../gameQueries';
 import type { BattingSlot, TeamState } from '../gameState';
 import { createPlaceholder, isPlaceholderId } from '../participants';
-import { MAX_BATTER_COUNT, MAX_PLAYER_COUNT } from '../playTypes';
+import { MAXIMUM_BATTER_COUNT, MAXIMUM_PLAYER_COUNT } from '../playTypes';
 import { removeFielder, replaceFielder } from './defense';
 import { admitPlayer, updatePlayer, type Draft } from './draft';
 
@@ -22,7 +22,8 @@ export function appendPlaceholderBatter(team: TeamState): void {
 
 /** Moves to the first slot from `battingIndex` on that is not skipped. Validation keeps one active slot in every order. */
 function moveToSlot(team: TeamState, battingIndex: number): void {
-    const canGrow = team.isOrderOpen && team.battingOrder.length < MAX_BATTER_COUNT && team.players.length < MAX_PLAYER_COUNT;
+    const canGrow =
+        team.isOrderOpen && team.battingOrder.length < MAXIMUM_BATTER_COUNT && team.players.length < MAXIMUM_PLAYER_COUNT;
     if (canGrow && battingIndex === team.battingOrder.length) appendPlaceholderBatter(team);
     team.battingIndex = battingIndex % team.battingOrder.length;
     if (team.battingOrder[team.battingIndex]?.status === 'skipped') moveToSlot(team, team.battingIndex + 1);

@@ -7,7 +7,7 @@ import { isFlyBall } from '../playTypes';
 import { creditFielding, creditPitching, updatePlayer, type Draft } from './draft';
 
 /** With fewer positions assigned, the defense is incomplete and nobody is known to be on the bench. */
-const MIN_TRACKED_FIELDER_COUNT = 7;
+const MINIMUM_TRACKED_FIELDER_COUNT = 7;
 
 function addPositionCount(counts: PositionCounts, position: FieldPosition, increment: number): PositionCounts {
     return { ...counts, [position]: (counts[position] ?? 0) + increment };
@@ -22,7 +22,7 @@ function findFielderId(team: TeamState, positionNumber: number | null | undefine
 function creditBenchInnings(draft: Draft): void {
     const team = getFieldingTeam(draft);
     const { halfInning } = draft;
-    if (halfInning.creditedDefenses.length === 0 && Object.keys(team.defense).length >= MIN_TRACKED_FIELDER_COUNT) {
+    if (halfInning.creditedDefenses.length === 0 && Object.keys(team.defense).length >= MINIMUM_TRACKED_FIELDER_COUNT) {
         halfInning.benchedPlayerIds = team.players
             .filter(({ id, hasLeft }) => !hasLeft && !findPosition(team.defense, id))
             .map(({ id }) => id);

@@ -4,7 +4,7 @@ import type { EntryOfKind, Participant, StartEntry } from '../../schemas/playEve
 import { findBattingIndex, findRunner, findTeamPlayer, getBatterId, getBattingSide, getBattingTeam } from '../gameQueries';
 import type { GameState } from '../gameState';
 import { isPlaceholderId } from '../participants';
-import { getOppositeSide, MAX_BATTER_COUNT, MAX_PLAYER_COUNT, SIDES, type Side } from '../playTypes';
+import { getOppositeSide, MAXIMUM_BATTER_COUNT, MAXIMUM_PLAYER_COUNT, SIDES, type Side } from '../playTypes';
 import type { RefusalCode } from '../refusals';
 
 export function validatePlayerIds(players: readonly Participant[], playerIds: readonly string[]): RefusalCode | null {
@@ -46,7 +46,7 @@ function validateAdmission(state: GameState, side: Side, { id }: Participant): R
     const team = state.teams[side];
     if (findTeamPlayer(state.teams[getOppositeSide(side)], id) || isOtherTeamPlaceholder(id, team.isOurs))
         return 'playerOnOtherTeam';
-    return !findTeamPlayer(team, id) && team.players.length >= MAX_PLAYER_COUNT ? 'tooManyPlayers' : null;
+    return !findTeamPlayer(team, id) && team.players.length >= MAXIMUM_PLAYER_COUNT ? 'tooManyPlayers' : null;
 }
 
 export function validateSubstitution(
@@ -76,7 +76,7 @@ export function validateAddBatter(
     const { battingOrder } = state.teams[side];
     const slot = battingOrder.find(({ playerId }) => playerId === player.id);
     if (slot) return slot.status === 'active' ? 'playerAlreadyInOrder' : null;
-    if (battingOrder.length >= MAX_BATTER_COUNT) return 'tooManyPlayers';
+    if (battingOrder.length >= MAXIMUM_BATTER_COUNT) return 'tooManyPlayers';
     return battingIndex > battingOrder.length ? 'invalidBattingSlot' : validateAdmission(state, side, player);
 }
 

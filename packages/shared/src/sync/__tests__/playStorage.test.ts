@@ -3,7 +3,7 @@ import { deriveUuid } from '../../../dev/seededRandom';
 import { simulateGame } from '../../../dev/simulateGame';
 import { loadGameLog } from '../../scoring/gameLog';
 import { createLocalGame } from '../localGame';
-import { createPlayStorage, MAX_CACHED_GAME_COUNT } from '../playStorage';
+import { createPlayStorage, MAXIMUM_CACHED_GAME_COUNT } from '../playStorage';
 
 const { events } = simulateGame({ seed: 1 });
 
@@ -64,7 +64,7 @@ test.each([0, 1, 2, 3, 4, 5, 6])('a kill after %i writes of a replacement leaves
 });
 
 test('evicts the oldest cached game but never a queue', async () => {
-    const cachedGames = Array.from({ length: MAX_CACHED_GAME_COUNT + 1 }, (_, index) => buildGame(3, 3, `cached-${index}`));
+    const cachedGames = Array.from({ length: MAXIMUM_CACHED_GAME_COUNT + 1 }, (_, index) => buildGame(3, 3, `cached-${index}`));
     const { reloadGames } = await setUpStorage(buildGame(3, 2, 'queued'), ...cachedGames);
     const expectedIds = ['queued', ...cachedGames.slice(1).map(({ gameId }) => gameId)];
     expect((await reloadGames()).map(({ gameId }) => gameId)).toEqual(expectedIds);

@@ -7,12 +7,12 @@ import { readWorkbook } from './readWorkbook';
 const ZIP_SIGNATURE = 'PK\x03\x04';
 /** The first applies to a file with one column. */
 const DELIMITERS = ['\t', ',', ';', '|'];
-const MAX_HEADER_INDEX = 30;
+const MAXIMUM_HEADER_INDEX = 30;
 /** Includes empty lines. */
-const MAX_LINE_COUNT = 50_000;
-const MAX_COLUMN_COUNT = 300;
+const MAXIMUM_LINE_COUNT = 50_000;
+const MAXIMUM_COLUMN_COUNT = 300;
 /** Longer than any field allows, and short enough to bound the patterns that read a cell. */
-const MAX_CELL_LENGTH = 2100;
+const MAXIMUM_CELL_LENGTH = 2100;
 /** The apostrophe that an export puts before a cell that could run as a formula. */
 const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@])/;
 
@@ -44,7 +44,7 @@ export function normalizeKey(text: string): string {
 }
 
 /** Removes invisible characters, turns each kind of space into a plain one, and trims. Line breaks stay. */
-export function cleanText(text: string, maxLength: number = MAX_CELL_LENGTH): string {
+export function cleanText(text: string, maxLength: number = MAXIMUM_CELL_LENGTH): string {
     return text
         .slice(0, maxLength)
         .normalize()
@@ -54,7 +54,7 @@ export function cleanText(text: string, maxLength: number = MAX_CELL_LENGTH): st
 }
 
 function findColumns<Field extends string>(cells: string[], { headers }: TableLayout<Field>): Map<Field, number> {
-    const keys = cells.slice(0, MAX_COLUMN_COUNT).map((cell) =>
+    const keys = cells.slice(0, MAXIMUM_COLUMN_COUNT).map((cell) =>
         normalizeKey(
             cleanText(cell)
                 .normalize('NFKC')
@@ -72,7 +72,7 @@ function findColumns<Field extends string>(cells: string[], { headers }: TableLa
 /** The header is the first of the rows with the most known columns, so a title above it is ignored. */
 function findHeader<Field extends string>(sheet: string[][], layout: TableLayout<Field>): Header<Field> | undefined {
     return sheet
-        .slice(0, MAX_HEADER_INDEX)
+        .slice(0, MAXIMUM_HEADER_INDEX)
         .map((cells, index) => ({ index, cellCount: cells.length, columns: findColumns(cells, layout) }))
         .filter(({ columns }) => layout.keyFields.some((field) => columns.has(field)))
         .sort((first, second) => second.columns.size - first.columns.size)[0];
@@ -81,11 +81,11 @@ function findHeader<Field extends string>(sheet: string[][], layout: TableLayout
 /** The delimiter is the header's. Papa Parse's own guess takes the commas of a title or of "Reyes, Maya". */
 function parseDelimitedText<Field extends string>(text: string, layout: TableLayout<Field>): string[][] {
     const computeDelimiterScore = (delimiter: string): number => {
-        const header = findHeader(Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_INDEX }).data, layout);
+        const header = findHeader(Papa.parse<string[]>(text, { delimiter, preview: MAXIMUM_HEADER_INDEX }).data, layout);
         return header?.cellCount ?? 0;
     };
     const [delimiter] = [...DELIMITERS].sort((first, second) => computeDelimiterScore(second) - computeDelimiterScore(first));
-    const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, preview: MAX_LINE_COUNT });
+    const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, preview: MAXIMUM_LINE_COUNT });
     if (meta.truncated) throw createTooManyRowsError();
     const quoteError = errors.find(({ code }) => code === 'MissingQuotes');
     if (quoteError) {

@@ -1,4 +1,4 @@
-import { MAX_IMPORT_BYTE_COUNT } from '@homestand/shared/schemas/import';
+import { MAXIMUM_IMPORT_BYTE_COUNT } from '@homestand/shared/schemas/import';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import { DateTime } from 'luxon';
 import readExcelFile from 'read-excel-file/node';
@@ -6,8 +6,8 @@ import { convertParserError, createFileTooLargeError, createTooManyRowsError } f
 
 /** Deflate expands at most about 1,000 times, so one chunk adds at most 1 MB. */
 const ZIP_CHUNK_BYTE_COUNT = 1024;
-const MAX_SHEET_COUNT = 20;
-const MAX_CELL_COUNT = 500_000;
+const MAXIMUM_SHEET_COUNT = 20;
+const MAXIMUM_CELL_COUNT = 500_000;
 /** Excel stores a time without a date as a fraction of a day in 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
 
@@ -24,7 +24,7 @@ function extractParts(file: Buffer): Map<string, string> {
         entry.ondata = (error, chunk, isLast) => {
             if (error) throw error;
             byteCount += chunk.length;
-            if (byteCount > MAX_IMPORT_BYTE_COUNT) throw createFileTooLargeError();
+            if (byteCount > MAXIMUM_IMPORT_BYTE_COUNT) throw createFileTooLargeError();
             chunks.push(chunk);
             if (isLast) parts.set(entry.name, Buffer.concat(chunks).toString().replace(EMPTY_ROW_PATTERN, ''));
         };
@@ -47,7 +47,8 @@ function assertBoundedGrid(xml: string): void {
         rowCount = Math.max(rowCount, Number(digits));
         columnCount = Math.max(columnCount, columnNumber);
     }
-    const isBounded = rowCount * columnCount <= MAX_CELL_COUNT && (xml.match(SHEET_PATTERN) ?? []).length <= MAX_SHEET_COUNT;
+    const isBounded =
+        rowCount * columnCount <= MAXIMUM_CELL_COUNT && (xml.match(SHEET_PATTERN) ?? []).length <= MAXIMUM_SHEET_COUNT;
     if (!isBounded) throw createTooManyRowsError();
 }
 

@@ -1,7 +1,7 @@
 const SUFFIX_PATTERN = /,? (jr|sr|ii|iii|iv)\.?(?=,|$)/i;
 /** Words that begin a surname of several words. */
 const SURNAME_PARTICLES = new Set('al bin da de del della der di dos du el la le los mc san st ter van von'.split(' '));
-const MAX_INITIALS_LENGTH = 2;
+const MAXIMUM_INITIALS_LENGTH = 2;
 
 export interface NameParts {
     firstName: string;
@@ -28,7 +28,7 @@ export function splitFullName(fullName: string): NameParts {
 
 /** Turns "MAYA" and "maya" into "Maya". Mixed case and initials such as "AJ" stay. */
 export function normalizeNameCase(name: string): string {
-    const isUpperCase = name === name.toUpperCase() && name.length > MAX_INITIALS_LENGTH;
+    const isUpperCase = name === name.toUpperCase() && name.length > MAXIMUM_INITIALS_LENGTH;
     if (!isUpperCase && name !== name.toLowerCase()) return name;
     return name.toLowerCase().replace(/(?<!\p{L})\p{L}/gu, (letter) => letter.toUpperCase());
 }

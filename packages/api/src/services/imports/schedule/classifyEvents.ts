@@ -2,7 +2,7 @@ import { isGameType, type EventType } from '@homestand/shared/format/eventTitle'
 import type { ScheduleRow } from '@homestand/shared/schemas/import';
 import { findOwnNames } from '../teamNames';
 
-const MAX_TEAM_NAME_COUNT = 40;
+const MAXIMUM_TEAM_NAME_COUNT = 40;
 const TYPE_PATTERNS: [EventType, RegExp][] = [
     ['scrimmage', /\bscrimmage/i],
     ['practice', /\b(practice|training|workout|batting cages?)/i],
@@ -120,5 +120,5 @@ export function classifyEvents(
         };
     });
     const hasOnlyOtherTeams = ownNames.size === 0 && classifications.includes(null);
-    return { classifications, teamNames: hasOnlyOtherTeams ? [...new Set(names)].sort().slice(0, MAX_TEAM_NAME_COUNT) : [] };
+    return { classifications, teamNames: hasOnlyOtherTeams ? [...new Set(names)].sort().slice(0, MAXIMUM_TEAM_NAME_COUNT) : [] };
 }

@@ -5,7 +5,7 @@ import { parseDate, parseYearlessDate } from '../parseDate';
 
 /** Without AM or PM, an hour from 1 to this one is taken as PM. */
 const LAST_ASSUMED_PM_HOUR = 7;
-const MAX_DURATION_IN_HOURS = 12;
+const MAXIMUM_DURATION_IN_HOURS = 12;
 const MINUTES_PER_HALF_DAY = 720;
 const US_TIME_ZONES: Record<string, string> = {
     e: 'America/New_York',
@@ -71,7 +71,7 @@ function parseMinutes(text: string): number | null {
     const decimalText = text.replace(',', '.');
     if (/^\d{1,4}(\.\d+)?$/.test(decimalText)) {
         const value = Number(decimalText);
-        return Math.round(value > MAX_DURATION_IN_HOURS ? value : value * 60);
+        return Math.round(value > MAXIMUM_DURATION_IN_HOURS ? value : value * 60);
     }
     const [match, hours = 0, minutes = 0] =
         decimalText.match(/^(?:(\d{1,2}(?:\.\d+)?) ?h[a-z]*\.? ?)?(?:(\d{1,4}) ?(?:m[a-z]*\.?)?)?$/i) ?? [];

@@ -5,7 +5,7 @@ import { cleanText } from '../files/readTable';
 import { classifyEvents, type Classification } from './classifyEvents';
 import { readScheduleEntries, type ScheduleEntry } from './scheduleEntries';
 
-const MAX_NOTES_LENGTH = 2000;
+const MAXIMUM_NOTES_LENGTH = 2000;
 const DEFAULT_DURATION_MINUTES: Record<EventType, number> = { game: 120, scrimmage: 120, practice: 90, other: 60 };
 
 function createRow({ rowNumber, time, details }: ScheduleEntry, classification: Classification): ScheduleRow {
@@ -19,8 +19,8 @@ function createRow({ rowNumber, time, details }: ScheduleEntry, classification: 
         end: end?.toUTC().toISO() ?? null,
         ...details,
         locationName: details.locationName ?? classification.locationName,
-        notes: cleanText(details.notes, MAX_NOTES_LENGTH),
-        warnings: details.notes.length > MAX_NOTES_LENGTH ? [...warnings, 'Its long notes were shortened.'] : warnings,
+        notes: cleanText(details.notes, MAXIMUM_NOTES_LENGTH),
+        warnings: details.notes.length > MAXIMUM_NOTES_LENGTH ? [...warnings, 'Its long notes were shortened.'] : warnings,
         isDuplicate: false,
     };
 }

@@ -11,7 +11,7 @@ import { describePlay } from '@homestand/shared/scoring/describePlay';
 import type { GameLog } from '@homestand/shared/scoring/gameLog';
 import type { GameState, PlayRecord } from '@homestand/shared/scoring/gameState';
 import { formatHalfInning, formatScoreLine } from '@homestand/shared/scoring/labels';
-import { MAX_CORRECTION_CHANGE_COUNT } from '@homestand/shared/scoring/playTypes';
+import { MAXIMUM_CORRECTION_CHANGE_COUNT } from '@homestand/shared/scoring/playTypes';
 import { REFUSAL_MESSAGES } from '@homestand/shared/scoring/refusals';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
@@ -110,7 +110,7 @@ export function CorrectionReviewSheet(props: CorrectionReviewSheetProps): ReactN
     const preview = previewCorrection(log, changes);
 
     function renderStep(): ReactNode {
-        if (changes.length > MAX_CORRECTION_CHANGE_COUNT)
+        if (changes.length > MAXIMUM_CORRECTION_CHANGE_COUNT)
             return <Notice tone="danger" message="Too many plays would change. Fix the score from the game menu instead." />;
         if (preview.ok) return <CorrectionOutcome {...props} state={preview.state} plays={preview.plays} />;
         if (preview.conflict) return <ConflictChoices {...props} conflict={preview.conflict} />;

@@ -1,5 +1,5 @@
 import { FIELD_POSITIONS, POSITION_NAMES } from '@homestand/shared/roster/positions';
-import { MAX_ERROR_COUNT, MAX_FIELDER_SEQUENCE_LENGTH, type PitchEntry } from '@homestand/shared/schemas/playEvent';
+import { MAXIMUM_ERROR_COUNT, MAXIMUM_FIELDER_SEQUENCE_LENGTH, type PitchEntry } from '@homestand/shared/schemas/playEvent';
 import type { MovementEntry } from '@homestand/shared/scoring/engine/runnerOutcomes';
 import { getUsualFielderSequences } from '@homestand/shared/scoring/fielderSequences';
 import { radius, spacing } from '@homestand/shared/theme/tokens';
@@ -49,7 +49,7 @@ export function FielderFields({ state, entry, onChange }: EntryFieldsProps<Movem
                         <View key={position} style={styles.keyCell}>
                             <Touchable
                                 aria-label={`${index + 1}, ${POSITION_NAMES[position]}`}
-                                disabled={fielders.length >= MAX_FIELDER_SEQUENCE_LENGTH}
+                                disabled={fielders.length >= MAXIMUM_FIELDER_SEQUENCE_LENGTH}
                                 style={[styles.key, { backgroundColor: colors.neutralBackground }]}
                                 onPress={() => setFielders([...fielders, index + 1])}
                             >
@@ -107,7 +107,7 @@ export function ErrorFields({ state, entry, onChange }: EntryFieldsProps<Movemen
                     </Card>
                 );
             })}
-            {entry.kind !== 'pitch' && errors.length < MAX_ERROR_COUNT && (
+            {entry.kind !== 'pitch' && errors.length < MAXIMUM_ERROR_COUNT && (
                 <Button variant="outline" icon="plus" label="Add an error" onPress={() => setErrors([...errors, null])} />
             )}
         </>
