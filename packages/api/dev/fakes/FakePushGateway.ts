@@ -1,4 +1,4 @@
-import type { DeviceRegistration, PushGateway, PushMessage } from '../../src/gateways/pushGateway';
+import { listReminders, type DeviceRegistration, type PushGateway, type PushMessage } from '../../src/gateways/pushGateway';
 
 export class FakePushGateway implements PushGateway {
     readonly registrations: DeviceRegistration[] = [];
@@ -13,8 +13,10 @@ export class FakePushGateway implements PushGateway {
         for (const recipientId of [userId].flat()) this.messages.push({ ...payload, userId: recipientId });
     }
 
-    async schedule(eventId: string, at: Date | null): Promise<void> {
-        if (at) this.reminderTimes.set(eventId, at);
-        else this.reminderTimes.delete(eventId);
+    async schedule(...parameters: Parameters<PushGateway['schedule']>): Promise<void> {
+        for (const { eventId, at } of listReminders(...parameters)) {
+            if (at) this.reminderTimes.set(eventId, at);
+            else this.reminderTimes.delete(eventId);
+        }
     }
 }

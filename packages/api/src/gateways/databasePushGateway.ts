@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Dependencies } from '../dependencies';
-import { enqueueJob, enqueueJobs, removeJob } from '../jobs/queue';
+import { enqueueJobs, removeJobs } from '../jobs/queue';
 import { getPreferences } from '../services/notifications/device.service';
 import { reminderJobType } from '../services/notifications/reminder.service';
 import { urgentMailJobType } from '../services/notifications/urgentMail.service';
-import type { DeviceRegistration, PushGateway, PushMessage } from './pushGateway';
+import { listReminders, type DeviceRegistration, type PushGateway, type PushMessage, type Reminder } from './pushGateway';
 
 const MAXIMUM_DEVICE_COUNT = 10;
 /** The worker's exponential backoff spreads these over about three and a half hours. */
@@ -71,8 +71,11 @@ async function deliverNotification(
             .execute();
         const unreadUserIds = newRows.filter(({ isRead }) => !isRead).map(({ userId }) => userId);
         if (isUrgent) {
-            const mails = unreadUserIds.map((userId) => ({ userId, notificationId: id }));
-            await enqueueJobs(transaction, urgentMailJobType, mails, { maxAttempts: URGENT_MAIL_ATTEMPT_COUNT });
+            const mails = unreadUserIds.map((userId) => ({
+                payload: { userId, notificationId: id },
+                maxAttempts: URGENT_MAIL_ATTEMPT_COUNT,
+            }));
+            await enqueueJobs(transaction, urgentMailJobType, mails);
         }
         return unreadUserIds;
     });
@@ -80,10 +83,16 @@ async function deliverNotification(
 }
 
 /** A time in the past sets no reminder, because the notification of the save itself has just gone out. */
-async function scheduleReminder({ database, clock }: GatewayDependencies, eventId: string, runAt: Date | null): Promise<void> {
-    const jobKey = `reminder:${eventId}`;
-    if (runAt && runAt > clock.now()) await enqueueJob(database, reminderJobType, { eventId }, { runAt, jobKey });
-    else await removeJob(database, jobKey);
+async function scheduleReminders({ database, clock }: GatewayDependencies, reminders: Reminder[]): Promise<void> {
+    const dueJobs = [];
+    const staleJobKeys = [];
+    for (const { eventId, at } of reminders) {
+        const jobKey = `reminder:${eventId}`;
+        if (at && at > clock.now()) dueJobs.push({ payload: { eventId }, runAt: at, jobKey });
+        else staleJobKeys.push(jobKey);
+    }
+    await enqueueJobs(database, reminderJobType, dueJobs);
+    await removeJobs(database, staleJobKeys);
 }
 
 /** Push without a vendor: notifications are stored in PostgreSQL and emitted to the user's sockets. */
@@ -91,6 +100,6 @@ export function createDatabasePushGateway(dependencies: GatewayDependencies): Pu
     return {
         register: (registration) => storeDeviceToken(dependencies.database, registration),
         send: (userId, message) => deliverNotification(dependencies, [userId].flat(), message),
-        schedule: (eventId, at) => scheduleReminder(dependencies, eventId, at),
+        schedule: (eventId, at) => scheduleReminders(dependencies, listReminders(eventId, at)),
     };
 }

@@ -17,16 +17,17 @@ interface JobOptions {
     maxAttempts?: number;
 }
 
-/** Enqueues one job for each payload, in one statement. Pass a transaction to commit them with the change that causes them. */
+/** Enqueues the jobs in one statement. Pass a transaction to commit them with the change that causes them. */
 export async function enqueueJobs<Payload>(
     database: Database,
     jobType: JobType<Payload>,
-    payloads: Payload[],
-    { runAt, jobKey, queueName, maxAttempts }: JobOptions = {}
+    jobs: (JobOptions & { payload: Payload })[]
 ): Promise<void> {
-    await sql`SELECT 1 FROM json_array_elements(${JSON.stringify(payloads)}::json) AS element, graphile_worker.add_job(
-        ${jobType.name}, element, run_at => ${runAt ?? null}, job_key => ${jobKey ?? null},
-        queue_name => ${queueName ?? null}, max_attempts => ${maxAttempts ?? null})`.execute(database);
+    await sql`SELECT 1
+        FROM json_to_recordset(${JSON.stringify(jobs)}::json)
+            AS job (payload json, "runAt" timestamptz, "jobKey" text, "queueName" text, "maxAttempts" integer),
+        graphile_worker.add_job(${jobType.name}, job.payload, run_at => job."runAt", job_key => job."jobKey",
+            queue_name => job."queueName", max_attempts => job."maxAttempts")`.execute(database);
 }
 
 export function enqueueJob<Payload>(
@@ -35,9 +36,9 @@ export function enqueueJob<Payload>(
     payload: Payload,
     options?: JobOptions
 ): Promise<void> {
-    return enqueueJobs(database, jobType, [payload], options);
+    return enqueueJobs(database, jobType, [{ ...options, payload }]);
 }
 
-export async function removeJob(database: Database, jobKey: string): Promise<void> {
-    await sql`SELECT 1 FROM graphile_worker.remove_job(${jobKey})`.execute(database);
+export async function removeJobs(database: Database, jobKeys: string[]): Promise<void> {
+    await sql`SELECT 1 FROM unnest(${jobKeys}::text[]) AS job_key, graphile_worker.remove_job(job_key)`.execute(database);
 }

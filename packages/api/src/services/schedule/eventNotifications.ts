@@ -44,10 +44,11 @@ function describeLaterEvents(eventCount: number): string | false {
 
 /** Sets each event's reminder, or removes it if the event is not scheduled or the reminder's time has passed. */
 export async function scheduleReminders({ pushGateway, clock }: Dependencies, events: TeamEvent[]): Promise<void> {
-    for (const { id, start, status } of events) {
+    const reminders = events.map(({ id, start, status }) => {
         const reminderTime = new Date(Date.parse(start) - REMINDER_LEAD_MS);
-        await pushGateway.schedule(id, status === 'scheduled' && reminderTime > clock.now() ? reminderTime : null);
-    }
+        return { eventId: id, at: status === 'scheduled' && reminderTime > clock.now() ? reminderTime : null };
+    });
+    await pushGateway.schedule(reminders);
 }
 
 // Each of the following sends one notification for a save. It describes the first event that has not ended, if there is one.

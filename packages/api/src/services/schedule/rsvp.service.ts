@@ -129,13 +129,15 @@ export async function sendRsvpReminders(
 
     const { timeZone } = await claimRsvpReminder(dependencies, teamId, eventId);
     const body = `${formatEventTitle(event)}, ${formatDateTime(event.start, timeZone)}. Your coach is waiting for a reply.`;
-    await Promise.all(
-        recipientIds.map((userId) => {
-            const players = unanswered.filter(({ playerId, responderIds }) => playerId && responderIds.includes(userId));
-            const subject = players.map(({ name }) => name).join(' and ') || 'you';
-            const title = `${players.length === 1 ? 'Is' : 'Are'} ${subject} going?`;
-            return dependencies.pushGateway.send(userId, { teamId, category: 'team', title, body, path: `/event/${eventId}` });
-        })
-    );
+    const userIdsByTitle = new Map<string, string[]>();
+    for (const userId of recipientIds) {
+        const players = unanswered.filter(({ playerId, responderIds }) => playerId && responderIds.includes(userId));
+        const subject = players.map(({ name }) => name).join(' and ') || 'you';
+        const title = `${players.length === 1 ? 'Is' : 'Are'} ${subject} going?`;
+        userIdsByTitle.set(title, [...(userIdsByTitle.get(title) ?? []), userId]);
+    }
+    for (const [title, userIds] of userIdsByTitle) {
+        await dependencies.pushGateway.send(userIds, { teamId, category: 'team', title, body, path: `/event/${eventId}` });
+    }
     return { recipientCount: recipientIds.length };
 }
