@@ -8,6 +8,8 @@ export default defineConfig({
     timeout: 120_000,
     expect: { timeout: 20_000 },
     forbidOnly: Boolean(process.env.CI),
+    // The report names a test that needed a retry as flaky.
+    retries: process.env.CI ? 2 : 0,
     reporter: 'list',
     use: {
         baseURL: PREVIEW_URL,
