@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './support/app';
-import { screenCatalog, waitForStableScreen } from './support/screenCatalog';
+import { screenCatalog } from './support/screenCatalog';
+import { visitStates, waitForStableState } from './support/screenStates';
 
 const MINIMUM_TARGET_SIZE = 44;
 const CONTROL_SELECTOR =
@@ -43,18 +44,22 @@ function collectConsoleErrors(page, screen) {
     return errors;
 }
 
+/** The loading, error and offline states differ from screen to screen in layout but not in colour, so one scheme covers them. */
+async function checkState(page, state) {
+    for (const colorScheme of state.isDerived ? ['light'] : ['light', 'dark']) {
+        await page.emulateMedia({ colorScheme });
+        await waitForStableState(page, state);
+        expect.soft(await listSeriousViolations(page), `${state.name}: axe in ${colorScheme}`).toEqual([]);
+    }
+    expect.soft(await listSmallTargets(page), `${state.name}: touch targets`).toEqual([]);
+    expect.soft(await measureHorizontalOverflow(page), `${state.name}: horizontal overflow`).toBeLessThanOrEqual(0);
+}
+
 for (const screen of screenCatalog) {
     test(`${screen.name} is accessible`, async ({ page, createPage }) => {
         const consoleErrors = collectConsoleErrors(page, screen);
         await page.setViewportSize(screen.viewports[0]);
-        await screen.open(page, { createPage });
-        for (const colorScheme of ['light', 'dark']) {
-            await page.emulateMedia({ colorScheme });
-            await waitForStableScreen(page, screen);
-            expect.soft(await listSeriousViolations(page), `axe in ${colorScheme}`).toEqual([]);
-        }
-        expect.soft(await listSmallTargets(page), 'touch targets').toEqual([]);
-        expect.soft(await measureHorizontalOverflow(page), 'horizontal overflow').toBeLessThanOrEqual(0);
+        await visitStates(page, screen, { createPage }, (state) => checkState(page, state));
         expect(consoleErrors).toEqual([]);
     });
 }

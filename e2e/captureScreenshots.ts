@@ -1,22 +1,20 @@
 import { test } from './support/app';
-import { screenCatalog, waitForStableScreen } from './support/screenCatalog';
+import { screenCatalog } from './support/screenCatalog';
+import { visitStates, waitForStableState } from './support/screenStates';
 
-/** SCREENSHOT_SET=quick captures the first viewport only in dark and the others only in light. */
-function listColorSchemes(viewportIndex) {
-    if (process.env.SCREENSHOT_SET !== 'quick') return ['light', 'dark'];
-    return [viewportIndex === 0 ? 'dark' : 'light'];
+async function captureState(page, viewports, state) {
+    for (const viewport of viewports) {
+        for (const colorScheme of ['light', 'dark']) {
+            await page.setViewportSize(viewport);
+            await page.emulateMedia({ colorScheme });
+            await waitForStableState(page, state);
+            await page.screenshot({ path: `screenshots/${state.name}.${viewport.width}.${colorScheme}.png` });
+        }
+    }
 }
 
 for (const screen of screenCatalog) {
-    test(screen.name, async ({ page, createPage }) => {
-        await screen.open(page, { createPage });
-        for (const [viewportIndex, viewport] of screen.viewports.entries()) {
-            for (const colorScheme of listColorSchemes(viewportIndex)) {
-                await page.setViewportSize(viewport);
-                await page.emulateMedia({ colorScheme });
-                await waitForStableScreen(page, screen);
-                await page.screenshot({ path: `screenshots/${screen.name}.${viewport.width}.${colorScheme}.png` });
-            }
-        }
-    });
+    test(screen.name, ({ page, createPage }) =>
+        visitStates(page, screen, { createPage }, (state) => captureState(page, screen.viewports, state))
+    );
 }
