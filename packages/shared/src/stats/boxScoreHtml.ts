@@ -1,12 +1,21 @@
 import { html, type SafeHtml } from '../format/html';
 import type { Participant } from '../schemas/playEvent';
+import type { PriorBatting } from '../schemas/priorBatting';
 import { createTextContext } from '../scoring/describePlay';
 import type { GameLog } from '../scoring/gameLog';
 import { getOppositeSide, SIDES } from '../scoring/playTypes';
 import { lightColors, palette } from '../theme/tokens';
-import { computeBoxScore, type BoxScore } from './boxScore';
-import { BOX_BATTING_COLUMNS, BOX_PITCHING_COLUMNS } from './boxScoreColumns';
+import { computeBoxScore, type BoxScore, type TeamBoxScore } from './boxScore';
+import {
+    BOX_BATTING_COLUMNS,
+    BOX_PITCHING_COLUMNS,
+    listLineScoreColumns,
+    listSeasonBattingColumns,
+    type BoxColumn,
+} from './boxScoreColumns';
 import { generateRecap } from './recap';
+import { describeSeasonAverage } from './seasonAverage';
+import type { BattingLine } from './statLines';
 
 type TableRow = readonly (string | number)[];
 
@@ -14,6 +23,8 @@ interface BoxScoreDocument {
     log: Pick<GameLog, 'plays' | 'state'>;
     /** Overrides the names that the log holds. */
     currentPlayers?: readonly Participant[];
+    /** Without it, our team's average is labelled as this game's. */
+    priorBatting?: PriorBatting;
     /** Such as "Final · Sat, Apr 17 · City League". */
     subtitle: string;
 }
@@ -52,17 +63,14 @@ function renderTable(headers: TableRow, rows: readonly TableRow[], totals: Table
 }
 
 function renderLineScore(boxScore: BoxScore): SafeHtml {
-    const innings = Array.from({ length: boxScore.inningCount }, (_, index) => index + 1);
-    const rows = SIDES.map((side) => {
-        const { name, lineScore, runs, hits, errors } = boxScore[side];
-        return [name, ...lineScore.map((cell) => cell ?? ''), runs, hits, errors];
-    });
-    return renderTable(['Team', ...innings, 'R', 'H', 'E'], rows);
+    const columns = listLineScoreColumns(boxScore);
+    const rows = SIDES.map((side) => [boxScore[side].name, ...columns.map(({ formatValue }) => formatValue(boxScore[side]))]);
+    return renderTable(['Team', ...columns.map(({ label }) => label)], rows);
 }
 
 function renderStatTable<Line>(
     title: string,
-    columns: readonly { label: string; formatValue: (line: Line) => string | number }[],
+    columns: readonly BoxColumn<Line>[],
     lines: readonly (NoInfer<Line> & { player: Participant })[],
     totals: NoInfer<Line>,
     getName: (playerId: string) => string
@@ -74,19 +82,25 @@ function renderStatTable<Line>(
 }
 
 /** Returns a printable page with the line score, the recap and both teams' tables. */
-export function renderBoxScoreHtml({ log, currentPlayers, subtitle }: BoxScoreDocument): string {
+export function renderBoxScoreHtml({ log, currentPlayers, priorBatting, subtitle }: BoxScoreDocument): string {
     const boxScore = computeBoxScore(log.state);
     const { getName } = createTextContext(log.state, currentPlayers);
     const recap = generateRecap(log, currentPlayers);
     const title = recap?.headline ?? SIDES.map((side) => `${boxScore[side].name} ${boxScore[side].runs}`).join(', ');
-    const sections = [boxScore[boxScore.ourSide], boxScore[getOppositeSide(boxScore.ourSide)]].map(
-        (team) =>
-            html`<section>
-                <h2>${team.name}</h2>
-                ${renderStatTable('Batting', BOX_BATTING_COLUMNS, team.batting, team.battingTotals, getName)}
-                ${renderStatTable('Pitching', BOX_PITCHING_COLUMNS, team.pitching, team.pitchingTotals, getName)}
-            </section>`
-    );
+    const renderTeam = (team: TeamBoxScore, battingColumns: BoxColumn<BattingLine>[], battingNote?: string): SafeHtml =>
+        html`<section>
+            <h2>${team.name}</h2>
+            ${renderStatTable('Batting', battingColumns, team.batting, team.battingTotals, getName)}
+            ${battingNote && html`<small>${battingNote}</small>`}
+            ${renderStatTable('Pitching', BOX_PITCHING_COLUMNS, team.pitching, team.pitchingTotals, getName)}
+        </section>`;
+    const ourTeam = boxScore[boxScore.ourSide];
+    const sections = [
+        priorBatting
+            ? renderTeam(ourTeam, listSeasonBattingColumns(ourTeam.batting, priorBatting), describeSeasonAverage(priorBatting))
+            : renderTeam(ourTeam, BOX_BATTING_COLUMNS),
+        renderTeam(boxScore[getOppositeSide(boxScore.ourSide)], BOX_BATTING_COLUMNS),
+    ];
     return String(
         html`<!doctype html>
             <html lang="en">

@@ -24,7 +24,11 @@ async function assertOwnFilter(database: Database, teamId: string, { seasonId, c
 }
 
 /** Lists the games that count: final, and neither a scrimmage nor cancelled. */
-function listCountedGames(database: Database, teamId: string, { seasonId, competitionId }: StatsFilter): Promise<CountedGame[]> {
+export function listCountedGames(
+    database: Database,
+    teamId: string,
+    { seasonId, competitionId }: StatsFilter
+): Promise<CountedGame[]> {
     let query = database
         .selectFrom('events')
         .innerJoin('games', 'games.gameId', 'events.id')

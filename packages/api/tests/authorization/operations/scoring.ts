@@ -15,6 +15,7 @@ export const scoringOperations = {
 
     listGames: { permits: MEMBERS, query: ({ ids: { seasonId } }) => ({ seasonId }), filters: ['seasonId'] },
     listPlays: { permits: MEMBERS, query: ({ storedEvents }) => ({ afterSeq: 1, previousId: storedEvents[0].id }) },
+    getPriorBatting: { permits: MEMBERS },
     appendPlays: { permits: STAFF, body: buildBatch },
     takeOverScorerLock: { permits: STAFF, body: buildDevice },
     releaseScorerLock: { permits: STAFF },

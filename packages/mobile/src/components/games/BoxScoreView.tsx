@@ -1,47 +1,62 @@
-import { formatPlayerName } from '@homestand/shared/format/playerName';
 import type { Participant } from '@homestand/shared/schemas/playEvent';
+import { createTextContext } from '@homestand/shared/scoring/describePlay';
+import type { GameLog } from '@homestand/shared/scoring/gameLog';
+import { getOppositeSide } from '@homestand/shared/scoring/playTypes';
 import type { BoxScore, TeamBoxScore } from '@homestand/shared/stats/boxScore';
-import { BOX_BATTING_COLUMNS, BOX_PITCHING_COLUMNS } from '@homestand/shared/stats/boxScoreColumns';
-import { spacing } from '@homestand/shared/theme/tokens';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+    BOX_BATTING_COLUMNS,
+    BOX_PITCHING_COLUMNS,
+    listSeasonBattingColumns,
+    type BoxColumn,
+} from '@homestand/shared/stats/boxScoreColumns';
+import { describeSeasonAverage } from '@homestand/shared/stats/seasonAverage';
+import type { BattingLine } from '@homestand/shared/stats/statLines';
+import type { ReactNode } from 'react';
+import { usePriorBatting } from '../../state/game/usePriorBatting';
 import { usePlayers } from '../../state/roster/usePlayers';
-import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { SectionHeader } from '../common/SectionHeader';
+import { PitcherRestNotice } from '../pitching/PitcherRestNotice';
 import { BoxTable, type BoxRow } from './BoxTable';
 
-function TeamTables({ team, children }: PropsWithChildren<{ team: TeamBoxScore }>): ReactNode {
-    const players = usePlayers().data;
+interface TeamTablesProps {
+    team: TeamBoxScore;
+    battingColumns: BoxColumn<BattingLine>[];
+    battingNote?: string;
+    getName: (playerId: string) => string;
+}
 
+function TeamTables({ team, battingColumns, battingNote, getName }: TeamTablesProps): ReactNode {
     function createRow<Line extends { player: Participant }>(line: Line): BoxRow<Line> {
-        return { name: formatPlayerName(players?.find(({ id }) => id === line.player.id) ?? line.player), line };
+        return { name: getName(line.player.id), line };
     }
 
-    const battingRows = [...team.batting.map(createRow), { name: 'Team', line: team.battingTotals, isTotal: true }];
     return (
         <>
             <SectionHeader title={team.name} />
-            <Card style={styles.card}>
-                <BoxTable label={`${team.name} batting`} heading="Batting" columns={BOX_BATTING_COLUMNS} rows={battingRows} />
-            </Card>
+            <BoxTable
+                label={`${team.name} batting`}
+                heading="Batting"
+                columns={battingColumns}
+                rows={[...team.batting.map(createRow), { name: 'Team', line: team.battingTotals, isTotal: true }]}
+                note={battingNote}
+            />
             {team.pitching.length > 0 && (
-                <Card style={styles.card}>
-                    <BoxTable
-                        label={`${team.name} pitching`}
-                        heading="Pitching"
-                        columns={BOX_PITCHING_COLUMNS}
-                        rows={team.pitching.map(createRow)}
-                    />
-                </Card>
+                <BoxTable
+                    label={`${team.name} pitching`}
+                    heading="Pitching"
+                    columns={BOX_PITCHING_COLUMNS}
+                    rows={team.pitching.map(createRow)}
+                />
             )}
-            {children}
         </>
     );
 }
 
-/** Our team first. `restNotice` follows our pitchers. */
-export function BoxScoreView({ boxScore, restNotice }: { boxScore: BoxScore; restNotice: ReactNode }): ReactNode {
+/** Our team first. */
+export function BoxScoreView({ gameId, log, boxScore }: { gameId: string; log: GameLog; boxScore: BoxScore }): ReactNode {
+    const { getName } = createTextContext(log.state, usePlayers().data);
+    const priorBatting = usePriorBatting(gameId);
     if (boxScore.status === 'final' && !boxScore.hasPlays) {
         return (
             <EmptyState
@@ -51,14 +66,17 @@ export function BoxScoreView({ boxScore, restNotice }: { boxScore: BoxScore; res
             />
         );
     }
+    const ourTeam = boxScore[boxScore.ourSide];
     return (
         <>
-            <TeamTables team={boxScore[boxScore.ourSide]}>{restNotice}</TeamTables>
-            <TeamTables team={boxScore[boxScore.ourSide === 'home' ? 'away' : 'home']} />
+            <TeamTables
+                team={ourTeam}
+                battingColumns={listSeasonBattingColumns(ourTeam.batting, priorBatting)}
+                battingNote={describeSeasonAverage(priorBatting)}
+                getName={getName}
+            />
+            <PitcherRestNotice eventId={gameId} log={log} />
+            <TeamTables team={boxScore[getOppositeSide(boxScore.ourSide)]} battingColumns={BOX_BATTING_COLUMNS} getName={getName} />
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    card: { paddingVertical: spacing.xs, paddingHorizontal: 14 },
-});

@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useErrorToast } from '../../hooks/useToast';
 import { useDeviceServices } from '../../services/device/context';
+import { usePriorBatting } from '../../state/game/usePriorBatting';
 import { usePlayers } from '../../state/roster/usePlayers';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { useShareWatchLink } from '../../state/watch/useShareWatchLink';
@@ -34,12 +35,13 @@ export function GameMenu({ event, log, subtitle, onClose }: GameMenuProps): Reac
     const team = useTeam();
     const isStaff = useIsStaff();
     const currentPlayers = usePlayers().data;
+    const priorBatting = usePriorBatting(event.id);
     const { sharePdf } = useDeviceServices();
     const shareWatchLink = useShareWatchLink(event.id);
     const showError = useErrorToast();
 
     function shareBoxScore(): Promise<void> {
-        const html = renderBoxScoreHtml({ log, currentPlayers, subtitle });
+        const html = renderBoxScoreHtml({ log, currentPlayers, priorBatting, subtitle });
         return sharePdf({ html, fileName: `${team.name} ${formatEventTitle(event)}.pdf` }).catch(showError);
     }
 

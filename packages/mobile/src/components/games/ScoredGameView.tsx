@@ -18,7 +18,6 @@ import { ScrollContent } from '../common/ScrollContent';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { PlayByPlayList } from '../live/PlayByPlayList';
 import { Scoreboard } from '../live/Scoreboard';
-import { PitcherRestNotice } from '../pitching/PitcherRestNotice';
 import { GameVideo } from '../streaming/GameVideo';
 import { PlayClipButton } from '../streaming/PlayClipButton';
 import { StoredVersions } from '../sync/StoredVersions';
@@ -108,9 +107,7 @@ export function ScoredGameView({ event, log: latestLog, viewerCount }: ScoredGam
                     <ScrollContent>
                         {controls}
                         {viewName === 'recap' && <RecapView log={log} />}
-                        {viewName === 'boxScore' && (
-                            <BoxScoreView boxScore={boxScore} restNotice={<PitcherRestNotice eventId={event.id} log={log} />} />
-                        )}
+                        {viewName === 'boxScore' && <BoxScoreView gameId={event.id} log={log} boxScore={boxScore} />}
                         <StoredVersions gameId={event.id} />
                     </ScrollContent>
                 )}
