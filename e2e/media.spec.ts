@@ -4,6 +4,7 @@ import { expect, getButton, getField, getText, openApp, openTab, test } from './
 import { blockUploads, createMedia, createPhotoFile, listMedia, pickFiles, UPLOAD_URL } from './support/media';
 
 const MEGABYTE = 1024 * 1024;
+const ALBUM_PAGE_SIZE = 60;
 
 async function uploadPhoto(page, caption, content) {
     await pickFiles(page, [await createPhotoFile(content)]);
@@ -176,6 +177,35 @@ test('a renamed album can be deleted and its photos stay', async ({ page }) => {
     await getText(page, 'Album deleted.').waitFor();
     await expect(getButton(page, /^Team party/)).toHaveCount(0);
     await expect(getButton(page, 'Everything, 1 item')).toBeVisible();
+});
+
+test.describe('with more albums than one page holds', () => {
+    let coach;
+
+    test.beforeEach(async () => {
+        coach = await createCoach();
+        const createAlbum = (title) => callApi(coach, 'POST', `${coach.teamPath}/albums`, { title });
+        await createAlbum('First season');
+        await Promise.all(Array.from({ length: ALBUM_PAGE_SIZE }, (_, index) => createAlbum(`Game ${index + 1}`)));
+    });
+
+    test('the grid scrolls to the oldest', async ({ page }) => {
+        await openApp(page, coach, '/media');
+        await getButton(page, /^Game/).first().hover();
+        await expect(async () => {
+            await page.mouse.wheel(0, 10_000);
+            expect(await getButton(page, /^First season/).count()).toBe(1);
+        }).toPass({ intervals: [100] });
+    });
+
+    test('the upload form offers the oldest', async ({ page }) => {
+        await openApp(page, coach, '/upload');
+        await getButton(page, 'No album').click();
+        await getButton(page, 'Show older albums').click();
+        await getButton(page, 'First season').click();
+        await expect(page.getByRole('dialog')).toHaveCount(0);
+        await expect(getButton(page, 'First season')).toBeVisible();
+    });
 });
 
 test.describe('highlights', () => {

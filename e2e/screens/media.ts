@@ -145,7 +145,7 @@ export const screens = [
         name: 'error',
         expectsFailedRequests: true,
         async open(page) {
-            await page.route(`${API_URL}/teams/*/albums`, (route) => route.abort());
+            await page.route(`${API_URL}/teams/*/albums*`, (route) => route.abort());
             await openApp(page, await getDemoAccount('coach'), '/media');
             await getButton(page, 'Try again').waitFor();
         },

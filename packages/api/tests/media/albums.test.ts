@@ -13,14 +13,33 @@ beforeEach(async () => {
     albumPath = `${team.path}/albums/${album.id}`;
 });
 
-async function listAlbums() {
-    return (await team.parent.get(`${team.path}/albums`).expect(200)).body;
+async function listAlbums(query = {}) {
+    return (await team.parent.get(`${team.path}/albums`).query(query).expect(200)).body;
 }
 
 test('counts the items of each album and of the team', async () => {
     await createTestMedia(context, team, { albumId: album.id });
     await createTestMedia(context, team);
-    expect(await listAlbums()).toMatchObject({ mediaCount: 2, albums: [{ title: 'Opening Day', mediaCount: 1 }] });
+    expect(await listAlbums()).toMatchObject({ mediaCount: 2, items: [{ title: 'Opening Day', mediaCount: 1 }] });
+});
+
+test('pages run from newest to oldest and are not shifted by a new album', async () => {
+    for (const title of ['Practices', 'Playoffs']) await createTestAlbum(team, title);
+    const firstPage = await listAlbums({ limit: 2 });
+    await createTestAlbum(team, 'Party');
+    const secondPage = await listAlbums({ limit: 2, cursor: firstPage.nextCursor });
+    expect([...firstPage.items, ...secondPage.items].map(({ title }) => title)).toEqual(['Playoffs', 'Practices', 'Opening Day']);
+    expect(secondPage.nextCursor).toBeNull();
+});
+
+test.each([{ limit: 101 }, { cursor: '1e30' }])('refuses the query %j', async (query) => {
+    expect((await team.parent.get(`${team.path}/albums`).query(query)).status).toBe(400);
+});
+
+test('gets one album with its count and cover', async () => {
+    const media = await createTestMedia(context, team, { albumId: album.id });
+    const { body } = await team.parent.get(albumPath).expect(200);
+    expect(body).toMatchObject({ title: 'Opening Day', mediaCount: 1, coverUrl: media.thumbUrl, canEdit: false });
 });
 
 describe('the cover', () => {
@@ -32,7 +51,7 @@ describe('the cover', () => {
         newer = await createTestMedia(context, team, { albumId: album.id });
     });
 
-    const getCoverUrl = async () => (await listAlbums()).albums[0].coverUrl;
+    const getCoverUrl = async () => (await listAlbums()).items[0].coverUrl;
 
     test('is the newest item by default', async () => {
         expect(await getCoverUrl()).toBe(newer.thumbUrl);
@@ -53,7 +72,7 @@ describe('the cover', () => {
 test('a parent renames an album that they created', async () => {
     const { id } = await createTestAlbum(team, 'Party', team.parent);
     await team.parent.put(`${team.path}/albums/${id}`, { title: 'Team party' }).expect(200);
-    expect((await listAlbums()).albums.map(({ title }) => title)).toContain('Team party');
+    expect((await listAlbums()).items.map(({ title }) => title)).toContain('Team party');
 });
 
 test.each(['put', 'delete'])('%s of a coach’s album is refused to a parent', async (method) => {
@@ -73,10 +92,4 @@ test('deleting an album keeps its media', async () => {
 
 test('refuses a blank title', async () => {
     expect((await team.coach.post(`${team.path}/albums`, { title: ' ' })).status).toBe(400);
-});
-
-test('refuses the 201st album', async () => {
-    const rows = Array.from({ length: 199 }, (_, index) => ({ teamId: team.id, title: `Album ${index}` }));
-    await context.database.insertInto('albums').values(rows).execute();
-    expect((await team.coach.post(`${team.path}/albums`, { title: 'One more' })).body.code).toBe('TOO_MANY_ALBUMS');
 });

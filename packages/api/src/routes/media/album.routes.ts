@@ -1,18 +1,29 @@
 import { albumInputSchema } from '@homestand/shared/schemas/media';
 import { z } from 'zod';
 import { defineRoute } from '../../routing/defineRoute';
-import { createAlbum, deleteAlbum, listAlbums, renameAlbum, setAlbumCover } from '../../services/media/album.service';
-import { albumListSchema, albumSchema } from '../../services/media/mediaSchemas';
+import { createAlbum, deleteAlbum, getAlbum, listAlbums, renameAlbum, setAlbumCover } from '../../services/media/album.service';
+import { albumPageSchema, albumSchema } from '../../services/media/mediaSchemas';
+import { pageQuerySchema } from '../../services/media/pagination';
 
 export const albumRoutes = [
     defineRoute({
         operationId: 'listAlbums',
-        summary: 'List albums with their covers and counts, newest first',
+        summary: 'List one page of albums with their covers and counts, newest first',
         method: 'get',
         path: '/teams/{teamId}/albums',
         access: 'member',
-        response: albumListSchema,
-        handler: ({ dependencies, actor }) => listAlbums(dependencies, actor),
+        query: pageQuerySchema,
+        response: albumPageSchema,
+        handler: ({ dependencies, actor, query }) => listAlbums(dependencies, actor, query),
+    }),
+    defineRoute({
+        operationId: 'getAlbum',
+        summary: 'Get one album with its cover and count',
+        method: 'get',
+        path: '/teams/{teamId}/albums/{albumId}',
+        access: 'member',
+        response: albumSchema,
+        handler: ({ dependencies, actor, params }) => getAlbum(dependencies, actor, params.albumId),
     }),
     defineRoute({
         operationId: 'createAlbum',

@@ -1,65 +1,80 @@
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { Albums as AlbumTable } from '../../database/schema.generated';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
 import type { MemberActor } from '../actors';
 import { getMedia } from './media.service';
-import type { Album, AlbumList } from './mediaSchemas';
+import type { Album, AlbumPage } from './mediaSchemas';
 import { createMediaUrl } from './mediaUrls';
+import { splitPage, type PageQuery } from './pagination';
 import { assertCanEdit, canActorEdit } from './permissions';
 
-const MAXIMUM_ALBUM_COUNT = 200;
+type AlbumRow = Omit<Selectable<AlbumTable>, 'teamId'>;
 
-/** Newest first. The cover is the chosen item while that is in the album, and otherwise the newest one that is ready. */
-async function selectAlbums(dependencies: Dependencies, actor: MemberActor, albumId?: string): Promise<Album[]> {
-    let query = dependencies.database
+const MEDIA_COUNT = sql<number>`count(*)`.as('mediaCount');
+
+/** The cover is the chosen item while that is in the album, and otherwise the newest one that is ready. */
+function selectAlbumRows(database: Database, teamId: string, filter: PageQuery & { id?: string }): Promise<AlbumRow[]> {
+    let query = database
         .selectFrom('albums')
-        .select(['id', 'title', 'createdAt', 'creatorId'])
+        .select(['id', 'seq', 'title', 'createdAt', 'creatorId'])
         .select(({ selectFrom, fn }) => {
-            const albumMedia = selectFrom('media').whereRef('media.albumId', '=', 'albums.id');
-            const readyIds = albumMedia.select('media.id').where('status', '=', 'ready');
+            const readyIds = selectFrom('media')
+                .select('media.id')
+                .whereRef('media.albumId', '=', 'albums.id')
+                .where('status', '=', 'ready');
             const chosenId = readyIds.whereRef('media.id', '=', 'albums.coverMediaId');
-            return [
-                albumMedia
-                    .select(sql<number>`count(*)`.as('count'))
-                    .$asScalar()
-                    .$notNull()
-                    .as('mediaCount'),
-                fn.coalesce(chosenId, readyIds.orderBy('seq', 'desc').limit(1)).$castTo<string | null>().as('coverMediaId'),
-            ];
+            const newestId = readyIds.orderBy('media.seq', 'desc').limit(1);
+            return fn.coalesce(chosenId, newestId).$castTo<string | null>().as('coverMediaId');
         })
-        .where('teamId', '=', actor.teamId);
-    if (albumId) query = query.where('id', '=', albumId);
-    return (await query.orderBy('createdAt', 'desc').orderBy('title').execute()).map((row) => ({
+        .where('teamId', '=', teamId);
+    if (filter.id) query = query.where('id', '=', filter.id);
+    if (filter.cursor) query = query.where('seq', '<', filter.cursor);
+    return query.orderBy('seq', 'desc').limit(filter.limit).execute();
+}
+
+/** Counts in one grouped query. A subquery for each album scans the whole table when most items are in one album. */
+async function convertToAlbums(dependencies: Dependencies, actor: MemberActor, rows: AlbumRow[]): Promise<Album[]> {
+    if (rows.length === 0) return [];
+    const albumIds = rows.map(({ id }) => id);
+    const query = dependencies.database.selectFrom('media').select(['albumId', MEDIA_COUNT]).where('albumId', 'in', albumIds);
+    const counts = await query.groupBy('albumId').execute();
+    return rows.map((row) => ({
         ...row,
+        mediaCount: counts.find(({ albumId }) => albumId === row.id)?.mediaCount ?? 0,
         coverUrl: row.coverMediaId && createMediaUrl(dependencies, row.coverMediaId, 'thumbnail'),
         canEdit: canActorEdit(actor, row.creatorId),
     }));
 }
 
-async function getEditableAlbum(dependencies: Dependencies, actor: MemberActor, albumId: string): Promise<Album> {
-    const [album] = await selectAlbums(dependencies, actor, albumId);
+/** Lists one page, newest first. */
+export async function listAlbums(dependencies: Dependencies, actor: MemberActor, query: PageQuery): Promise<AlbumPage> {
+    const { database } = dependencies;
+    const selectedRows = await selectAlbumRows(database, actor.teamId, { ...query, limit: query.limit + 1 });
+    const { rows, nextCursor } = splitPage(selectedRows, query.limit);
+    const [items, { mediaCount }] = await Promise.all([
+        convertToAlbums(dependencies, actor, rows),
+        database.selectFrom('media').select(MEDIA_COUNT).where('teamId', '=', actor.teamId).executeTakeFirstOrThrow(),
+    ]);
+    return { items, nextCursor, mediaCount };
+}
+
+export async function getAlbum(dependencies: Dependencies, actor: MemberActor, albumId: string): Promise<Album> {
+    const rows = await selectAlbumRows(dependencies.database, actor.teamId, { id: albumId, limit: 1 });
+    const [album] = await convertToAlbums(dependencies, actor, rows);
     if (!album) throw createNotFoundError('albumId', albumId);
+    return album;
+}
+
+async function getEditableAlbum(dependencies: Dependencies, actor: MemberActor, albumId: string): Promise<Album> {
+    const album = await getAlbum(dependencies, actor, albumId);
     assertCanEdit(album);
     return album;
 }
 
-async function countTeamRows({ database }: Dependencies, table: 'albums' | 'media', teamId: string): Promise<number> {
-    const query = database.selectFrom(table).select(sql<number>`count(*)`.as('rowCount'));
-    return (await query.where('teamId', '=', teamId).executeTakeFirstOrThrow()).rowCount;
-}
-
-export async function listAlbums(dependencies: Dependencies, actor: MemberActor): Promise<AlbumList> {
-    return {
-        albums: await selectAlbums(dependencies, actor),
-        mediaCount: await countTeamRows(dependencies, 'media', actor.teamId),
-    };
-}
-
 export async function createAlbum(dependencies: Dependencies, actor: MemberActor, title: string): Promise<Album> {
     const { teamId, userId } = actor;
-    if ((await countTeamRows(dependencies, 'albums', teamId)) >= MAXIMUM_ALBUM_COUNT) {
-        throw new ApiError(409, 'TOO_MANY_ALBUMS', `teamId=${teamId} has MAXIMUM_ALBUM_COUNT=${MAXIMUM_ALBUM_COUNT} albums`);
-    }
     const album = await dependencies.database
         .insertInto('albums')
         .values({ teamId, title, creatorId: userId, createdAt: dependencies.clock.now().toISOString() })

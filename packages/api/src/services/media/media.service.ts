@@ -7,6 +7,7 @@ import { ApiError, createNotFoundError } from '../../errors';
 import type { MemberActor } from '../actors';
 import type { Media, MediaListQuery, MediaPage } from './mediaSchemas';
 import { createMediaUrl } from './mediaUrls';
+import { splitPage } from './pagination';
 import { assertCanEdit, canActorEdit } from './permissions';
 
 type MediaRow = Selectable<MediaTable> & { uploaderName: string | null };
@@ -39,11 +40,9 @@ function convertToMedia(dependencies: Dependencies, actor: MemberActor, row: Med
 
 /** Lists one page, newest first. */
 export async function listMedia(dependencies: Dependencies, actor: MemberActor, query: MediaListQuery): Promise<MediaPage> {
-    const rows = await selectMediaRows(dependencies.database, actor.teamId, { ...query, limit: query.limit + 1 });
-    return {
-        items: rows.slice(0, query.limit).map((row) => convertToMedia(dependencies, actor, row)),
-        nextCursor: rows.length > query.limit ? (rows[query.limit - 1]?.seq ?? null) : null,
-    };
+    const selectedRows = await selectMediaRows(dependencies.database, actor.teamId, { ...query, limit: query.limit + 1 });
+    const { rows, nextCursor } = splitPage(selectedRows, query.limit);
+    return { items: rows.map((row) => convertToMedia(dependencies, actor, row)), nextCursor };
 }
 
 export async function getMedia(dependencies: Dependencies, actor: MemberActor, mediaId: string): Promise<Media> {

@@ -1,8 +1,6 @@
 import { mediaDetailsSchema } from '@homestand/shared/schemas/media';
 import { z } from 'zod';
-
-const DEFAULT_PAGE_SIZE = 60;
-const MAXIMUM_PAGE_SIZE = 100;
+import { pageQuerySchema } from './pagination';
 
 export const mediaVariantSchema = z.enum(['full', 'thumbnail']);
 export type MediaVariant = z.output<typeof mediaVariantSchema>;
@@ -38,8 +36,7 @@ export const mediaListQuerySchema = z.object({
     albumId: z.uuid().optional(),
     playerId: z.uuid().optional(),
     isHighlight: z.enum(['true']).optional().describe('Lists only highlights that are ready to play'),
-    cursor: z.coerce.number().int().positive().optional().describe('The nextCursor of the previous page'),
-    limit: z.coerce.number().int().min(1).max(MAXIMUM_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+    ...pageQuerySchema.shape,
 });
 export type MediaListQuery = z.output<typeof mediaListQuerySchema>;
 
@@ -71,7 +68,11 @@ export const albumSchema = z
     .meta({ id: 'Album' });
 export type Album = z.output<typeof albumSchema>;
 
-export const albumListSchema = z
-    .object({ albums: z.array(albumSchema), mediaCount: z.int().describe('All of the team’s items, in an album or not') })
-    .meta({ id: 'AlbumList' });
-export type AlbumList = z.output<typeof albumListSchema>;
+export const albumPageSchema = z
+    .object({
+        items: z.array(albumSchema),
+        nextCursor: z.int().nullable(),
+        mediaCount: z.int().describe('All of the team’s items, in an album or not'),
+    })
+    .meta({ id: 'AlbumPage' });
+export type AlbumPage = z.output<typeof albumPageSchema>;

@@ -49,7 +49,8 @@ export const mediaOperations = {
         foreignIdStatus: 403,
     },
 
-    listAlbums: { permits: MEMBERS },
+    listAlbums: { permits: MEMBERS, query: () => ({ cursor: 1000, limit: 10 }) },
+    getAlbum: { permits: MEMBERS },
     createAlbum: { permits: MEMBERS, body: () => ({ title: 'Playoffs' }) },
     renameAlbum: { permits: STAFF_AND_OWN_FAMILY, body: () => ({ title: 'Playoffs' }) },
     setAlbumCover: { permits: STAFF_AND_OWN_FAMILY, body: ({ ids: { mediaId } }) => ({ mediaId }) },

@@ -5,7 +5,7 @@ import { radius, spacing, TABLET_MINIMUM_WIDTH } from '@homestand/shared/theme/t
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
-import { useAlbums } from '../../state/media/useAlbums';
+import { useAlbumList } from '../../state/media/useAlbums';
 import { useMediaPreview } from '../../state/media/useMedia';
 import { useTeam } from '../../state/teams/TeamContext';
 import { Button } from '../common/Button';
@@ -45,7 +45,7 @@ function AlbumTile({ path, title, subtitle, coverUrl }: AlbumTileProps): ReactNo
     );
 }
 
-function useAlbumTiles({ albums, mediaCount }: Schemas['AlbumList']): AlbumTileProps[] {
+function useAlbumTiles({ items: albums, mediaCount }: Schemas['AlbumPage']): AlbumTileProps[] {
     const { timeZone } = useTeam();
     const latestCoverUrl = useMediaPreview({}, COVER_CANDIDATE_COUNT).data?.items.find(({ thumbUrl }) => thumbUrl)?.thumbUrl;
     const albumTiles = albums.map((album) => {
@@ -61,11 +61,14 @@ function useAlbumTiles({ albums, mediaCount }: Schemas['AlbumList']): AlbumTileP
     return mediaCount > 0 ? [allTile, ...albumTiles] : albumTiles;
 }
 
-function AlbumTiles({
-    albumList,
-    columnCount,
-    onNewAlbum,
-}: AlbumGridProps & { albumList: Schemas['AlbumList']; columnCount: number }): ReactNode {
+interface AlbumTilesProps {
+    albumList: Schemas['AlbumPage'];
+    columnCount: number;
+    onNewAlbum: () => void;
+    onEndReached: () => void;
+}
+
+function AlbumTiles({ albumList, columnCount, onNewAlbum, onEndReached }: AlbumTilesProps): ReactNode {
     const tiles = useAlbumTiles(albumList);
     const { contentContainerStyle, ...scrollProps } = useScrollProps({ hasFloatingButton: tiles.length > 0 });
     return (
@@ -83,6 +86,7 @@ function AlbumTiles({
                         <AlbumTile {...item} />
                     </GridCell>
                 )}
+                onEndReached={onEndReached}
                 ListEmptyComponent={
                     <EmptyState
                         icon="image-multiple-outline"
@@ -99,15 +103,19 @@ function AlbumTiles({
     );
 }
 
-interface AlbumGridProps {
-    onNewAlbum: () => void;
-}
-
-export function AlbumGrid({ onNewAlbum }: AlbumGridProps): ReactNode {
+export function AlbumGrid({ onNewAlbum }: Pick<AlbumTilesProps, 'onNewAlbum'>): ReactNode {
+    const listQuery = useAlbumList();
     const columnCount = useWindowDimensions().width >= TABLET_MINIMUM_WIDTH ? 3 : 2;
     return (
-        <QueryBoundary query={useAlbums()} skeleton={<SkeletonGrid columnCount={columnCount} rowCount={3} />}>
-            {(albumList) => <AlbumTiles albumList={albumList} columnCount={columnCount} onNewAlbum={onNewAlbum} />}
+        <QueryBoundary query={listQuery} skeleton={<SkeletonGrid columnCount={columnCount} rowCount={3} />}>
+            {(albumList) => (
+                <AlbumTiles
+                    albumList={albumList}
+                    columnCount={columnCount}
+                    onNewAlbum={onNewAlbum}
+                    onEndReached={listQuery.loadNextPage}
+                />
+            )}
         </QueryBoundary>
     );
 }

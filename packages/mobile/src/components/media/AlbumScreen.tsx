@@ -1,13 +1,13 @@
+import { hasErrorCode } from '@homestand/shared/api/client';
 import type { Schemas } from '@homestand/shared/api/types';
 import { formatCount } from '@homestand/shared/format/count';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useErrorToast, useToast } from '../../hooks/useToast';
-import { useAlbum, useAlbums, useDeleteAlbum } from '../../state/media/useAlbums';
+import { useAlbum, useDeleteAlbum } from '../../state/media/useAlbums';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { HeaderButton, navigateBack } from '../common/ScreenHeader';
 import { AlbumSheet } from './AlbumSheet';
@@ -51,7 +51,9 @@ function DeletedAlbum(): ReactNode {
 
 export function AlbumScreen(): ReactNode {
     const { id } = useLocalSearchParams<{ id: string }>();
-    const album = useAlbum(id);
+    const albumQuery = useAlbum(id);
+    const isDeleted = hasErrorCode(albumQuery.error, 'NOT_FOUND');
+    const album = isDeleted ? undefined : albumQuery.data;
     return (
         <Screen
             title={album?.title ?? 'Album'}
@@ -59,9 +61,7 @@ export function AlbumScreen(): ReactNode {
             hasBackButton
             headerRight={album?.canEdit && <AlbumActions album={album} />}
         >
-            <QueryBoundary query={useAlbums()}>
-                {() => (album ? <MediaGrid filter={{ albumId: id }} /> : <DeletedAlbum />)}
-            </QueryBoundary>
+            {isDeleted ? <DeletedAlbum /> : <MediaGrid filter={{ albumId: id }} />}
         </Screen>
     );
 }

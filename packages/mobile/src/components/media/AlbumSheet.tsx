@@ -25,12 +25,7 @@ export function AlbumSheet({ album, onSaved, onClose }: AlbumSheetProps): ReactN
 
     return (
         <Sheet title={album ? 'Rename album' : 'New album'} onClose={onClose}>
-            <Form
-                initialValues={{ title: album?.title ?? '' }}
-                schema={albumInputSchema}
-                errorMessages={{ TOO_MANY_ALBUMS: 'Your team has all the albums it can hold. Delete an old one first.' }}
-                onSubmit={submitAlbum}
-            >
+            <Form initialValues={{ title: album?.title ?? '' }} schema={albumInputSchema} onSubmit={submitAlbum}>
                 <FormTextField
                     name="title"
                     label="Album name"

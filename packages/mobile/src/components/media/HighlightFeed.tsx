@@ -110,7 +110,7 @@ export function HighlightFeed(): ReactNode {
     const listQuery = useMediaList(HIGHLIGHT_FILTER);
     return (
         <QueryBoundary query={listQuery} skeleton={<Skeleton flex={1} />}>
-            {(items) =>
+            {({ items }) =>
                 items.length > 0 ? <HighlightPager items={items} onEndReached={listQuery.loadNextPage} /> : <EmptyHighlights />
             }
         </QueryBoundary>

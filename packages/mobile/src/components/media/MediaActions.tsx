@@ -45,7 +45,7 @@ function ShareButton({ kind, url }: { kind: Schemas['Media']['kind']; url: strin
 /** Share, and a menu of what the user may change. For a dark surface. */
 export function MediaActions({ media, onDelete }: MediaActionsProps): ReactNode {
     const [isMenuOpen, setIsMenuOpen] = useState(false);
-    const album = useAlbum(media.albumId);
+    const album = useAlbum(media.albumId).data;
     const setAlbumCover = useSetAlbumCover();
     const deleteMedia = useDeleteMedia();
     const confirm = useConfirm();

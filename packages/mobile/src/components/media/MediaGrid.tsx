@@ -20,7 +20,7 @@ export function MediaGrid({ filter }: { filter: MediaFilter }): ReactNode {
     const uploadProps = { label: 'Upload', icon: 'camera-plus', onPress: () => openUploadForm(filter) } as const;
     return (
         <QueryBoundary query={listQuery} skeleton={<SkeletonGrid columnCount={columnCount} rowCount={5} />}>
-            {(items) => (
+            {({ items }) => (
                 <>
                     <FlatList
                         {...scrollProps}

@@ -3,7 +3,7 @@ import { spacing } from '@homestand/shared/theme/tokens';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAlbums } from '../../state/media/useAlbums';
+import { useAlbumList } from '../../state/media/useAlbums';
 import { useTeam } from '../../state/teams/TeamContext';
 import { MAXIMUM_CONTENT_WIDTH } from '../../styles/theme';
 import { Screen } from '../common/Screen';
@@ -21,7 +21,7 @@ const VIEW_OPTIONS = [
 
 export function MediaScreen(): ReactNode {
     const team = useTeam();
-    const mediaCount = useAlbums().data?.mediaCount;
+    const mediaCount = useAlbumList().data?.mediaCount;
     const [view, setView] = useState<'albums' | 'highlights'>('albums');
     const [isCreatingAlbum, setIsCreatingAlbum] = useState(false);
     const openNewAlbum = (): void => setIsCreatingAlbum(true);

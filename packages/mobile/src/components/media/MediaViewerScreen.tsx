@@ -35,7 +35,7 @@ interface ViewerProps {
 
 function Viewer({ items, media, onSelect, onEndReached }: ViewerProps): ReactNode {
     const [zoomedId, setZoomedId] = useState<string | null>(null);
-    const album = useAlbum(media.albumId);
+    const album = useAlbum(media.albumId).data;
     const index = items.indexOf(media);
     const [previous, next] = [items[index - 1], items[index + 1]];
 
@@ -96,13 +96,13 @@ function Viewer({ items, media, onSelect, onEndReached }: ViewerProps): ReactNod
 function ViewerLoader(): ReactNode {
     const [currentId, setCurrentId] = useState(useLocalSearchParams<{ id: string }>().id);
     const listQuery = useMediaList(useMediaFilterParams());
-    const listedMedia = listQuery.data?.find(({ id }) => id === currentId);
+    const listedMedia = listQuery.data?.items.find(({ id }) => id === currentId);
     const itemQuery = useMediaItem(currentId, !listQuery.isPending && !listedMedia);
     const isDeleted = hasErrorCode(itemQuery.error, 'NOT_FOUND');
     const media = listedMedia ?? (isDeleted ? undefined : itemQuery.data);
 
     if (media) {
-        const items = (listedMedia && listQuery.data) ?? [media];
+        const items = (listedMedia && listQuery.data?.items) ?? [media];
         return <Viewer items={items} media={media} onSelect={setCurrentId} onEndReached={listQuery.loadNextPage} />;
     }
     return (

@@ -1,13 +1,30 @@
 import type { Schemas } from '@homestand/shared/api/types';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useTeamMutation, useTeamQuery } from '../teams/teamQuery';
+import { useQueryClient, type InfiniteData, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useTeam } from '../teams/TeamContext';
+import { getTeamQueryKey, useTeamMutation, useTeamQuery } from '../teams/teamQuery';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
-export function useAlbums(): UseQueryResult<Schemas['AlbumList']> {
-    return useTeamQuery(['albums'], (api, teamId) => api.GET('/teams/{teamId}/albums', { params: { path: { teamId } } }));
+const ALBUM_LIST_KEY = ['albums', 'list'];
+
+export function useAlbumList(): PagedQuery<Schemas['AlbumPage']> {
+    return usePagedQuery(ALBUM_LIST_KEY, (api, teamId, cursor) =>
+        api.GET('/teams/{teamId}/albums', { params: { path: { teamId }, query: { cursor } } })
+    );
 }
 
-export function useAlbum(albumId: string | null | undefined): Schemas['Album'] | undefined {
-    return useAlbums().data?.albums.find(({ id }) => id === albumId);
+/** Starts from the album's entry in the cached list, if it has one, so that its title shows at once and while offline. */
+export function useAlbum(albumId: string | null): UseQueryResult<Schemas['Album']> {
+    const queryClient = useQueryClient();
+    const list = queryClient.getQueryState<InfiniteData<Schemas['AlbumPage']>>(getTeamQueryKey(useTeam().id, ALBUM_LIST_KEY));
+    return useTeamQuery(
+        ['albums', 'item', albumId],
+        (api, teamId) => api.GET('/teams/{teamId}/albums/{albumId}', { params: { path: { teamId, albumId: albumId ?? '' } } }),
+        {
+            enabled: albumId !== null,
+            initialData: list?.data?.pages.flatMap(({ items }) => items).find(({ id }) => id === albumId),
+            initialDataUpdatedAt: 0,
+        }
+    );
 }
 
 /** Creates an album, or renames the one with `albumId`. */
