@@ -41,7 +41,7 @@ function ConfirmDialog({
         >
             <ScrollView style={styles.backdrop} contentContainerStyle={styles.content} alwaysBounceVertical={false}>
                 <Card style={styles.dialog}>
-                    <Text variant="title" role="heading">
+                    <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
                         {title}
                     </Text>
                     <Text isMuted>{message}</Text>

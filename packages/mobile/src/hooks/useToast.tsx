@@ -1,5 +1,14 @@
 import { radius, spacing } from '@homestand/shared/theme/tokens';
-import { createContext, useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+    createContext,
+    useCallback,
+    useEffect,
+    useState,
+    type Dispatch,
+    type PropsWithChildren,
+    type ReactNode,
+    type SetStateAction,
+} from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../components/common/Text';
@@ -20,14 +29,15 @@ interface Toast {
 type ShowToast = (message: string, action?: Toast['action']) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const SheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 function ToastView({ message, action, onDismiss }: Toast & { onDismiss: () => void }): ReactNode {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
     return (
-        <View style={[styles.container, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <View style={[styles.container, { marginTop: insets.top + spacing.sm, marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
             <View role="status" style={[styles.toast, { backgroundColor: colors.primary }, !action && styles.passive]}>
-                <Text variant="caption" color={colors.onPrimary} style={styles.message}>
+                <Text variant="caption" color={colors.onPrimary} maxFontSizeMultiplier={1.5} style={styles.message}>
                     {message}
                 </Text>
                 {action && (
@@ -38,7 +48,7 @@ function ToastView({ message, action, onDismiss }: Toast & { onDismiss: () => vo
                             action.onPress();
                         }}
                     >
-                        <Text variant="bodyStrong" color={colors.onPrimary}>
+                        <Text variant="bodyStrong" color={colors.onPrimary} maxFontSizeMultiplier={1.5}>
                             {action.label}
                         </Text>
                     </Touchable>
@@ -50,6 +60,7 @@ function ToastView({ message, action, onDismiss }: Toast & { onDismiss: () => vo
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     const [toast, setToast] = useState<Toast | null>(null);
+    const [sheetCount, setSheetCount] = useState(0);
     const showToast = useCallback<ShowToast>((message, action) => setToast({ message, action }), []);
 
     useEffect(() => {
@@ -61,9 +72,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 
     return (
         <ToastContext value={showToast}>
-            {children}
+            <SheetCountContext value={setSheetCount}>{children}</SheetCountContext>
             {/* Always mounted, because it tracks only the keyboard events that follow its mount. */}
-            <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+            <KeyboardAvoidingView behavior="padding" style={[styles.overlay, sheetCount > 0 && styles.top]}>
                 {toast && <ToastView {...toast} onDismiss={() => setToast(null)} />}
             </KeyboardAvoidingView>
         </ToastContext>
@@ -74,6 +85,15 @@ export function useToast(): ShowToast {
     return useRequiredContext(ToastContext, 'ToastContext');
 }
 
+/** Moves toasts to the top of the screen while the caller is mounted, so that they leave a sheet's choices visible. */
+export function useToastAtTop(): void {
+    const setSheetCount = useRequiredContext(SheetCountContext, 'SheetCountContext');
+    useEffect(() => {
+        setSheetCount((count) => count + 1);
+        return () => setSheetCount((count) => count - 1);
+    }, [setSheetCount]);
+}
+
 /** Returns a function that shows an error in the user's words, for `onError` or `catch`. */
 export function useErrorToast(messages?: ErrorMessages): (error: unknown) => void {
     const showToast = useToast();
@@ -82,6 +102,7 @@ export function useErrorToast(messages?: ErrorMessages): (error: unknown) => voi
 
 const styles = StyleSheet.create({
     overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    top: { justifyContent: 'flex-start' },
     container: { marginHorizontal: spacing.lg, alignItems: 'center', pointerEvents: 'box-none' },
     toast: {
         width: '100%',

@@ -25,6 +25,7 @@ export const typography = {
 export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.4;
 export const MAXIMUM_CONTENT_WIDTH = 720;
+export const MAXIMUM_FONT_SCALE = 2;
 
 export interface AppTheme {
     colors: ThemeColors;

@@ -1,6 +1,7 @@
 import { radius, spacing } from '@homestand/shared/theme/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppTheme } from '../../styles/theme';
 import { FieldDiagram } from './FieldDiagram';
 import { Icon, type IconName } from './Icon';
@@ -13,26 +14,30 @@ interface EmptyStateProps extends PropsWithChildren {
     icon?: IconName;
 }
 
-/** Says what to do next. The children are its buttons. */
-export function EmptyState({ title, message, icon, children }: EmptyStateProps): ReactNode {
+function Illustration({ icon }: Pick<EmptyStateProps, 'icon'>): ReactNode {
     const { colors } = useAppTheme();
+    if (!icon) return <FieldDiagram width={200} />;
     return (
-        <View style={styles.container}>
-            {icon ? (
-                <View style={[styles.iconCircle, { backgroundColor: colors.neutralBackground }]}>
-                    <Icon name={icon} size={40} color={colors.neutralText} />
-                </View>
-            ) : (
-                <FieldDiagram width={200} />
-            )}
-            <Text variant="title" role="heading" style={[styles.centered, styles.title]}>
+        <View style={[styles.iconCircle, { backgroundColor: colors.neutralBackground }]}>
+            <Icon name={icon} size={40} color={colors.neutralText} />
+        </View>
+    );
+}
+
+/** Says what to do next. The children are its buttons. At a large text size it drops the picture and may scroll. */
+export function EmptyState({ title, message, icon, children }: EmptyStateProps): ReactNode {
+    const isLargeText = useIsLargeText();
+    return (
+        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
+            {!isLargeText && <Illustration icon={icon} />}
+            <Text variant="title" role="heading" maxFontSizeMultiplier={1.4} style={[styles.centered, styles.title]}>
                 {title}
             </Text>
             <Text isMuted style={styles.centered}>
                 {message}
             </Text>
             <View style={styles.actions}>{children}</View>
-        </View>
+        </ScrollView>
     );
 }
 

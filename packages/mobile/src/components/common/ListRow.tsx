@@ -1,6 +1,7 @@
 import { spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppTheme } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -11,15 +12,19 @@ interface ListRowProps {
     subtitle?: string;
     icon?: IconName;
     leading?: ReactNode;
+    /** A pill or a short value. It replaces the chevron, and moves under the text at a large text size. */
+    status?: ReactNode;
     /** Replaces the chevron of a pressable row. */
     trailing?: ReactNode;
     isDestructive?: boolean;
     onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, icon, leading, trailing, isDestructive, onPress }: ListRowProps): ReactNode {
+export function ListRow({ title, subtitle, icon, leading, status, trailing, isDestructive, onPress }: ListRowProps): ReactNode {
     const { colors } = useAppTheme();
     const color = isDestructive ? colors.dangerText : undefined;
+    const isLargeText = useIsLargeText();
+    const hasChevron = onPress !== undefined && status === undefined && trailing === undefined;
     const content = (
         <>
             {icon && <Icon name={icon} color={color} />}
@@ -33,8 +38,10 @@ export function ListRow({ title, subtitle, icon, leading, trailing, isDestructiv
                         {subtitle}
                     </Text>
                 ) : null}
+                {isLargeText && <View style={styles.stackedStatus}>{status}</View>}
             </View>
-            {trailing === undefined && onPress ? <Icon name="chevron-right" /> : trailing}
+            {!isLargeText && status}
+            {hasChevron ? <Icon name="chevron-right" /> : trailing}
         </>
     );
     if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -48,4 +55,5 @@ export function ListRow({ title, subtitle, icon, leading, trailing, isDestructiv
 const styles = StyleSheet.create({
     row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
     text: { flex: 1 },
+    stackedStatus: { alignItems: 'flex-start' },
 });

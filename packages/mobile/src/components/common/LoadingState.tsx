@@ -25,6 +25,15 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactNode
     );
 }
 
+export function SkeletonForm({ fieldCount = 4 }: { fieldCount?: number }): ReactNode {
+    return Array.from({ length: fieldCount }, (_, index) => (
+        <View key={index} style={styles.field}>
+            <Skeleton width="30%" height={14} />
+            <Skeleton height={48} />
+        </View>
+    ));
+}
+
 /** The children are skeletons in the final layout. The default is a list. */
 export function LoadingState({ children = <SkeletonRows /> }: PropsWithChildren): ReactNode {
     return (
@@ -36,6 +45,7 @@ export function LoadingState({ children = <SkeletonRows /> }: PropsWithChildren)
 
 const styles = StyleSheet.create({
     container: { flex: 1, overflow: 'hidden', padding: spacing.lg, gap: spacing.md },
+    field: { gap: spacing.sm, marginBottom: spacing.sm },
     skeleton: { borderRadius: radius.control },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
     lines: { flex: 1, gap: spacing.sm },

@@ -1,11 +1,16 @@
 import { radius, spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getToneColors, useAppTheme, type Tone } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** A notice is often pinned above a button, where larger text would cover the form. */
+const NOTICE_FONT_SCALE = 1.5;
+/** About two lines beside an action on a small phone. */
+const MAXIMUM_INLINE_MESSAGE_LENGTH = 56;
 const DEFAULT_ICONS: Record<Tone, IconName> = {
     success: 'check-circle',
     warning: 'alert',
@@ -22,15 +27,19 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'warning', icon = DEFAULT_ICONS[tone], action }: NoticeProps): ReactNode {
     const { backgroundColor, color } = getToneColors(useAppTheme().colors, tone);
+    const isActionBelow = useIsLargeText() || message.length > MAXIMUM_INLINE_MESSAGE_LENGTH;
     return (
-        <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor }]}>
+        <View
+            role={tone === 'danger' ? 'alert' : undefined}
+            style={[styles.notice, isActionBelow && styles.wrapped, { backgroundColor }]}
+        >
             <Icon name={icon} size={18} color={color} />
-            <Text variant="caption" color={color} style={styles.message}>
+            <Text variant="caption" color={color} maxFontSizeMultiplier={NOTICE_FONT_SCALE} style={styles.message}>
                 {message}
             </Text>
             {action && (
-                <Touchable style={styles.action} onPress={action.onPress}>
-                    <Text variant="label" color={color}>
+                <Touchable style={[styles.action, isActionBelow && styles.stackedAction]} onPress={action.onPress}>
+                    <Text variant="label" color={color} maxFontSizeMultiplier={NOTICE_FONT_SCALE}>
                         {action.label}
                     </Text>
                 </Touchable>
@@ -47,6 +56,8 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.md,
         borderRadius: radius.control,
     },
+    wrapped: { flexWrap: 'wrap', rowGap: 0 },
+    stackedAction: { width: '100%', alignItems: 'flex-end', marginTop: -spacing.md },
     message: { flex: 1, paddingVertical: 10 },
     action: { alignItems: 'center', justifyContent: 'center' },
 });

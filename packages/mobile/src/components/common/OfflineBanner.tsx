@@ -12,7 +12,7 @@ export function OfflineBanner(): ReactNode {
     return (
         <View role="status" style={[styles.banner, { backgroundColor: colors.neutralBackground }]}>
             <Icon name="cloud-off-outline" size={16} color={colors.neutralText} />
-            <Text variant="caption" color={colors.neutralText} style={styles.text}>
+            <Text variant="caption" color={colors.neutralText} maxFontSizeMultiplier={1.3} style={styles.text}>
                 Offline. Showing what’s saved on this phone.
             </Text>
         </View>

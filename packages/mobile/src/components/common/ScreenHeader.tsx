@@ -9,6 +9,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** A longer title is set smaller, on up to two lines. */
+const MAXIMUM_LARGE_TITLE_LENGTH = 16;
+
 /** A screen opened by a link or a notification has no history, so it returns to Home. */
 export function navigateBack(): void {
     if (router.canGoBack()) router.back();
@@ -36,14 +39,15 @@ export function ScreenHeader({ title, subtitle, hasBackButton, titleAction, head
         paddingLeft: insets.left + spacing.lg,
         paddingRight: insets.right + spacing.sm,
     };
+    const isLongTitle = title.length > MAXIMUM_LARGE_TITLE_LENGTH;
     const titles = (
         <>
             <View style={styles.titleRow}>
                 <Text
-                    variant="title"
+                    variant={isLongTitle ? 'heading' : 'title'}
                     role="heading"
                     color={palette.white}
-                    numberOfLines={1}
+                    numberOfLines={isLongTitle ? 2 : 1}
                     maxFontSizeMultiplier={1.3}
                     style={styles.title}
                 >

@@ -4,6 +4,7 @@ import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactNode } fr
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToastAtTop } from '../../hooks/useToast';
 import { MAXIMUM_CONTENT_WIDTH, useAppTheme } from '../../styles/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -22,6 +23,8 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
+
+    useToastAtTop();
 
     // The keyboard of the form underneath would cover the sheet.
     useLayoutEffect(() => Keyboard.dismiss(), []);
@@ -55,7 +58,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
                     <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                         <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
                             <View style={styles.titleRow}>
-                                <Text variant="heading" role="heading" style={styles.title}>
+                                <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
                                     {title}
                                 </Text>
                                 <IconButton icon="close" label="Close" onPress={onClose} />

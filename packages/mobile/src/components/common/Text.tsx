@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useAppTheme } from '../../styles/theme';
+import { MAXIMUM_FONT_SCALE, typography, useAppTheme } from '../../styles/theme';
 
 interface TextProps extends NativeTextProps {
     variant?: keyof typeof typography;
@@ -12,6 +12,10 @@ export function Text({ variant = 'body', color, isMuted, style, ...props }: Text
     const { colors } = useAppTheme();
     const defaultColor = isMuted ? colors.muted : colors.text;
     return (
-        <NativeText maxFontSizeMultiplier={2} {...props} style={[typography[variant], { color: color ?? defaultColor }, style]} />
+        <NativeText
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+            {...props}
+            style={[typography[variant], { color: color ?? defaultColor }, style]}
+        />
     );
 }

@@ -6,13 +6,14 @@ import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 interface FormChoiceFieldProps<Value> extends Omit<FieldFrameProps, 'error'> {
     name: string;
     options: readonly Option<Value>[];
+    columnCount?: number;
 }
 
-export function FormChoiceField<Value>({ name, options, ...frameProps }: FormChoiceFieldProps<Value>): ReactNode {
+export function FormChoiceField<Value>({ name, options, columnCount, ...frameProps }: FormChoiceFieldProps<Value>): ReactNode {
     const [{ value }, meta, { setValue }] = useField<Value>(name);
     return (
         <FieldFrame {...frameProps} error={meta.touched ? meta.error : undefined}>
-            <ChipGroup label={frameProps.label} options={options} value={value} onChange={setValue} />
+            <ChipGroup label={frameProps.label} options={options} columnCount={columnCount} value={value} onChange={setValue} />
         </FieldFrame>
     );
 }
