@@ -46,4 +46,6 @@ export const fakeCoreServices: CoreServices = {
     async sharePdf({ html }) {
         window.open(URL.createObjectURL(new Blob([html], { type: 'text/html;charset=utf-8' })));
     },
+    // A page cannot clear the browser's HTTP cache, and it keeps no copy of a shared file.
+    clearCachedFiles: () => Promise.resolve(),
 };

@@ -24,4 +24,6 @@ export interface CoreServices {
     shareText(text: string): Promise<void>;
     /** Renders `html` as a US Letter PDF and opens the share sheet. */
     sharePdf(document: { html: string; fileName: string }): Promise<void>;
+    /** Removes cached pictures and the copies of shared files. Queued uploads stay. */
+    clearCachedFiles(): Promise<void>;
 }

@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileServices, SharedFile } from '../device/file';
+import { getSharedFile } from './sharedFiles';
 
 const UNIFORM_TYPE_IDENTIFIERS: Record<SharedFile['mimeType'], string> = {
     'text/csv': 'public.comma-separated-values-text',
@@ -25,7 +26,7 @@ export const nativeFileServices: FileServices = {
         };
     },
     async shareFile({ fileName, mimeType, bytes }) {
-        const file = new File(Paths.cache, fileName);
+        const file = getSharedFile(fileName);
         file.create({ overwrite: true });
         file.write(bytes);
         await shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });

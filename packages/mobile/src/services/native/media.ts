@@ -3,6 +3,7 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import * as Sharing from 'expo-sharing';
 import type { MediaServices, MediaSource, PickedMedia, UploadFileStore } from '../device/media';
+import { getSharedFile } from './sharedFiles';
 
 const SELECTION_LIMIT = 30;
 const UPLOAD_DIRECTORY_NAME = 'uploads';
@@ -66,7 +67,7 @@ export const nativeMediaServices: MediaServices = {
         return assets?.map(convertAsset) ?? [];
     },
     async shareRemoteFile({ url, fileName, mimeType }) {
-        const { uri } = await File.downloadFileAsync(url, new File(Paths.cache, fileName), { idempotent: true });
+        const { uri } = await File.downloadFileAsync(url, getSharedFile(fileName), { idempotent: true });
         await Sharing.shareAsync(uri, { mimeType });
     },
 };

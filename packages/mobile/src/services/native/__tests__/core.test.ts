@@ -1,29 +1,24 @@
+import { Image } from 'expo-image';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { files } from '../../../../dev/testing/fileSystemMock';
 import { nativeCoreServices } from '../core';
-
-const mockMove = jest.fn();
 
 jest.mock('../apiUrl', () => ({ getApiUrl: () => 'https://homestand.test' }));
 jest.mock('../NativeDateTimePicker', () => ({}));
+jest.mock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() } }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/1.pdf' })) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-    Paths: { cache: 'file:///cache' },
-    File: class {
-        constructor(...parts) {
-            this.uri = parts.join('/');
-        }
-        move(destination, options) {
-            return mockMove(this.uri, destination.uri, options);
-        }
-    },
-}));
+jest.mock('expo-file-system', () => require('../../../../dev/testing/fileSystemMock'));
 
 const DOCUMENT = { html: '<p>Lineup</p>', fileName: 'lineup.pdf' };
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+    jest.clearAllMocks();
+    files.clear();
+    files.set('file:///cache/Print/1.pdf', 'new PDF');
+});
 
 test('shares text as the message of the share sheet', async () => {
     jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
@@ -32,9 +27,10 @@ test('shares text as the message of the share sheet', async () => {
 });
 
 test('prints the HTML to a file that replaces an earlier one of the same name', async () => {
+    files.set('file:///cache/shared/lineup.pdf', 'old PDF');
     await nativeCoreServices.sharePdf(DOCUMENT);
     expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ html: DOCUMENT.html }));
-    expect(mockMove).toHaveBeenCalledWith('file:///cache/Print/1.pdf', 'file:///cache/lineup.pdf', { overwrite: true });
+    expect([...files]).toEqual([['file:///cache/shared/lineup.pdf', 'new PDF']]);
 });
 
 test('sets half-inch page margins', async () => {
@@ -44,14 +40,27 @@ test('sets half-inch page margins', async () => {
 
 test('shares the PDF under a name without path separators', async () => {
     await nativeCoreServices.sharePdf({ ...DOCUMENT, fileName: 'Águilas 10U/11U #2.pdf' });
-    expect(shareAsync).toHaveBeenCalledWith('file:///cache/Águilas-10U-11U-2.pdf', {
+    expect(shareAsync).toHaveBeenCalledWith('file:///cache/shared/Águilas-10U-11U-2.pdf', {
         mimeType: 'application/pdf',
         UTI: 'com.adobe.pdf',
     });
 });
 
 test('opens no share sheet if the file cannot be moved', async () => {
-    mockMove.mockRejectedValueOnce(new Error('ENOSPC'));
-    await expect(nativeCoreServices.sharePdf(DOCUMENT)).rejects.toThrow('ENOSPC');
+    files.clear();
+    await expect(nativeCoreServices.sharePdf(DOCUMENT)).rejects.toThrow('does not exist');
     expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('clearCachedFiles removes shared copies and keeps queued uploads', async () => {
+    files.set('file:///documents/uploads/upload-1', 'video');
+    await nativeCoreServices.sharePdf(DOCUMENT);
+    await nativeCoreServices.clearCachedFiles();
+    expect([...files.keys()]).toEqual(['file:///documents/uploads/upload-1']);
+});
+
+test('clearCachedFiles clears the picture caches when nothing was shared', async () => {
+    await nativeCoreServices.clearCachedFiles();
+    expect(Image.clearDiskCache).toHaveBeenCalled();
+    expect(Image.clearMemoryCache).toHaveBeenCalled();
 });

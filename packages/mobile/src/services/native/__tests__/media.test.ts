@@ -1,10 +1,8 @@
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import * as Sharing from 'expo-sharing';
+import { files, uploadFile } from '../../../../dev/testing/fileSystemMock';
 import { nativeMediaServices } from '../media';
-
-const mockFileSizes = new Map();
-const mockUpload = jest.fn();
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
@@ -13,33 +11,15 @@ jest.mock('expo-image-picker', () => ({
     launchImageLibraryAsync: jest.fn(),
     requestCameraPermissionsAsync: jest.fn(),
 }));
-// The mock has no method that reads a file's content, so any read into JavaScript memory fails the test.
-jest.mock('expo-file-system', () => ({
-    Paths: { document: 'file:///documents', cache: 'file:///cache' },
-    UploadType: { MULTIPART: 1 },
-    Directory: class {
-        create = jest.fn();
-    },
-    File: class {
-        static downloadFileAsync = jest.fn(async (_url, destination) => destination);
-        constructor(...segments) {
-            this.uri = segments.join('/');
-            this.size = mockFileSizes.get(this.uri);
-            this.exists = mockFileSizes.has(this.uri);
-        }
-        copy = async (destination) => mockFileSizes.set(destination.uri, this.size);
-        delete = () => mockFileSizes.delete(this.uri);
-        upload = (url, options) => mockUpload(this.uri, url, options);
-    },
-}));
+jest.mock('expo-file-system', () => require('../../../../dev/testing/fileSystemMock'));
 
 const { pickMedia, uploadFiles, shareRemoteFile } = nativeMediaServices;
 const STORED_URI = 'file:///documents/uploads/upload-1';
 
 beforeEach(() => {
     jest.clearAllMocks();
-    mockFileSizes.clear();
-    mockFileSizes.set('file:///cache/a.heic', 2_000).set('file:///cache/b.mov', 9_000);
+    files.clear();
+    files.set('file:///cache/a.heic', new Uint8Array(2_000)).set('file:///cache/b.mov', new Uint8Array(9_000));
 });
 
 test('picks several library items with their real size and duration in seconds', async () => {
@@ -76,17 +56,17 @@ test('the video camera stops at three minutes', async () => {
 
 test('copies a picked file from the cache to the document directory', async () => {
     await uploadFiles.saveFile('upload-1', 'file:///cache/b.mov');
-    expect(mockFileSizes.get(STORED_URI)).toBe(9_000);
+    expect(files.get(STORED_URI)).toHaveLength(9_000);
 });
 
 test('removes a stored file', async () => {
-    mockFileSizes.set(STORED_URI, 9_000);
+    files.set(STORED_URI, 9_000);
     await uploadFiles.removeFile('upload-1');
-    expect(mockFileSizes.has(STORED_URI)).toBe(false);
+    expect(files.has(STORED_URI)).toBe(false);
 });
 
 test('sends the stored file as native multipart and reports progress', async () => {
-    mockUpload.mockImplementation(async (_uri, _url, options) => {
+    uploadFile.mockImplementation(async (_uri, _url, options) => {
         options.onProgress({ bytesSent: 250, totalBytes: 1_000 });
         return { status: 201, body: '{}' };
     });
@@ -100,12 +80,12 @@ test('sends the stored file as native multipart and reports progress', async () 
         onProgress,
     });
     const expectedOptions = { uploadType: 1, fieldName: 'file', parameters: { caption: 'Safe!' }, headers, signal };
-    expect(mockUpload).toHaveBeenCalledWith(STORED_URI, 'https://api.test/media', expect.objectContaining(expectedOptions));
+    expect(uploadFile).toHaveBeenCalledWith(STORED_URI, 'https://api.test/media', expect.objectContaining(expectedOptions));
     expect(onProgress).toHaveBeenCalledWith(0.25);
 });
 
 test('shares a downloaded copy instead of the URL', async () => {
     await shareRemoteFile({ url: 'https://api.test/media/1/full', fileName: 'photo.jpg', mimeType: 'image/jpeg' });
     expect(File.downloadFileAsync).toHaveBeenCalledWith('https://api.test/media/1/full', expect.anything(), { idempotent: true });
-    expect(Sharing.shareAsync).toHaveBeenCalledWith('file:///cache/photo.jpg', { mimeType: 'image/jpeg' });
+    expect(Sharing.shareAsync).toHaveBeenCalledWith('file:///cache/shared/photo.jpg', { mimeType: 'image/jpeg' });
 });
