@@ -1,6 +1,6 @@
 import { radius, spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppTheme } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
@@ -59,15 +59,20 @@ interface ChipGroupProps<Value> {
     isScrollable?: boolean;
     /** Chips of equal width in this many columns, so that none wraps alone. Ignored at a large text size. */
     columnCount?: number;
+    /** Chips that fill one row, each as wide as its label needs. Ignored at a large text size. */
+    isSingleRow?: boolean;
 }
 
-export function ChipGroup<Value>({ label, options, value, onChange, isScrollable, columnCount }: ChipGroupProps<Value>): ReactNode {
-    const isGrid = !useIsLargeText() && columnCount !== undefined;
+export function ChipGroup<Value>(props: ChipGroupProps<Value>): ReactNode {
+    const { label, options, value, onChange, isScrollable, columnCount, isSingleRow } = props;
+    const isLargeText = useIsLargeText();
+    const isStretched = !isLargeText && Boolean(columnCount || isSingleRow);
+    const cellSize: ViewStyle = columnCount ? { width: `${GRID_WIDTH_PERCENT / columnCount}%` } : { flexGrow: 1 };
     const group = (
         <View
             role="radiogroup"
             aria-label={label}
-            style={[styles.group, isScrollable ? styles.inset : styles.wrapped, isGrid && styles.grid]}
+            style={[styles.group, isScrollable ? styles.inset : styles.wrapped, isStretched && styles.grid]}
         >
             {options.map((option) => (
                 <Chip
@@ -75,8 +80,8 @@ export function ChipGroup<Value>({ label, options, value, onChange, isScrollable
                     label={option.label}
                     aria-label={option.accessibilityLabel}
                     isSelected={option.value === value}
-                    isStretched={isGrid}
-                    style={isGrid && [styles.cell, { width: `${GRID_WIDTH_PERCENT / columnCount}%` }]}
+                    isStretched={isStretched}
+                    style={isStretched && [styles.cell, cellSize]}
                     onPress={() => onChange(option.value)}
                 />
             ))}
