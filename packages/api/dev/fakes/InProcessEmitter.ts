@@ -2,10 +2,10 @@ import type { RealtimeEmitter, Room } from '../../src/gateways/realtimeEmitter';
 
 export class InProcessEmitter implements RealtimeEmitter {
     readonly disconnectedRooms: Room[] = [];
-    private readonly emissions: { room: Room; name: string; payload: unknown }[] = [];
+    private readonly emissions: { rooms: Room[]; name: string; payload: unknown }[] = [];
 
-    emit(room: Room, name: string, payload: unknown): void {
-        this.emissions.push({ room, name, payload });
+    emit(room: Room | Room[], name: string, payload: unknown): void {
+        this.emissions.push({ rooms: [room].flat(), name, payload });
     }
 
     disconnectRoom(room: Room): void {
@@ -13,6 +13,8 @@ export class InProcessEmitter implements RealtimeEmitter {
     }
 
     listPayloads(room: Room, name: string): unknown[] {
-        return this.emissions.filter((emission) => emission.room === room && emission.name === name).map(({ payload }) => payload);
+        return this.emissions
+            .filter((emission) => emission.rooms.includes(room) && emission.name === name)
+            .map(({ payload }) => payload);
     }
 }

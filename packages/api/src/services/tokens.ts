@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 /** Returns a URL-safe random token. 16 bytes give 22 characters. */
 export function generateToken(byteCount: number): string {
@@ -6,5 +6,5 @@ export function generateToken(byteCount: number): string {
 }
 
 export function hashToken(token: string): string {
-    return createHash('sha256').update(token).digest('base64url');
+    return hash('sha256', token, 'base64url');
 }

@@ -3,7 +3,7 @@ import type { RealtimeEmitter, Room } from '../gateways/realtimeEmitter';
 
 const RELAY_DELAY_MS = 20;
 
-type RoomCommand = { type: 'emit'; room: Room; name: string; payload: unknown } | { type: 'disconnect'; room: Room };
+type RoomCommand = { type: 'emit'; room: Room | Room[]; name: string; payload: unknown } | { type: 'disconnect'; room: Room };
 
 export interface SocketEmitter extends RealtimeEmitter {
     /** Relays the pending commands now. Call it before the socket server closes. */
@@ -24,7 +24,8 @@ export function createSocketEmitter(socketServer: Server): SocketEmitter {
     }
 
     function flush(): void {
-        if (pendingCommands.length > 0) socketServer.serverSideEmit('relay', pendingCommands);
+        // The adapter would traverse objects three times: for binary data, for their size and to encode them.
+        if (pendingCommands.length > 0) socketServer.serverSideEmit('relay', JSON.stringify(pendingCommands));
         pendingCommands = [];
     }
 
@@ -33,7 +34,7 @@ export function createSocketEmitter(socketServer: Server): SocketEmitter {
         if (pendingCommands.push(command) === 1) setTimeout(flush, RELAY_DELAY_MS);
     }
 
-    socketServer.on('relay', (commands: RoomCommand[]) => commands.forEach(runLocally));
+    socketServer.on('relay', (json: string) => (JSON.parse(json) as RoomCommand[]).forEach(runLocally));
     return {
         emit: (room, name, payload) => runEverywhere({ type: 'emit', room, name, payload }),
         disconnectRoom: (room) => runEverywhere({ type: 'disconnect', room }),

@@ -15,6 +15,12 @@ import { appendToLiveLog, extendLog, writeLog, type LogWrite } from './writeLog'
 /** The revision that this process wrote last. It is only a guess at the current one, which the database then checks. */
 const lastRevisionsByGameId = new LRUCache<string, string>({ max: 1_000 });
 
+interface StoredAppend {
+    write: LogWrite;
+    /** False if the write has shown that the game has no video, which saves the clip sync's query. */
+    mayHaveVideo: boolean;
+}
+
 function assertAppendable(game: StoredGame, { deviceId, previousId, events }: PlayBatch, now: Date): void {
     const lastSeq = game.log.events.length;
     const firstSeq = events[0]?.seq ?? 0;
@@ -39,7 +45,7 @@ async function appendWithoutRead(
     { teamId, userId }: MemberActor,
     gameId: string,
     { deviceId, previousId, events }: PlayBatch
-): Promise<LogWrite | null> {
+): Promise<StoredAppend | null> {
     const revision = lastRevisionsByGameId.get(gameId);
     const log = revision && logsByRevision.get(revision);
     if (!revision || !log || log.state.status !== 'live' || previousId !== getLogCursor(log.events).previousId) return null;
@@ -47,10 +53,10 @@ async function appendWithoutRead(
     if (!result.ok || result.log.state.status !== 'live') return null;
 
     const write = { game: { teamId, gameId, revision, log }, nextLog: result.log, scorer: { userId, deviceId }, now: clock.now() };
-    const nextRevision = await appendToLiveLog(pool, write);
-    if (!nextRevision) return null;
-    lastRevisionsByGameId.set(gameId, nextRevision);
-    return write;
+    const savedGame = await appendToLiveLog(pool, write);
+    if (!savedGame) return null;
+    lastRevisionsByGameId.set(gameId, savedGame.revision);
+    return { write, mayHaveVideo: savedGame.hasVideo };
 }
 
 async function appendInTransaction(
@@ -58,7 +64,7 @@ async function appendInTransaction(
     { teamId, userId }: MemberActor,
     gameId: string,
     batch: PlayBatch
-): Promise<LogWrite> {
+): Promise<StoredAppend> {
     const { write, savedGame } = await changeStoredGame(dependencies.database, teamId, gameId, async (transaction, game) => {
         const now = dependencies.clock.now();
         assertAppendable(game, batch, now);
@@ -67,7 +73,7 @@ async function appendInTransaction(
     });
     if (savedGame.revision) lastRevisionsByGameId.set(gameId, savedGame.revision);
     if (savedGame.lock?.deviceId !== write.game.lock?.deviceId) broadcastScorerLock(dependencies, savedGame);
-    return write;
+    return { write, mayHaveVideo: true };
 }
 
 /** Stores all of `batch` or none of it, acquires or renews the scorer lock, and broadcasts the new events. */
@@ -77,14 +83,16 @@ export async function appendPlays(
     gameId: string,
     batch: PlayBatch
 ): Promise<{ lastSeq: number }> {
-    const write =
+    const { write, mayHaveVideo } =
         (await appendWithoutRead(dependencies, actor, gameId, batch)) ??
         (await appendInTransaction(dependencies, actor, gameId, batch));
     broadcastLogWrite(dependencies, write);
 
-    const clockOffsetMs = batch.sentAt ? write.now.getTime() - Date.parse(batch.sentAt) : 0;
-    enqueueClipSync(dependencies.database, { gameId, playEvents: batch.events, clockOffsetMs }).catch((error) =>
-        dependencies.logger.warn({ err: error, gameId }, 'clip sync was not enqueued')
-    );
+    if (mayHaveVideo) {
+        const clockOffsetMs = batch.sentAt ? write.now.getTime() - Date.parse(batch.sentAt) : 0;
+        enqueueClipSync(dependencies.database, { gameId, playEvents: batch.events, clockOffsetMs }).catch((error) =>
+            dependencies.logger.warn({ err: error, gameId }, 'clip sync was not enqueued')
+        );
+    }
     return { lastSeq: write.nextLog.events.length };
 }

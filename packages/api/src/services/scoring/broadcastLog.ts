@@ -12,9 +12,7 @@ export function broadcastLogWrite({ realtime }: Dependencies, { game, nextLog, s
 
     const isReplacement = cursor.afterSeq < log.events.length;
     if (isReplacement || newEvents.some(({ kind }) => kind !== 'pitch')) {
-        const scoreUpdate = summarizeGame(gameId, nextLog, now.toISOString());
-        realtime.emit(`game:${gameId}`, 'score:update', scoreUpdate);
-        realtime.emit(`team:${teamId}`, 'score:update', scoreUpdate);
+        realtime.emit([`game:${gameId}`, `team:${teamId}`], 'score:update', summarizeGame(gameId, nextLog, now.toISOString()));
     }
     // The schedule, the record and the stats depend only on the status and on games that are not live.
     if (log.state.status !== 'live' || nextLog.state.status !== 'live') realtime.emit(`team:${teamId}`, 'team:changed', { teamId });

@@ -56,21 +56,10 @@ export function changeStoredGame<Result>(
 ): Promise<Result> {
     return database.transaction().execute(async (transaction) => {
         // The event's row serializes writers before the game's row exists. The game's row excludes single-statement appends.
-        const isOfTeam = ['teamId', '=', teamId] as const;
-        await transaction
-            .selectFrom('events')
-            .select('id')
-            .where('id', '=', gameId)
-            .where(...isOfTeam)
-            .forNoKeyUpdate()
-            .execute();
-        await transaction
-            .selectFrom('games')
-            .select('gameId')
-            .where('gameId', '=', gameId)
-            .where(...isOfTeam)
-            .forNoKeyUpdate()
-            .execute();
+        const eventRow = transaction.selectFrom('events').select('id').where('id', '=', gameId);
+        const gameRow = transaction.selectFrom('games').select('gameId').where('gameId', '=', gameId);
+        await eventRow.where('teamId', '=', teamId).forNoKeyUpdate().execute();
+        await gameRow.where('teamId', '=', teamId).forNoKeyUpdate().execute();
         return change(transaction, await getStoredGame(transaction, teamId, gameId));
     });
 }

@@ -8,6 +8,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
 import type { MemberActor } from '../actors';
+import { enqueueClipSync } from '../streaming/clipQueue';
 import { broadcastLogWrite } from './broadcastLog';
 import { broadcastScorerLock } from './scorerLock.service';
 import { changeStoredGame, getStoredGame, type StoredGame } from './storedGames';
@@ -74,6 +75,7 @@ export async function replaceLog(
 
         const write = { game, nextLog, scorer: { userId, deviceId }, now: dependencies.clock.now() };
         await insertVersion(transaction, gameId, { otherLog: game.log, chosenLog: nextLog }, write.now);
+        await enqueueClipSync(transaction, { gameId, playEvents: [...game.log.events, ...events], clockOffsetMs: 0 });
         return { write, savedGame: await writeLog(transaction, write) };
     });
     if (!change) return;

@@ -8,6 +8,7 @@ import type { Pool } from 'pg';
 import type { Database } from '../../database/connection';
 import type { Games } from '../../database/schema.generated';
 import { ApiError } from '../../errors';
+import { HAS_VIDEO_CONDITION } from '../streaming/clipQueue';
 import { createLockColumns, type Scorer } from './scorerLock.service';
 import { replaceStatLines } from './statLines';
 import { getStoredGame, logsByRevision, type StoredGame } from './storedGames';
@@ -62,26 +63,29 @@ const LIVE_APPEND_QUERY = {
                 lock_user_id = $12, lock_expires_at = $13
             WHERE game_id = $1 AND team_id = $2 AND revision = $3 AND lock_device_id = $4
             RETURNING game_id
+        ), written_events AS (
+            INSERT INTO play_events (game_id, seq, kind, ts, event)
+            SELECT game_id, (event ->> 'seq')::integer, event ->> 'kind', (event ->> 'ts')::timestamptz, event
+            FROM written_game, jsonb_array_elements($14) AS event
         )
-        INSERT INTO play_events (game_id, seq, kind, ts, event)
-        SELECT game_id, (event ->> 'seq')::integer, event ->> 'kind', (event ->> 'ts')::timestamptz, event
-        FROM written_game, jsonb_array_elements($14) AS event`,
+        SELECT ${HAS_VIDEO_CONDITION} AS "hasVideo" FROM written_game`,
 };
 
 /**
- * Appends to a game that is and stays live, in one prepared statement and so in one round trip. Returns the new revision,
- * or null without a change if the log or the lock's holder is no longer what `write` assumes.
+ * Appends to a game that is and stays live, in one prepared statement and so in one round trip. Returns null without a
+ * change if the log or the lock's holder is no longer what `write` assumes.
  */
-export async function appendToLiveLog(pool: Pool, write: LogWrite): Promise<string | null> {
+export async function appendToLiveLog(pool: Pool, write: LogWrite): Promise<{ revision: string; hasVideo: boolean } | null> {
     const { game, nextLog, scorer } = write;
     const { revision, lastSeq, updatedAt, ourScore, theirScore, innings, summary, lockExpiresAt } = createGameColumns(write);
     const conditions = [game.gameId, game.teamId, game.revision, scorer.deviceId];
     const changes = [revision, lastSeq, updatedAt, ourScore, theirScore, innings, summary, scorer.userId, lockExpiresAt];
     const newEvents = JSON.stringify(nextLog.events.slice(game.log.events.length));
-    const { rowCount } = await pool.query({ ...LIVE_APPEND_QUERY, values: [...conditions, ...changes, newEvents] });
-    if (!rowCount) return null;
+    const values = [...conditions, ...changes, newEvents];
+    const [row] = (await pool.query<{ hasVideo: boolean }>({ ...LIVE_APPEND_QUERY, values })).rows;
+    if (!row) return null;
     cacheLog(write, revision);
-    return revision;
+    return { revision, hasVideo: row.hasVideo };
 }
 
 /** Stores `nextLog` and all that derives from it, inside `changeStoredGame`. A cancelled event stays cancelled. */
@@ -91,7 +95,9 @@ export async function writeLog(transaction: Database, write: LogWrite): Promise<
     const columns = createGameColumns(write);
     const commonCount = countCommonEvents(game.log.events, nextLog.events);
 
-    await transaction.deleteFrom('playEvents').where('gameId', '=', gameId).where('seq', '>', commonCount).execute();
+    if (commonCount < game.log.events.length) {
+        await transaction.deleteFrom('playEvents').where('gameId', '=', gameId).where('seq', '>', commonCount).execute();
+    }
     await transaction
         .insertInto('games')
         .values({ ...columns, teamId, gameId })

@@ -1,4 +1,5 @@
 import type { PlayEvent } from '@homestand/shared/schemas/playEvent';
+import { CompiledQuery } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/connection';
 import { enqueueJob, type JobType } from '../../jobs/queue';
@@ -12,6 +13,10 @@ export const SYNC_CLIPS_JOB: JobType<ClipSync> = { name: 'syncClips', payloadSch
 
 const CLIP_CHANGING_KINDS: readonly PlayEvent['kind'][] = ['result', 'undo', 'correction'];
 
+/** SQL for the game whose id is `$1`. Clips outlive the stream's row, and an undo still has to remove them. */
+export const HAS_VIDEO_CONDITION =
+    'EXISTS (SELECT FROM streams WHERE game_id = $1) OR EXISTS (SELECT FROM clips WHERE game_id = $1)';
+
 /** Call after `playEvents` are stored. A batch of pitches costs no query, and a game without a stream enqueues no job. */
 export async function enqueueClipSync(
     database: Database,
@@ -19,14 +24,7 @@ export async function enqueueClipSync(
 ): Promise<void> {
     if (!playEvents.some(({ kind }) => CLIP_CHANGING_KINDS.includes(kind))) return;
     const { gameId } = clipSync;
-    // Clips outlive the stream's row, and an undo still has to remove them.
-    const streamedGame = await database
-        .selectFrom('streams')
-        .select('gameId')
-        .where('gameId', '=', gameId)
-        .unionAll(database.selectFrom('clips').select('gameId').where('gameId', '=', gameId))
-        .limit(1)
-        .executeTakeFirst();
+    const { rows } = await database.executeQuery(CompiledQuery.raw(`SELECT WHERE ${HAS_VIDEO_CONDITION}`, [gameId]));
     const jobOptions = { jobKey: `${SYNC_CLIPS_JOB.name}:${gameId}`, queueName: SYNC_CLIPS_JOB.name };
-    if (streamedGame) await enqueueJob(database, SYNC_CLIPS_JOB, clipSync, jobOptions);
+    if (rows.length > 0) await enqueueJob(database, SYNC_CLIPS_JOB, clipSync, jobOptions);
 }
