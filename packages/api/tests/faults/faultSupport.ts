@@ -10,6 +10,7 @@ import { createDatabase, createPool } from '../../src/database/connection';
 import { createLogger } from '../../src/logger';
 import { createTestEvent, createTestTeam } from '../support/factories';
 import { SAMPLE_EVENTS } from '../support/scoring';
+import { startSmtpServer } from '../support/smtpServer';
 import { openTestSocket } from '../support/sockets';
 import { createTestDevice } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
@@ -44,11 +45,13 @@ export async function startServerProcess(overrides = {}) {
         DATABASE_URL: overrides.DATABASE_URL ?? (await createTestDatabase(process.env.TEMPLATE_DATABASE_URL)),
         MEDIA_DIRECTORY: overrides.MEDIA_DIRECTORY ?? createTemporaryDirectory(),
     };
-    const server = new ServerProcess(await findFreePort(), env);
+    const { address, deliveries, stop: stopSmtpServer } = await startSmtpServer();
+    addCleanup(stopSmtpServer);
+    const server = new ServerProcess(await findFreePort(), { ...env, SMTP_URL: `smtp://${address}` });
     const database = createDatabase(createPool(env.DATABASE_URL, createLogger('silent')));
     addCleanup(() => Promise.all([server.stop('SIGKILL'), database.destroy()]));
     await server.start();
-    return { env, server, database, url: server.url };
+    return { env, server, database, deliveries, url: server.url };
 }
 
 /** A viewer that reconnects as the clients do. `events` and `viewerCount` hold what it has received. */
@@ -65,6 +68,11 @@ export async function createTestViewer(context, credentials, gameId) {
     return viewer;
 }
 
+export async function listStoredEvents({ database }, gameId) {
+    const rows = await database.selectFrom('playEvents').select('event').where('gameId', '=', gameId).orderBy('seq').execute();
+    return rows.map(({ event }) => event);
+}
+
 /** A game with the app's queue as its scorer and a parent as its viewer. */
 export async function createFollowedGame(context) {
     const team = await createTestTeam(context);
@@ -77,10 +85,7 @@ export async function createFollowedGame(context) {
         async recordEvents(afterSeq, lastSeq) {
             for (const event of SAMPLE_EVENTS.slice(afterSeq, lastSeq)) await device.record(event);
         },
-        async listStoredIds() {
-            const query = context.database.selectFrom('playEvents').select('event').where('gameId', '=', gameId);
-            return (await query.orderBy('seq').execute()).map(({ event }) => event.id);
-        },
+        listStoredIds: async () => (await listStoredEvents(context, gameId)).map(({ id }) => id),
         listRecordedIds: () => device.getGame().log.events.map(({ id }) => id),
     };
 }

@@ -46,14 +46,14 @@ test('after a kill in the middle of a batch, the server and the viewer hold each
     expect(game.viewer.events.map(({ id }) => id)).toEqual(game.listRecordedIds());
 });
 
-test('an error in a request gives a 500 and the server goes on', async () => {
+test('an error in a request gives a 500, and the next request succeeds', async () => {
     const { team } = await createTestGame(context);
     const failure = await runWithBrokenTable(() => team.coach.get(`${team.path}/events`));
     const success = await team.coach.get(`${team.path}/events`);
     expect([failure.status, success.status]).toEqual([500, 200]);
 });
 
-test('an error in a socket message is answered and the socket goes on', async () => {
+test('an error in a socket message is answered, and the next message succeeds', async () => {
     const { team, gameId } = await createTestGame(context);
     const socket = await connectTestSocket(context, { token: team.parent.token });
     const joinGame = () => socket.emitWithAck('game:join', { gameId, afterSeq: 0, previousId: null });

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { createTestClient } from '../support/factories';
 import { createScoringDevice, createTestGame, SAMPLE_EVENTS } from '../support/scoring';
 import { connectTestSocket } from '../support/sockets';
@@ -48,7 +49,7 @@ test('the viewer count covers both servers', async () => {
     expect(viewers.map(({ viewerCount }) => viewerCount)).toEqual([3, 3, 3]);
 });
 
-test('revocation on one server cuts a spectator on the other', async () => {
+test('revocation on one server disconnects a spectator on the other', async () => {
     const { link, viewer } = await createSpectator(viewerServer);
     await game.team.coach.delete(`${game.team.path}/watch-links/${link.id}`).expect(204);
     await waitUntil(() => viewer.status === 'refused');
@@ -60,8 +61,17 @@ test('an announcement on one server reaches a member on the other', async () => 
     const bodies = [];
     socket.on('notification:new', ({ body }) => bodies.push(body));
     await game.team.coach.post(`${game.team.path}/announcements`, { message: 'Running 15 minutes late' });
-    // The notification of the game's creation can still be on its way between the servers.
+    // The notification of the game's creation can still be in transit between the servers.
     const listAnnouncements = () => bodies.filter((body) => body.includes('Running 15 minutes late'));
     await waitUntil(() => listAnnouncements().length > 0);
     expect(listAnnouncements()).toHaveLength(1);
+});
+
+test('an urgent announcement is mailed once to each member, whichever server runs its jobs', async () => {
+    const { coach, assistant, parent, path } = game.team;
+    await coach.post(`${path}/announcements`, { message: 'Lightning delay', isUrgent: true });
+    const pendingJobs = sql`SELECT 1 FROM graphile_worker.jobs WHERE task_identifier = 'sendUrgentMail'`;
+    await waitUntil(async () => (await pendingJobs.execute(scorerServer.database)).rows.length === 0);
+    const recipients = [...scorerServer.deliveries, ...viewerServer.deliveries].flatMap(({ recipients }) => recipients);
+    expect(recipients.sort()).toEqual([assistant.email, parent.email].sort());
 });

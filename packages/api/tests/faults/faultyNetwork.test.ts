@@ -3,14 +3,18 @@ import { createUndoEntry } from '@homestand/shared/scoring/gameLog';
 import { createSeededRandom } from '../../../shared/dev/seededRandom';
 import { simulateGame } from '../../../shared/dev/simulateGame';
 import { createTestEvent, createTestTeam } from '../support/factories';
-import { setUpTestApp } from '../support/testApp';
 import { createNetworkError, createTestDevice } from '../support/testDevice';
+import { listStoredEvents, startServerProcess } from './faultSupport';
 
 const RUN_COUNT = 200;
 const RUNS_PER_TEST = 10;
 const MAXIMUM_DELAY_MS = 10;
 
-const context = setUpTestApp();
+let context;
+
+beforeAll(async () => {
+    context = await startServerProcess();
+});
 
 /** Drops, delays and repeats requests and responses. A request can also arrive after its sender has given up. */
 function createFaultyNetwork(random, lateRequests) {
@@ -56,13 +60,7 @@ async function scoreGame(team, seed) {
     await device.waitUntilSent();
     await Promise.all(lateRequests);
 
-    const rows = await context.database
-        .selectFrom('playEvents')
-        .select('event')
-        .where('gameId', '=', key.gameId)
-        .orderBy('seq')
-        .execute();
-    return { recordedIds, deviceEvents: device.getGame().log.events, serverEvents: rows.map(({ event }) => event) };
+    return { recordedIds, deviceEvents: device.getGame().log.events, serverEvents: await listStoredEvents(context, key.gameId) };
 }
 
 const firstSeeds = Array.from({ length: RUN_COUNT / RUNS_PER_TEST }, (_, index) => index * RUNS_PER_TEST);
