@@ -14,14 +14,14 @@ socketServer.on('connection', (socket) => socket.join(socket.handshake.auth.toke
 
 app.post('/games/:gameId/plays', express.json(), async (request, response) => {
     const { gameId } = request.params;
-    const { previousId, events } = request.body;
+    const { deviceId, previousId, events } = request.body;
     await pool.query('SELECT 1 FROM tokens WHERE token = $1', [request.get('Authorization')]);
     const client = await pool.connect();
     await client.query('BEGIN');
     await client.query('INSERT INTO plays VALUES ($1, $2, $3)', [gameId, events[0].seq, events[0]]);
     await client.query('COMMIT');
     client.release();
-    socketServer.to(gameId).emit('play:new', { gameId, afterSeq: events[0].seq - 1, previousId, events });
+    socketServer.to(gameId).emit('play:new', { gameId, deviceId, afterSeq: events[0].seq - 1, previousId, events });
     response.status(201).json({ lastSeq: events[0].seq });
 });
 
