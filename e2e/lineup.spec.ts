@@ -75,6 +75,30 @@ test('a batter moves without dragging', async ({ page }) => {
     await expect(getBatterRow(page, 1)).toContainText('Owen T.');
 });
 
+test('undoing a removal from the game restores the player’s position', async ({ page }) => {
+    const { coach, event } = await createCoachWithGame();
+    await saveLineup(coach, event, { defense: [{ P: coach.players[0].id }] });
+    await openLineup(page, coach, event);
+    await getBatterRow(page, 1).click();
+    await getButton(page, 'Not playing this game').click();
+
+    await getButton(page, 'Undo').click();
+
+    await openTab(page, 'Defense');
+    await expect(getButton(page, 'Pitcher: Maya R.')).toBeVisible();
+});
+
+test('an inning warns of a missing pitcher, a duplicate and empty slots', async ({ page }) => {
+    const { coach, event } = await createCoachWithGame();
+    await saveLineup(coach, event, { defense: [{ C: coach.players[0].id, SS: coach.players[0].id }] });
+    await openLineup(page, coach, event, 'Defense');
+    await expect(getText(page, /inning 1\b.*\.$/i)).toHaveText([
+        'Inning 1 has no pitcher.',
+        'Maya R. has more than one position in inning 1.',
+        '6 positions are empty in inning 1.',
+    ]);
+});
+
 test('two taps swap two fielders', async ({ page }) => {
     const { coach, event } = await createCoachWithGame();
     await saveLineup(coach, event, { defense: [{ SS: coach.players[0].id, LF: coach.players[1].id }] });
@@ -147,4 +171,15 @@ test('a parent sees the lineup without any control that edits it', async ({ page
     await openTab(page, 'Defense');
     await expect(page.getByRole('img', { name: 'Pitcher: Maya R.' })).toBeVisible();
     await expect(getButton(page, 'Fill fairly')).toHaveCount(0);
+});
+
+test('a parent is told that an order is not the coach’s until it is saved', async ({ page }) => {
+    const { coach, event } = await createCoachWithGame();
+    await openLineup(page, await createParent(coach), event);
+    const notice = getText(page, /^The coach hasn’t set this lineup yet/);
+    await expect(notice).toBeVisible();
+
+    await saveLineup(coach, event, {});
+
+    await expect(notice).toBeHidden();
 });

@@ -1,8 +1,12 @@
 import { callApi, createCoach, getDemoAccount } from '../support/accounts';
 import { getButton, getText, openApp, openTab } from '../support/app';
-import { chooseImportFile } from '../support/imports';
+import { createScoredGame } from '../support/games';
+import { createLargeTeamCoach, LONG_OPPONENT_NAME } from '../support/largeTeam';
+import { openAsDemo, TEAM_DATA_URL } from '../support/screenStates';
 
-const openAsCoach = (path) => async (page) => openApp(page, await getDemoAccount('coach'), path);
+function scrollToText(page, text) {
+    return getText(page, text).evaluate((element) => element.scrollIntoView());
+}
 
 async function openPlayer(page, role) {
     const account = await getDemoAccount(role);
@@ -10,16 +14,33 @@ async function openPlayer(page, role) {
     await openApp(page, account, `/player/${players.find(({ jersey }) => jersey === 7).id}`);
 }
 
-async function openImport(page, kind, fileName, text) {
-    await openApp(page, await createCoach(), `/import/${kind}`);
-    await chooseImportFile(page, fileName, text);
+/** A team with one final game and long names everywhere. */
+async function openLargeTeam(page, getPath) {
+    const coach = await createLargeTeamCoach();
+    const competitionInput = { name: 'Tri-County Memorial Day Invitational', kind: 'tournament' };
+    const { id: competitionId } = await callApi(coach, 'POST', `${coach.teamPath}/competitions`, competitionInput);
+    await createScoredGame(coach, { event: { opponent: LONG_OPPONENT_NAME, competitionId } });
+    await openApp(page, coach, getPath(coach));
 }
 
-const SCHEDULE_TEXT =
-    'Date,Time,Home,Away,Location\n4/17/2027,10:00 AM,Hawks,Otters,Riverside Park\n4/17/2027,1 PM,Comets,Bears,\n4/22/2027,TBD,Pirates,Hawks,North Field\n4/24/2027,5:30,Hawks,Bears,';
-
 export const screens = [
-    { name: 'team', open: openAsCoach('/stats') },
+    { name: 'team', open: openAsDemo('coach', '/stats'), dataUrl: TEAM_DATA_URL },
+    {
+        name: 'team-record',
+        async open(page) {
+            await openAsDemo('coach', '/stats?season=all')(page);
+            await scrollToText(page, 'Record');
+        },
+    },
+    { name: 'large-team', open: (page) => openLargeTeam(page, () => '/stats') },
+    {
+        name: 'large-players',
+        async open(page) {
+            await openLargeTeam(page, () => '/stats');
+            await openTab(page, 'Players');
+        },
+    },
+    { name: 'large-player', open: (page) => openLargeTeam(page, ({ players }) => `/player/${players[2].id}`) },
     { name: 'empty', open: async (page) => openApp(page, await createCoach(), '/stats') },
     {
         name: 'players',
@@ -32,63 +53,50 @@ export const screens = [
     {
         name: 'season-filter',
         async open(page) {
-            await openAsCoach('/stats?season=all')(page);
+            await openAsDemo('coach', '/stats?season=all')(page);
             await getButton(page, 'Season: All seasons').click();
         },
     },
-    { name: 'player', open: (page) => openPlayer(page, 'coach') },
+    { name: 'player', open: (page) => openPlayer(page, 'coach'), dataUrl: TEAM_DATA_URL },
+    {
+        name: 'new-player',
+        async open(page) {
+            const coach = await createCoach({ playerCount: 1 });
+            await openApp(page, coach, `/player/${coach.players[0].id}`);
+        },
+    },
+    {
+        name: 'player-pitching',
+        async open(page) {
+            await openPlayer(page, 'coach');
+            await openTab(page, 'Pitching');
+            await scrollToText(page, 'Pitch limits');
+        },
+    },
     {
         name: 'player-charts',
         async open(page) {
             await openPlayer(page, 'parent');
             await page.getByRole('img', { name: /^Spray chart/ }).waitFor();
-            await getText(page, 'Spray chart').evaluate((element) => element.scrollIntoView());
+            await scrollToText(page, 'Spray chart');
         },
     },
-    { name: 'seasons', open: openAsCoach('/seasons') },
-    { name: 'new-season', open: openAsCoach('/seasons/new') },
+    { name: 'seasons', open: openAsDemo('coach', '/seasons'), dataUrl: TEAM_DATA_URL },
+    {
+        name: 'season-actions',
+        async open(page) {
+            await openAsDemo('coach', '/seasons')(page);
+            await getButton(page, / – /).last().click();
+        },
+    },
+    { name: 'seasons-parent', open: openAsDemo('parent', '/seasons') },
+    { name: 'new-season', open: openAsDemo('coach', '/seasons/new'), dataUrl: TEAM_DATA_URL },
     {
         name: 'edit-season',
+        dataUrl: TEAM_DATA_URL,
         async open(page) {
             const coach = await getDemoAccount('coach');
             await openApp(page, coach, `/seasons/${coach.team.seasonId}`);
         },
     },
-    {
-        name: 'import-refused',
-        expectsFailedRequests: true,
-        async open(page) {
-            await openImport(page, 'roster', 'schedule-league.csv');
-            await getText(page, /^No column of names/).waitFor();
-        },
-    },
-    {
-        name: 'import-roster',
-        async open(page) {
-            await openImport(page, 'roster', 'roster-gamechanger-stats.csv');
-            await getButton(page, 'Fix 2 rows').waitFor();
-        },
-    },
-    {
-        name: 'import-player-sheet',
-        async open(page) {
-            await openImport(page, 'roster', 'roster-sports-connect.csv');
-            await getButton(page, 'Fix 2 rows').click();
-        },
-    },
-    {
-        name: 'import-schedule',
-        async open(page) {
-            await openImport(page, 'schedule', 'league.csv', SCHEDULE_TEXT);
-            await getButton(page, 'Fix 1 row').waitFor();
-        },
-    },
-    {
-        name: 'import-event-sheet',
-        async open(page) {
-            await openImport(page, 'schedule', 'league.csv', SCHEDULE_TEXT);
-            await getButton(page, 'Fix 1 row').click();
-        },
-    },
-    { name: 'export', open: openAsCoach('/export') },
 ];

@@ -16,6 +16,11 @@ const getLineupPath = (event) => `${team.path}/events/${event.id}/lineup`;
 const fetchLineup = async (event) => (await team.parent.get(getLineupPath(event)).expect(200)).body;
 const setArchived = (playerId, archived) => team.coach.put(`${team.path}/players/${playerId}/archived`, { archived }).expect(200);
 
+function startSeason(returningPlayerIds) {
+    const season = { name: 'Fall', startDate: '2090-09-01', endDate: '2090-11-01', returningPlayerIds };
+    return team.coach.post(`${team.path}/seasons`, season).expect(201);
+}
+
 function saveLineup(overrides = {}, event = game, user = team.coach) {
     const lineup = { battingOrder: playerIds, bench: [], absent: [], defense: [{ P: playerIds[0] }] };
     return user.put(getLineupPath(event), { ...lineup, baseVersion: 0, draftId: randomUUID(), ...overrides });
@@ -95,9 +100,12 @@ describe('saving', () => {
 });
 
 describe('roster changes', () => {
-    test('an archived player leaves a future lineup and does not return once the game has passed', async () => {
+    test.each([
+        ['by a coach', () => setArchived(playerIds[0], true)],
+        ['by a new season', () => startSeason(playerIds.slice(1))],
+    ])('a player archived %s leaves a future lineup and does not return once the game has passed', async (_, archivePlayer) => {
         await saveLineup().expect(200);
-        await setArchived(playerIds[0], true);
+        await archivePlayer();
         await context.database
             .updateTable('events')
             .set({ start: getStart(-2), end: getStart(-1) })

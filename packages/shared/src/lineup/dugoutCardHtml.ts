@@ -2,6 +2,7 @@ import { html, type SafeHtml } from '../format/html';
 import { formatPlayerName, type PlayerName } from '../format/playerName';
 import type { Lineup } from '../schemas/lineup';
 import { palette, lightColors } from '../theme/tokens';
+import { isInningEmpty } from './editDefense';
 import { listAssignments } from './rotation';
 
 /** US Letter is 792 points high. The rest is for margins, the heading and the column titles. */
@@ -13,7 +14,7 @@ interface CardPlayer extends PlayerName {
     jersey: number;
 }
 
-export interface DugoutCard {
+interface DugoutCard {
     title: string;
     subtitle: string;
     players: readonly CardPlayer[];
@@ -26,7 +27,7 @@ function renderRow({ players, lineup }: DugoutCard, playerId: string, orderLabel
     // An inning without a plan stays blank, for the coach to write in.
     const cells = listAssignments(lineup.defense, playerId).map((assignment, inningIndex) => {
         if (assignment !== 'bench') return html`<td class="position">${assignment}</td>`;
-        return Object.keys(lineup.defense[inningIndex] ?? {}).length > 0 ? html`<td class="bench">Sit</td>` : html`<td></td>`;
+        return isInningEmpty(lineup.defense[inningIndex]) ? html`<td></td>` : html`<td class="bench">Sit</td>`;
     });
     return (
         player &&

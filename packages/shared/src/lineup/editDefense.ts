@@ -2,7 +2,7 @@ import type { Defense, FieldPosition } from '../roster/positions';
 import { findPosition } from '../scoring/gameQueries';
 import { getFieldPositions } from './positionGroups';
 
-export interface DefenseSize {
+interface DefenseSize {
     inningCount: number;
     fielderCount: number;
 }
@@ -13,6 +13,10 @@ export function resizeDefense(defense: readonly Defense[], { inningCount, fielde
     return Array.from({ length: inningCount }, (_, inningIndex) =>
         Object.fromEntries(Object.entries(defense[inningIndex] ?? {}).filter(([position]) => positions.includes(position)))
     );
+}
+
+export function isInningEmpty(inningDefense: Defense = {}): boolean {
+    return Object.keys(inningDefense).length === 0;
 }
 
 export function replaceInning(defense: readonly Defense[], inningIndex: number, inningDefense: Defense): Defense[] {

@@ -14,7 +14,9 @@ interface Slot {
 
 /** Assigns each inning's open positions in scorekeeping order, so a short-handed team leaves the last outfield slots empty. */
 function createRows(rotation: Rotation, defense: readonly Defense[], closedSlots: readonly Slot[]): RotationRow[] {
-    const seasonTotals = [...new Set(rotation.players.map((player) => player.seasonBenchInnings))].sort((a, b) => a - b);
+    const seasonTotals = [...new Set(rotation.players.map((player) => player.seasonBenchInnings))].sort(
+        (first, second) => first - second
+    );
     const highestRank = Math.max(1, seasonTotals.length - 1);
     const openPositions = defense.map((inningDefense, inningIndex) =>
         getFieldPositions(rotation.fielderCount).filter(

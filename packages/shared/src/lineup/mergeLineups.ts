@@ -5,7 +5,7 @@ import { PLAYER_GROUPS } from './battingOrder';
 /** The batting order with its bench, or an inning's index. */
 export type LineupPart = 'batting' | number;
 
-export interface MergeResult {
+interface MergeResult {
     /** Holds the local version of each conflicting part. */
     lineup: Lineup;
     conflicts: LineupPart[];

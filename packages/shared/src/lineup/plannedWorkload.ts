@@ -3,7 +3,7 @@ import type { Defense } from '../roster/positions';
 import type { PitchingHistory } from '../schemas/pitching';
 import { getBatteryLimits, PITCHES_PER_INNING, type Rotation } from './rotation';
 
-export interface PlannedGame {
+interface PlannedGame {
     date: string;
     defense: readonly Defense[];
 }

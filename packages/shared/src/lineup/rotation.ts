@@ -9,7 +9,7 @@ export const PITCHES_PER_INNING = 20;
 export type Assignment = FieldPosition | 'bench';
 
 /** A player's pitch limits for one game, in innings. Infinity means no limit. */
-export interface BatteryLimits {
+interface BatteryLimits {
     maximumPitchingInnings: number;
     /** After pitching this many innings, the player cannot catch. */
     noCatchingAfterInnings: number;

@@ -12,7 +12,7 @@ export interface ScheduledGame {
 }
 
 /** A player's totals for a game, from the engine's state or a stored stat line. */
-export interface BatteryLine {
+interface BatteryLine {
     playerId: string;
     pitchCount: number;
     lastBatterFirstPitchNumber: number;

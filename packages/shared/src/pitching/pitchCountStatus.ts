@@ -18,7 +18,7 @@ export interface PitchCountStatus {
     isAtLimit: boolean;
 }
 
-export interface CurrentPitcher {
+interface CurrentPitcher {
     firstName: string;
     limits: PitchLimits;
     /** Includes the game in progress. */

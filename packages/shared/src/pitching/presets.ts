@@ -2,7 +2,7 @@ import { getMaximumAge, type AgeGroup } from '../roster/ageGroups';
 import type { PitchLimits, PitchRules } from '../schemas/pitching';
 
 export const PITCH_PRESET_IDS = ['pitchSmart', 'littleLeague', 'usssa'] as const;
-export type PitchPresetId = (typeof PITCH_PRESET_IDS)[number];
+type PitchPresetId = (typeof PITCH_PRESET_IDS)[number];
 
 export const PITCH_PRESET_NAMES: Record<PitchPresetId, string> = {
     pitchSmart: 'Pitch Smart',

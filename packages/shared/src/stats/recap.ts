@@ -71,19 +71,19 @@ function computeBatterScore({ h, doubles, triples, hr, rbi, r, bb, sb }: Batting
     return 2 * h + doubles + 2 * triples + 3 * hr + rbi + (r + bb + sb) / 2;
 }
 
-function formatFeat(count: number, noun: string): string {
+function formatStatCount(count: number, noun: string): string {
     return count === 1 ? `${noun === 'RBI' ? 'an' : 'a'} ${noun}` : formatCount(count, noun);
 }
 
 function describeBatter(row: BattingRow, name: string): string {
-    const feats = [
+    const statCounts = [
         [row.hr, 'home run'],
         [row.triples, 'triple'],
         [row.doubles, 'double'],
         [row.rbi, 'RBI'],
         [row.r, 'run'],
     ] as const;
-    const phrases = feats.filter(([count]) => count > 0).map(([count, noun]) => formatFeat(count, noun));
+    const phrases = statCounts.filter(([count]) => count > 0).map(([count, noun]) => formatStatCount(count, noun));
     return `${name} went ${formatBatterLine(row)}${phrases.length > 0 ? ` with ${formatList(phrases.slice(0, 3))}` : ''}`;
 }
 

@@ -39,7 +39,7 @@ export function formatRecord({ wins, losses, ties }: TeamRecord): string {
     return ties > 0 ? `${wins}–${losses}–${ties}` : `${wins}–${losses}`;
 }
 
-export interface RecordRow {
+interface RecordRow {
     id: string;
     label: string;
     line: TeamRecord;

@@ -7,7 +7,7 @@ import type { StatLine } from '../scoring/statLines';
 import { getGameLog } from '../scoring/storedGames';
 
 /** Calendar dates in `timeZone`, both inclusive. */
-export interface DateRange {
+interface DateRange {
     startDate: string;
     endDate: string;
     timeZone: string;
@@ -26,7 +26,7 @@ async function listGameOutings(database: Database, teamId: string, { startDate, 
         .select(['events.id', 'start', 'opponent', NEEDS_REPLAY.as('needsReplay')])
         .where('games.teamId', '=', teamId)
         .where('start', '<', `${addDays(endDate, 2)}T00:00:00Z`)
-        .where((where) => where('start', '>=', earliestInstant).or('games.updatedAt', '>=', earliestInstant))
+        .where((expression) => expression('start', '>=', earliestInstant).or('games.updatedAt', '>=', earliestInstant))
         .orderBy('start')
         .execute();
     if (games.length === 0) return [];
@@ -70,7 +70,7 @@ export async function listOutings(database: Database, teamId: string, range: Dat
         .selectFrom('outsideOutings')
         .select(['id as sourceId', 'playerId', 'date', 'pitchCount', 'outs', 'teamName'])
         .where('teamId', '=', teamId)
-        .where((where) => where.between('date', range.startDate, range.endDate))
+        .where((expression) => expression.between('date', range.startDate, range.endDate))
         .orderBy('date')
         .execute();
     const outsideOutings = outsideRows.map((row) => ({ ...row, isOutside: true, finishingPitchCount: 0, catcherInnings: 0 }));

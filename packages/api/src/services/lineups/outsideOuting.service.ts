@@ -34,7 +34,7 @@ export async function createOutsideOuting(
     const sameDayOutings = await database
         .selectFrom('outsideOutings')
         .select('id')
-        .where((where) => where.and({ teamId, playerId, date: input.date }))
+        .where((expression) => expression.and({ teamId, playerId, date: input.date }))
         .execute();
     if (sameDayOutings.length >= MAXIMUM_DAILY_OUTING_COUNT) {
         throw new ApiError(
@@ -59,7 +59,7 @@ export async function deleteOutsideOuting(
     await assertCanRecord(dependencies, actor, playerId);
     await dependencies.database
         .deleteFrom('outsideOutings')
-        .where((where) => where.and({ playerId, id: outingId }))
+        .where((expression) => expression.and({ playerId, id: outingId }))
         .returning('id')
         .executeTakeFirstOrThrow(() => createNotFoundError('outingId', outingId));
 }

@@ -42,7 +42,7 @@ export function listStoredLineups(database: Database, teamId: string, filter: Li
         .where('events.teamId', '=', teamId)
         .where('type', 'in', ['game', 'scrimmage']);
     query = eventId ? query.where('events.id', '=', eventId) : query.where('status', '!=', 'cancelled');
-    if (endsAfter) query = query.where((where) => where('end', '>', endsAfter.toISOString()).or('status', '=', 'live'));
+    if (endsAfter) query = query.where((expression) => expression('end', '>', endsAfter.toISOString()).or('status', '=', 'live'));
     if (playedBefore) query = query.where('start', '<', playedBefore).where(HAS_BATTING_ORDER);
     return query
         .orderBy('start', playedBefore ? 'desc' : 'asc')
@@ -59,11 +59,11 @@ export function getRecordedLineup({ lineup, startEntry }: StoredLineup): Lineup 
     return filterLineup({ battingOrder, bench, absent: [], defense: defensePlan }, (playerId) => !isPlaceholderId(playerId));
 }
 
-/** Keeps each version, so that a coach who is editing gets no conflict; that coach's save drops the player too. */
-export async function removePlayerFromUpcomingLineups(
+/** Keeps each version, so that a coach who is editing gets no conflict; that coach's save drops the players too. */
+export async function removePlayersFromUpcomingLineups(
     transaction: Database,
     teamId: string,
-    playerId: string,
+    playerIds: readonly string[],
     now: Date
 ): Promise<void> {
     const rows = await transaction
@@ -75,9 +75,16 @@ export async function removePlayerFromUpcomingLineups(
         .execute();
     const changes = rows
         .filter((row) => isUpcomingGame(row, now))
-        .map(({ eventId, lineup }) => ({ id: eventId, lineup: filterLineup(lineup as Lineup, (otherId) => otherId !== playerId) }));
+        .map(({ eventId, lineup }) => ({
+            id: eventId,
+            lineup: filterLineup(lineup as Lineup, (playerId) => !playerIds.includes(playerId)),
+        }));
     await sql`
         UPDATE lineups SET lineup = changes.lineup
         FROM jsonb_to_recordset(${JSON.stringify(changes)}) AS changes (id uuid, lineup jsonb)
         WHERE event_id = changes.id`.execute(transaction);
+}
+
+export function removePlayerFromUpcomingLineups(transaction: Database, teamId: string, playerId: string, now: Date): Promise<void> {
+    return removePlayersFromUpcomingLineups(transaction, teamId, [playerId], now);
 }

@@ -3,6 +3,7 @@ import type { NewSeasonInput, Season, SeasonInput } from '@homestand/shared/sche
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
+import { removePlayersFromUpcomingLineups } from '../lineups/storedLineups';
 import { lockRoster } from '../roster/player.service';
 
 const MAXIMUM_SEASON_COUNT = 100;
@@ -31,7 +32,7 @@ async function clearCurrentSeason(transaction: Database, teamId: string): Promis
     await transaction.updateTable('seasons').set({ isCurrent: false }).where('teamId', '=', teamId).execute();
 }
 
-async function setActivePlayers(transaction: Database, teamId: string, playerIds: string[]): Promise<void> {
+async function setActivePlayers(transaction: Database, teamId: string, playerIds: string[], now: Date): Promise<void> {
     const players = await transaction.selectFrom('players').selectAll().where('teamId', '=', teamId).execute();
     const namesByJersey = new Map<number, string>();
     for (const playerId of new Set(playerIds)) {
@@ -45,6 +46,8 @@ async function setActivePlayers(transaction: Database, teamId: string, playerIds
         }
         namesByJersey.set(jersey, formatPlayerName(player));
     }
+    const archivedIds = players.map(({ id }) => id).filter((id) => !playerIds.includes(id));
+    await removePlayersFromUpcomingLineups(transaction, teamId, archivedIds, now);
     // Archives everyone first, because the unique index on active jerseys is checked row by row.
     await transaction.updateTable('players').set({ archived: true }).where('teamId', '=', teamId).execute();
     if (playerIds.length === 0) return;
@@ -52,14 +55,14 @@ async function setActivePlayers(transaction: Database, teamId: string, playerIds
 }
 
 /** Creates the current season and archives every player who is not in `returningPlayerIds`. */
-export function startSeason({ database }: Dependencies, teamId: string, input: NewSeasonInput): Promise<Season> {
+export function startSeason({ database, clock }: Dependencies, teamId: string, input: NewSeasonInput): Promise<Season> {
     const { returningPlayerIds, ...fields } = input;
     return database.transaction().execute(async (transaction) => {
         await lockRoster(transaction, teamId);
         if ((await listSeasons(transaction, teamId)).length >= MAXIMUM_SEASON_COUNT) {
             throw new ApiError(409, 'TOO_MANY_SEASONS', `teamId=${teamId} already has ${MAXIMUM_SEASON_COUNT} seasons`);
         }
-        await setActivePlayers(transaction, teamId, returningPlayerIds);
+        await setActivePlayers(transaction, teamId, returningPlayerIds, clock.now());
         await clearCurrentSeason(transaction, teamId);
         return transaction
             .insertInto('seasons')

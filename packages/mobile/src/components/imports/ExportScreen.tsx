@@ -4,13 +4,14 @@ import { useErrorToast } from '../../hooks/useToast';
 import { useExport, type ExportFileName } from '../../state/imports/useExport';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { RowCard } from '../common/Card';
-import { EmptyState } from '../common/EmptyState';
+
 import { Icon, type IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { SectionHeader } from '../common/SectionHeader';
+import { StaffOnlyScreen } from '../common/StaffOnlyScreen';
 import { ALL_SEASONS, SeasonFilter } from '../stats/SeasonFilter';
 
 interface ExportOption {
@@ -42,7 +43,7 @@ export function ExportScreen(): ReactNode {
     const isStaff = useIsStaff();
     const [season, setSeason] = useState(team.seasonId);
     const { mutate, isPending, variables } = useExport(season === ALL_SEASONS ? undefined : season);
-    const onError = useErrorToast();
+    const showError = useErrorToast();
 
     function renderOption({ fileName, ...rowProps }: ExportOption): ReactNode {
         const isExporting = isPending && variables === fileName;
@@ -51,37 +52,30 @@ export function ExportScreen(): ReactNode {
                 key={fileName}
                 {...rowProps}
                 trailing={isExporting ? <ActivityIndicator size={22} aria-label="Exporting" /> : <Icon name="export-variant" />}
-                onPress={() => !isPending && mutate(fileName, { onError })}
+                onPress={() => !isPending && mutate(fileName, { onError: showError })}
             />
         );
     }
 
+    if (!isStaff) return <StaffOnlyScreen title="Export" />;
     return (
         <Screen
             title="Export"
             subtitle={team.name}
             hasBackButton
-            headerRight={isStaff && <SeasonFilter value={season} onChange={setSeason} />}
+            headerRight={<SeasonFilter value={season} onChange={setSeason} />}
         >
-            {isStaff ? (
-                <ScrollContent isRefreshable={false}>
-                    <SectionHeader title="For Excel, Numbers or Sheets" />
-                    <RowCard>{SPREADSHEETS.map(renderOption)}</RowCard>
-                    <SectionHeader title="For your records" />
-                    <RowCard>{renderOption(WHOLE_TEAM)}</RowCard>
-                    <Notice
-                        tone="neutral"
-                        icon="shield-account-outline"
-                        message="The roster and whole-team files include coaches’ notes and birth years."
-                    />
-                </ScrollContent>
-            ) : (
-                <EmptyState
-                    icon="lock-outline"
-                    title="Coaches only"
-                    message="Ask a coach for a copy of the stats, roster or schedule."
+            <ScrollContent isRefreshable={false}>
+                <SectionHeader title="For Excel, Numbers or Sheets" />
+                <RowCard>{SPREADSHEETS.map(renderOption)}</RowCard>
+                <SectionHeader title="For your records" />
+                <RowCard>{renderOption(WHOLE_TEAM)}</RowCard>
+                <Notice
+                    tone="neutral"
+                    icon="shield-account-outline"
+                    message="The roster and whole-team files include coaches’ notes and birth years."
                 />
-            )}
+            </ScrollContent>
         </Screen>
     );
 }

@@ -6,6 +6,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useToast } from '../../hooks/useToast';
 import { getErrorMessage } from '../../services/errorMessages';
@@ -53,9 +54,9 @@ function SkippedRows({ skipped }: { skipped: Schemas['SkippedImportRow'][] }): R
             <RowCard>
                 {[...groupBy(skipped, ({ reason }) => reason)].slice(0, MAXIMUM_REASON_COUNT).map(([reason, rows]) => {
                     const numbers = [...new Set(rows.map(({ rowNumber }) => rowNumber))];
-                    const rest =
+                    const overflowText =
                         numbers.length > MAXIMUM_LISTED_ROW_COUNT ? ` and ${numbers.length - MAXIMUM_LISTED_ROW_COUNT} more` : '';
-                    const title = `${numbers.length > 1 ? 'Rows' : 'Row'} ${numbers.slice(0, MAXIMUM_LISTED_ROW_COUNT).join(', ')}${rest}`;
+                    const title = `${numbers.length > 1 ? 'Rows' : 'Row'} ${numbers.slice(0, MAXIMUM_LISTED_ROW_COUNT).join(', ')}${overflowText}`;
                     return <ListRow key={reason} icon="minus-circle-outline" title={title} subtitle={reason} />;
                 })}
             </RowCard>
@@ -68,9 +69,10 @@ export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNod
     const { controls, noun, destination, skipped, errors, summarizeValues, renderForm, importValues, children } = props;
     const { drafts, includedDrafts, hasEdits, updateDrafts } = props.state;
     const showToast = useToast();
+    const confirm = useConfirm();
     const [editedDraft, setEditedDraft] = useState<Draft<Values>>();
-    const importing = useMutation({ mutationFn: () => importValues(includedDrafts.map(({ values }) => values)) });
-    const result = importing.data;
+    const importMutation = useMutation({ mutationFn: () => importValues(includedDrafts.map(({ values }) => values)) });
+    const result = importMutation.data;
     useDiscardGuard(hasEdits && !result);
 
     // Navigates in an effect, so that the discard guard is already off.
@@ -81,6 +83,17 @@ export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNod
     }, [result, noun, destination, showToast]);
 
     const invalidDrafts = drafts.filter(({ id }) => errors.has(id));
+    const editedDraftError = editedDraft && errors.get(editedDraft.id);
+
+    async function changeFile(): Promise<void> {
+        const message = `Your changes to the rows of ${controls.fileName} will be lost.`;
+        if (
+            hasEdits &&
+            !(await confirm({ title: 'Use another file?', message, confirmLabel: 'Choose another file', isDestructive: true }))
+        )
+            return;
+        controls.chooseFile();
+    }
 
     /** After a fix, the next row that needs one opens. */
     function saveDraft(savedDraft: Draft<Values>, values: Values): void {
@@ -97,7 +110,9 @@ export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNod
         if (includedDrafts.length === 0)
             return <Button variant="outline" label="Choose another file" onPress={controls.chooseFile} />;
         const label = `Import ${formatCount(includedDrafts.length, noun)}`;
-        return <Button variant="accent" label={label} isLoading={importing.isPending} onPress={() => importing.mutate()} />;
+        return (
+            <Button variant="accent" label={label} isLoading={importMutation.isPending} onPress={() => importMutation.mutate()} />
+        );
     }
 
     return (
@@ -105,10 +120,12 @@ export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNod
             hasBackButton
             title={controls.title}
             subtitle={controls.fileName}
-            headerRight={<HeaderButton icon="file-replace-outline" label="Change file" onPress={controls.chooseFile} />}
+            headerRight={<HeaderButton icon="file-replace-outline" label="Change file" onPress={changeFile} />}
             footer={
                 <>
-                    {importing.error && <Notice tone="danger" message={getErrorMessage(importing.error, IMPORT_ERROR_MESSAGES)} />}
+                    {importMutation.error && (
+                        <Notice tone="danger" message={getErrorMessage(importMutation.error, IMPORT_ERROR_MESSAGES)} />
+                    )}
                     {renderMainButton()}
                 </>
             }
@@ -143,6 +160,7 @@ export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNod
                     title={summarizeValues(editedDraft.values).title}
                     onClose={() => setEditedDraft(undefined)}
                 >
+                    {editedDraftError && <Notice tone="danger" message={editedDraftError} />}
                     {editedDraft.warnings.length > 0 && <Notice message={editedDraft.warnings.join(' ')} />}
                     {renderForm({ values: editedDraft.values, onSave: (values) => saveDraft(editedDraft, values) })}
                 </Sheet>

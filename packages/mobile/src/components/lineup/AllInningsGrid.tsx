@@ -1,3 +1,4 @@
+import { isInningEmpty } from '@homestand/shared/lineup/editDefense';
 import { isInfieldPosition } from '@homestand/shared/lineup/positionGroups';
 import { listAssignments, type Assignment } from '@homestand/shared/lineup/rotation';
 import { POSITION_NAMES } from '@homestand/shared/roster/positions';
@@ -32,7 +33,7 @@ function PlayerInnings({ editor, playerId }: { editor: LineupEditor; playerId: s
     const cells = listAssignments(defense, playerId).map((assignment, inningIndex): Cell => {
         if (assignment !== 'bench') return assignment;
         if (editor.declinedIds.includes(playerId)) return 'out';
-        return Object.keys(defense[inningIndex] ?? {}).length > 0 ? 'bench' : null;
+        return isInningEmpty(defense[inningIndex]) ? null : 'bench';
     });
     return (
         <View accessible role="img" aria-label={`${name}: ${cells.map(describeCell).join(', ')}`} style={styles.row}>

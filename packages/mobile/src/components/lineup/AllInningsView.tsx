@@ -1,3 +1,4 @@
+import { isInningEmpty } from '@homestand/shared/lineup/editDefense';
 import {
     findFairnessWarnings,
     findInningWarnings,
@@ -18,7 +19,7 @@ function listWarnings({ lineup: { defense }, rotation, getName, hasMandatoryPlay
     return [
         ...findPitchLimitWarnings(rotation, defense, getName),
         ...defense.flatMap((inningDefense, inningIndex) =>
-            Object.keys(inningDefense).length > 0 ? findInningWarnings(rotation, defense, inningIndex, getName) : []
+            isInningEmpty(inningDefense) ? [] : findInningWarnings(rotation, defense, inningIndex, getName)
         ),
         ...(isDefenseComplete(rotation, defense) ? findFairnessWarnings(rotation, defense, getName, hasMandatoryPlay) : []),
     ];

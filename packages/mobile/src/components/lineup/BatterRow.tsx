@@ -33,7 +33,7 @@ export function BatterRow({ editor, playerId, isDragging, onDrag, onPress }: Bat
 
     function performAction({ nativeEvent }: AccessibilityActionEvent): void {
         const move = moves.find(({ label }) => label === nativeEvent.actionName);
-        if (move) editor.editLineup(move.createLineup());
+        if (move) editor.movePlayers([playerId], move.group, move.index);
     }
 
     const content = (

@@ -15,14 +15,14 @@ export function BatterSheet({ editor, playerId, onClose }: BatterSheetProps): Re
     return (
         <Sheet title={editor.getName(playerId)} onClose={onClose}>
             <View>
-                {listBatterMoves(editor.lineup, playerId).map(({ label, icon, createLineup }) => (
+                {listBatterMoves(editor.lineup, playerId).map(({ label, icon, group, index }) => (
                     <ListRow
                         key={label}
                         icon={icon}
                         title={label}
                         trailing={null}
                         onPress={() => {
-                            editor.editLineup(createLineup());
+                            editor.movePlayers([playerId], group, index);
                             onClose();
                         }}
                     />

@@ -1,4 +1,4 @@
-import { movePlayer, PLAYER_GROUPS, type PlayerGroup } from '@homestand/shared/lineup/battingOrder';
+import { PLAYER_GROUPS, type PlayerGroup } from '@homestand/shared/lineup/battingOrder';
 import { describeSubjects } from '@homestand/shared/lineup/warnings';
 import { spacing } from '@homestand/shared/theme/tokens';
 import { useState, type ReactNode } from 'react';
@@ -33,7 +33,7 @@ function listItems({ lineup, canEdit }: LineupEditor): ListItem[] {
     });
 }
 
-function BattingNotices({ editor }: { editor: LineupEditor }): ReactNode {
+function StaffNotices({ editor }: { editor: LineupEditor }): ReactNode {
     const { lineup, declinedIds, event, getName } = editor;
     const [declinedMessage] = describeSubjects(declinedIds.map(getName), 'answered no.', 'answered no.');
     const benchNames = editor.hasMandatoryPlay ? lineup.bench.map(getName) : [];
@@ -42,8 +42,7 @@ function BattingNotices({ editor }: { editor: LineupEditor }): ReactNode {
         'needs an at-bat for mandatory play.',
         'need an at-bat for mandatory play.'
     );
-    const removeDeclined = (): void =>
-        editor.editLineup(declinedIds.reduce((result, playerId) => movePlayer(result, playerId, 'absent'), lineup));
+    const removeDeclined = (): void => editor.movePlayers(declinedIds, 'absent');
     const notices = [
         (event.status === 'live' || event.status === 'final') && (
             <Notice key="started" tone="neutral" message="This game has started, so changes here don’t affect its scoring." />
@@ -54,6 +53,15 @@ function BattingNotices({ editor }: { editor: LineupEditor }): ReactNode {
         atBatMessage && <Notice key="atBat" tone="neutral" message={atBatMessage} />,
     ].filter(Boolean);
     return notices.length > 0 && <View style={styles.notices}>{notices}</View>;
+}
+
+function ParentNotice({ editor }: { editor: LineupEditor }): ReactNode {
+    if (!editor.isDefault) return null;
+    return (
+        <View style={styles.notices}>
+            <Notice tone="neutral" message="The coach hasn’t set this lineup yet, so the order may change." />
+        </View>
+    );
 }
 
 export function BattingOrderView({ editor }: { editor: LineupEditor }): ReactNode {
@@ -70,7 +78,7 @@ export function BattingOrderView({ editor }: { editor: LineupEditor }): ReactNod
             .slice(0, to)
             .map((item) => item.playerId)
             .lastIndexOf(undefined);
-        editor.editLineup(movePlayer(lineup, playerId, data[headingIndex]?.group ?? 'battingOrder', to - headingIndex - 1));
+        editor.movePlayers([playerId], data[headingIndex]?.group ?? 'battingOrder', to - headingIndex - 1);
     }
 
     function renderItem({ item: { group, playerId }, drag, isActive }: RenderItemParams<ListItem>): ReactNode {
@@ -112,7 +120,7 @@ export function BattingOrderView({ editor }: { editor: LineupEditor }): ReactNod
                 containerStyle={styles.list}
                 style={styles.list}
                 contentContainerStyle={contentContainerStyle}
-                ListHeaderComponent={canEdit ? <BattingNotices editor={editor} /> : null}
+                ListHeaderComponent={canEdit ? <StaffNotices editor={editor} /> : <ParentNotice editor={editor} />}
             />
             {selectedPlayerId && (
                 <BatterSheet editor={editor} playerId={selectedPlayerId} onClose={() => setSelectedPlayerId(null)} />

@@ -1,4 +1,4 @@
-import { replaceInning } from '@homestand/shared/lineup/editDefense';
+import { isInningEmpty, replaceInning } from '@homestand/shared/lineup/editDefense';
 import { fillFairly } from '@homestand/shared/lineup/fillFairly';
 import { findRotationWarnings, isDefenseComplete } from '@homestand/shared/lineup/warnings';
 import { spacing } from '@homestand/shared/theme/tokens';
@@ -8,7 +8,7 @@ import { useToast } from '../../hooks/useToast';
 import { useFillRotation } from '../../state/lineups/useFillRotation';
 import type { LineupEditor } from '../../state/lineups/useLineupEditor';
 import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
+
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { WarningList } from './WarningList';
@@ -25,7 +25,7 @@ export function DefenseActions({ editor, inningIndex }: DefenseActionsProps): Re
     const getFillRotation = useFillRotation(editor);
     const [unmetRules, setUnmetRules] = useState<string[]>([]);
     const closeSheet = (): void => setUnmetRules([]);
-    const isDefenseEmpty = lineup.defense.every((defense) => Object.keys(defense).length === 0);
+    const isDefenseEmpty = lineup.defense.every(isInningEmpty);
 
     function fillDefense(): void {
         if (!isDefenseEmpty && isDefenseComplete(rotation, lineup.defense)) {
@@ -43,16 +43,28 @@ export function DefenseActions({ editor, inningIndex }: DefenseActionsProps): Re
         editLineup({ defense }, `Copied inning ${targetIndex} to inning ${targetIndex + 1}.`);
     }
 
-    const secondaryAction = inningIndex
-        ? { label: `Copy inning ${inningIndex}`, icon: 'content-copy' as const, onPress: () => copyPreviousInning(inningIndex) }
-        : { label: 'Clear all', icon: 'eraser' as const, onPress: () => editLineup({ defense: [] }, 'Cleared every inning.') };
     return (
         <>
-            {undoableEdit && (
-                <Notice tone="success" message={undoableEdit.message} action={{ label: 'Undo', onPress: undoableEdit.undo }} />
-            )}
             <View style={styles.buttons}>
-                <Button {...secondaryAction} variant="outline" disabled={isDefenseEmpty} style={styles.button} />
+                {inningIndex ? (
+                    <Button
+                        variant="outline"
+                        icon="content-copy"
+                        label={`Copy inning ${inningIndex}`}
+                        disabled={isInningEmpty(lineup.defense[inningIndex - 1])}
+                        style={styles.button}
+                        onPress={() => copyPreviousInning(inningIndex)}
+                    />
+                ) : (
+                    <Button
+                        variant="outline"
+                        icon="eraser"
+                        label="Clear all"
+                        disabled={isDefenseEmpty}
+                        style={styles.button}
+                        onPress={() => editLineup({ defense: [] }, 'Cleared every inning.')}
+                    />
+                )}
                 <Button variant="accent" icon="auto-fix" label="Fill fairly" style={styles.button} onPress={fillDefense} />
             </View>
             {unmetRules.length > 0 && (

@@ -1,4 +1,4 @@
-import { assignPlayer, replaceInning, setSlot } from '@homestand/shared/lineup/editDefense';
+import { assignPlayer, isInningEmpty, replaceInning, setSlot } from '@homestand/shared/lineup/editDefense';
 import { findInningWarnings, findPitchLimitWarnings } from '@homestand/shared/lineup/warnings';
 import type { FieldPosition } from '@homestand/shared/roster/positions';
 import { findPosition } from '@homestand/shared/scoring/gameQueries';
@@ -29,7 +29,7 @@ function InningBench({ editor, inningIndex }: Omit<DefenseViewProps, 'onSelectIn
     const benchIds = editor.rotation.players
         .map(({ id }) => id)
         .filter((playerId) => !findPosition(defense[inningIndex] ?? {}, playerId));
-    const earlierInnings = defense.slice(0, inningIndex).filter((inningDefense) => Object.keys(inningDefense).length > 0);
+    const earlierInnings = defense.slice(0, inningIndex).filter((inningDefense) => !isInningEmpty(inningDefense));
     if (benchIds.length === 0) return null;
     return (
         <>
@@ -58,7 +58,7 @@ export function DefenseView({ editor, inningIndex, onSelectInning }: DefenseView
     const { lineup, rotation, canEdit, getName } = editor;
     const [openPosition, setOpenPosition] = useState<FieldPosition | null>(null);
     const defense = lineup.defense[inningIndex] ?? {};
-    const isInningEmpty = Object.keys(defense).length === 0;
+    const isEmpty = isInningEmpty(defense);
 
     function pickPlayer(position: FieldPosition, playerId: string | undefined): void {
         const editedDefense = playerId ? assignPlayer(defense, position, playerId) : setSlot(defense, position, undefined);
@@ -78,8 +78,8 @@ export function DefenseView({ editor, inningIndex, onSelectInning }: DefenseView
                 playersById={editor.playersById}
                 onPressSlot={canEdit ? setOpenPosition : undefined}
             />
-            {isInningEmpty && <Notice tone="neutral" message={emptyMessage} />}
-            {canEdit && !isInningEmpty && (
+            {isEmpty && <Notice tone="neutral" message={emptyMessage} />}
+            {canEdit && !isEmpty && (
                 <WarningList
                     warnings={[
                         ...findPitchLimitWarnings(rotation, lineup.defense, getName),
@@ -87,7 +87,7 @@ export function DefenseView({ editor, inningIndex, onSelectInning }: DefenseView
                     ]}
                 />
             )}
-            {!isInningEmpty && <InningBench editor={editor} inningIndex={inningIndex} />}
+            {!isEmpty && <InningBench editor={editor} inningIndex={inningIndex} />}
             {openPosition && (
                 <SlotPickerSheet
                     editor={editor}

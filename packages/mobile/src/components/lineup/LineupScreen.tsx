@@ -10,6 +10,8 @@ import { useTeam } from '../../state/teams/TeamContext';
 import { MAXIMUM_CONTENT_WIDTH } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { Skeleton, SkeletonRows } from '../common/LoadingState';
+import { Notice } from '../common/Notice';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -37,12 +39,21 @@ function EmptyLineup({ canEdit }: { canEdit: boolean }): ReactNode {
     );
 }
 
+function LineupSkeleton(): ReactNode {
+    return (
+        <>
+            <Skeleton height={44} />
+            <SkeletonRows rowCount={9} />
+        </>
+    );
+}
+
 export function LineupScreen(): ReactNode {
     const { id: eventId } = useLocalSearchParams<{ id: string }>();
     const { timeZone } = useTeam();
     const editorQuery = useLineupEditor(eventId);
     const [view, setView] = useState<LineupView>('batting');
-    const [selectedInningIndex, setInningIndex] = useState(0);
+    const [selectedInningIndex, setSelectedInningIndex] = useState(0);
     const editor = editorQuery.data;
     const hasPlayers = editor !== undefined && listPlayerIds(editor.lineup).length > 0;
     const inningIndex = Math.min(selectedInningIndex, (editor?.rotation.inningCount ?? 1) - 1);
@@ -57,9 +68,23 @@ export function LineupScreen(): ReactNode {
                 </View>
                 {view === 'batting' && <BattingOrderView editor={loadedEditor} />}
                 {view === 'defense' && (
-                    <DefenseView editor={loadedEditor} inningIndex={inningIndex} onSelectInning={setInningIndex} />
+                    <DefenseView editor={loadedEditor} inningIndex={inningIndex} onSelectInning={setSelectedInningIndex} />
                 )}
                 {view === 'allInnings' && <AllInningsView editor={loadedEditor} />}
+            </>
+        );
+    }
+
+    function renderFooter(loadedEditor: LineupEditor): ReactNode {
+        const { undoableEdit } = loadedEditor;
+        const undoNotice = undoableEdit && (
+            <Notice tone="success" message={undoableEdit.message} action={{ label: 'Undo', onPress: undoableEdit.undo }} />
+        );
+        if (view === 'batting') return undoNotice;
+        return (
+            <>
+                {undoNotice}
+                <DefenseActions editor={loadedEditor} inningIndex={view === 'defense' ? inningIndex : null} />
             </>
         );
     }
@@ -77,13 +102,11 @@ export function LineupScreen(): ReactNode {
                     </>
                 )
             }
-            footer={
-                hasPlayers &&
-                editor.canEdit &&
-                view !== 'batting' && <DefenseActions editor={editor} inningIndex={view === 'defense' ? inningIndex : null} />
-            }
+            footer={hasPlayers && editor.canEdit && renderFooter(editor)}
         >
-            <QueryBoundary query={editorQuery}>{renderEditor}</QueryBoundary>
+            <QueryBoundary query={editorQuery} skeleton={<LineupSkeleton />}>
+                {renderEditor}
+            </QueryBoundary>
         </Screen>
     );
 }

@@ -7,14 +7,14 @@ import { isSendable } from '../../state/lineups/sendLineupDraft';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 
-function getStatus(draft: LineupDraft | undefined, isServerReachable: boolean): { icon: IconName; label: string } {
+function describeSaveStatus(draft: LineupDraft | undefined, isServerReachable: boolean): { icon: IconName; label: string } {
     if (!draft) return { icon: 'cloud-check-outline', label: 'Saved' };
     if (isSendable(draft) && isServerReachable) return { icon: 'cloud-upload-outline', label: 'Saving' };
     return { icon: 'cellphone-check', label: 'On phone' };
 }
 
 export function SaveStatus({ eventId }: { eventId: string }): ReactNode {
-    const { icon, label } = getStatus(useLineupDraftState().drafts[eventId], useIsServerReachable());
+    const { icon, label } = describeSaveStatus(useLineupDraftState().drafts[eventId], useIsServerReachable());
     return (
         <View style={styles.status}>
             <Icon name={icon} size={18} color={palette.mutedOnNavy} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { usePitchingHistory } from '../../state/pitching/pitchingQueries';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
+import { SkeletonForm } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { PitchRulesForm } from './PitchRulesForm';
@@ -13,7 +14,9 @@ export function PitchLimitsScreen(): ReactNode {
     if (isStaff && historyQuery.data) return <PitchRulesForm rules={historyQuery.data.rules} />;
     return (
         <Screen title="Pitch limits" subtitle={team.name} hasBackButton>
-            <QueryBoundary query={historyQuery}>{({ rules }) => <PitchRulesSummary rules={rules} />}</QueryBoundary>
+            <QueryBoundary query={historyQuery} skeleton={isStaff ? <SkeletonForm fieldCount={6} /> : undefined}>
+                {({ rules }) => <PitchRulesSummary rules={rules} />}
+            </QueryBoundary>
         </Screen>
     );
 }

@@ -3,6 +3,7 @@ import { PITCH_PRESET_IDS, PITCH_PRESET_NAMES, PITCH_PRESETS } from '@homestand/
 import { pitchRulesSchema } from '@homestand/shared/schemas/pitching';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
+import { useToast } from '../../hooks/useToast';
 import { useSavePitchRules } from '../../state/pitching/pitchingQueries';
 import { useTeam } from '../../state/teams/TeamContext';
 import { RowCard } from '../common/Card';
@@ -83,12 +84,20 @@ function PitchRulesFields(): ReactNode {
 export function PitchRulesForm({ rules }: { rules: Schemas['PitchRules'] }): ReactNode {
     const team = useTeam();
     const saveRules = useSavePitchRules();
+    const showToast = useToast();
+
+    async function submitRules(input: Schemas['PitchRules']): Promise<void> {
+        await saveRules.mutateAsync(input);
+        showToast('Pitch limits saved.');
+        navigateBack();
+    }
+
     return (
         <Form
             initialValues={createPitchRulesValues(rules)}
             schema={pitchRulesSchema}
             convertValues={parsePitchRulesValues}
-            onSubmit={(input) => saveRules.mutateAsync(input).then(navigateBack)}
+            onSubmit={submitRules}
         >
             <FormScreen title="Pitch limits" subtitle={team.name} submitLabel="Save limits">
                 <PitchRulesFields />

@@ -6,8 +6,9 @@ import { PITCH_PRESET_NAMES } from '@homestand/shared/pitching/presets';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '../../state/pitching/pitchingQueries';
+import { useCanRecordOutings } from '../../state/pitching/useCanRecordOutings';
 import { useLocalPitchingHistory } from '../../state/pitching/usePitchingDay';
-import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
+
 import { RowCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
@@ -25,8 +26,7 @@ function describeToday(availability: PitchAvailability): string {
 
 /** A player's availability and recent outings. Staff and linked parents record pitches for other teams here. */
 export function PlayerPitchingCard({ player }: { player: Schemas['Player'] }): ReactNode {
-    const { linkedPlayerIds } = useTeam();
-    const canRecord = useIsStaff() || linkedPlayerIds.includes(player.id);
+    const canRecord = useCanRecordOutings(player.id);
     const today = useToday();
     const history = useLocalPitchingHistory();
     const pitcher = history?.players.find(({ playerId }) => playerId === player.id);
@@ -46,7 +46,7 @@ export function PlayerPitchingCard({ player }: { player: Schemas['Player'] }): R
                 <ListRow
                     title="Today"
                     subtitle={describeToday(availability)}
-                    trailing={<PitchAvailabilityPill availability={availability} showsUpcomingRest />}
+                    status={<PitchAvailabilityPill availability={availability} showsUpcomingRest />}
                 />
                 {recentOutings.map((outing, index) => (
                     <OutingRow key={`${outing.sourceId}-${index}`} outing={outing} canEdit={canRecord} />

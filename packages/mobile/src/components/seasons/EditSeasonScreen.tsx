@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useSeasons, useUpdateSeason } from '../../state/seasons/useSeasons';
 import { useIsStaff } from '../../state/teams/TeamContext';
 import { EmptyState } from '../common/EmptyState';
+import { SkeletonForm } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { navigateBack } from '../common/ScreenHeader';
@@ -36,7 +37,7 @@ export function EditSeasonScreen(): ReactNode {
     if (season) return <EditSeasonForm season={season} />;
     return (
         <Screen title="Edit season" hasBackButton>
-            <QueryBoundary query={seasonsQuery}>
+            <QueryBoundary query={seasonsQuery} skeleton={<SkeletonForm fieldCount={2} />}>
                 {() => (
                     <EmptyState icon="calendar-question" title="Season not found" message="Go back and pick one from the list." />
                 )}

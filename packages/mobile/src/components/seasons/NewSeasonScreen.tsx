@@ -9,6 +9,7 @@ import { usePlayers } from '../../state/roster/usePlayers';
 import { useStartSeason } from '../../state/seasons/useSeasons';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { RowCard } from '../common/Card';
+import { SkeletonForm, SkeletonRows } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { navigateBack } from '../common/ScreenHeader';
@@ -24,8 +25,15 @@ const DEFAULT_LENGTH_MONTHS = 4;
 
 type Player = Schemas['Player'];
 
+/** The switches that the coach changed, by player id. A player who is added while the form is open has no entry. */
+type ReturnOverrides = Record<string, boolean>;
+
+function isReturning({ id, archived }: Player, overrides: ReturnOverrides): boolean {
+    return overrides[id] ?? !archived;
+}
+
 function ReturningPlayers({ title, hint, players }: { title: string; hint: string; players: Player[] }): ReactNode {
-    const [{ value: playerIds }, , { setValue }] = useField<string[]>('returningPlayerIds');
+    const [{ value: overrides }, , { setValue }] = useField<ReturnOverrides>('returnOverrides');
     if (players.length === 0) return null;
     return (
         <>
@@ -38,10 +46,8 @@ function ReturningPlayers({ title, hint, players }: { title: string; hint: strin
                     <SwitchRow
                         key={player.id}
                         title={`#${player.jersey} ${formatPlayerName(player)}`}
-                        value={playerIds.includes(player.id)}
-                        onChange={(isReturning) =>
-                            setValue(isReturning ? [...playerIds, player.id] : playerIds.filter((id) => id !== player.id))
-                        }
+                        value={isReturning(player, overrides)}
+                        onChange={(value) => setValue({ ...overrides, [player.id]: value })}
                     />
                 ))}
             </RowCard>
@@ -54,7 +60,6 @@ function NewSeasonForm({ players }: { players: Player[] }): ReactNode {
     const startSeason = useStartSeason();
     const showToast = useToast();
     const today = DateTime.now().setZone(team.timeZone);
-    const activePlayers = players.filter(({ archived }) => !archived);
 
     async function submitSeason(input: Schemas['NewSeasonInput']): Promise<void> {
         const { name } = await startSeason.mutateAsync(input);
@@ -68,9 +73,13 @@ function NewSeasonForm({ players }: { players: Player[] }): ReactNode {
                 name: '',
                 startDate: today.toISODate(),
                 endDate: today.plus({ months: DEFAULT_LENGTH_MONTHS }).toISODate(),
-                returningPlayerIds: activePlayers.map(({ id }) => id),
+                returnOverrides: {},
             }}
             schema={newSeasonInputSchema}
+            convertValues={({ returnOverrides, ...fields }) => ({
+                ...fields,
+                returningPlayerIds: players.filter((player) => isReturning(player, returnOverrides)).map(({ id }) => id),
+            })}
             errorMessages={{
                 DUPLICATE_JERSEY: ({ playerName, otherPlayerName, jersey }) =>
                     `${playerName} and ${otherPlayerName} both wear #${jersey}. Pick one now, and restore the other with a new number.`,
@@ -83,7 +92,7 @@ function NewSeasonForm({ players }: { players: Player[] }): ReactNode {
                 <ReturningPlayers
                     title="Who’s coming back?"
                     hint={`Anyone you switch off is archived. Their stats and the ${team.seasonName} schedule stay.`}
-                    players={activePlayers}
+                    players={players.filter(({ archived }) => !archived)}
                 />
                 <ReturningPlayers
                     title="Archived players"
@@ -101,7 +110,17 @@ export function NewSeasonScreen(): ReactNode {
     if (playersQuery.data) return <NewSeasonForm players={playersQuery.data} />;
     return (
         <Screen title="New season" hasBackButton>
-            <QueryBoundary query={playersQuery}>{() => null}</QueryBoundary>
+            <QueryBoundary
+                query={playersQuery}
+                skeleton={
+                    <>
+                        <SkeletonForm fieldCount={2} />
+                        <SkeletonRows />
+                    </>
+                }
+            >
+                {() => null}
+            </QueryBoundary>
         </Screen>
     );
 }

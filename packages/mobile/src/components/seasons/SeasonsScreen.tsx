@@ -10,6 +10,7 @@ import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';
 import { ListRow } from '../common/ListRow';
+import { SkeletonRows } from '../common/LoadingState';
 import { Pill } from '../common/Pill';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
@@ -34,13 +35,13 @@ export function SeasonsScreen(): ReactNode {
     const seasonsQuery = useSeasons();
     const setCurrentSeason = useSetCurrentSeason();
     const confirm = useConfirm();
-    const onError = useErrorToast();
+    const showError = useErrorToast();
     const [openSeason, setOpenSeason] = useState<Season | null>(null);
 
     async function switchSeason({ id, name }: Season): Promise<void> {
         const message = `Everyone will see the schedule, games and stats of ${name}, and new events will go there. The roster stays as it is.`;
         if (await confirm({ title: `Switch to ${name}?`, message, confirmLabel: 'Switch season' }))
-            setCurrentSeason.mutate(id, { onError });
+            setCurrentSeason.mutate(id, { onError: showError });
     }
 
     function renderActions(season: Season): ReactNode {
@@ -74,7 +75,7 @@ export function SeasonsScreen(): ReactNode {
                 )
             }
         >
-            <QueryBoundary query={seasonsQuery}>
+            <QueryBoundary query={seasonsQuery} skeleton={<SkeletonRows rowCount={2} />}>
                 {(seasons) => (
                     <CardList
                         sections={[{ data: seasons }]}
@@ -82,7 +83,7 @@ export function SeasonsScreen(): ReactNode {
                             <ListRow
                                 title={season.name}
                                 subtitle={formatSeasonDates(season)}
-                                trailing={season.isCurrent ? <Pill tone="success" label="Current" /> : undefined}
+                                status={season.isCurrent ? <Pill tone="success" label="Current" /> : undefined}
                                 onPress={() => (isStaff ? setOpenSeason(season) : openStats(season))}
                             />
                         )}

@@ -5,12 +5,14 @@ import { useState, type ReactNode } from 'react';
 import { usePlayers } from '../../state/roster/usePlayers';
 import { usePlayerStats } from '../../state/stats/useStats';
 import { useTeam } from '../../state/teams/TeamContext';
-import { EmptyState } from '../common/EmptyState';
+
+import { SkeletonRows } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { PlayerMediaSection } from '../media/PlayerMediaSection';
 import { PlayerPitchingCard } from '../pitching/PlayerPitchingCard';
+import { PlayerNotFound } from './PlayerNotFound';
 import { PlayerProfileCard } from './PlayerProfileCard';
 import { PlayerStatsSection } from './PlayerStatsSection';
 import { ALL_SEASONS, SeasonFilter } from './SeasonFilter';
@@ -29,10 +31,10 @@ function PlayerPage({ player, initialSeason }: { player: Schemas['Player']; init
         >
             <ScrollContent>
                 <PlayerProfileCard player={player} />
-                <QueryBoundary query={statsQuery} skeleton={<StatsSkeleton />}>
+                <QueryBoundary query={statsQuery} skeleton={<StatsSkeleton isNested />}>
                     {(stats) => <PlayerStatsSection stats={stats} season={season} />}
                 </QueryBoundary>
-                {!player.archived && <PlayerPitchingCard player={player} />}
+                <PlayerPitchingCard player={player} />
                 <PlayerMediaSection playerId={player.id} />
             </ScrollContent>
         </Screen>
@@ -46,14 +48,16 @@ export function PlayerScreen(): ReactNode {
     if (player) return <PlayerPage player={player} initialSeason={season} />;
     return (
         <Screen title="Player" hasBackButton>
-            <QueryBoundary query={playersQuery} skeleton={<StatsSkeleton />}>
-                {() => (
-                    <EmptyState
-                        icon="account-question"
-                        title="Player not found"
-                        message="Go back and pick someone from the roster."
-                    />
-                )}
+            <QueryBoundary
+                query={playersQuery}
+                skeleton={
+                    <>
+                        <SkeletonRows rowCount={1} />
+                        <StatsSkeleton />
+                    </>
+                }
+            >
+                {() => <PlayerNotFound />}
             </QueryBoundary>
         </Screen>
     );

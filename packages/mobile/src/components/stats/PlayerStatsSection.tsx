@@ -58,6 +58,7 @@ function createCareerRows(games: PlayerGame[]): StatTableRow<PlayerTotals>[] {
         label: seasonGames[0].seasonName,
         line: computePlayerTotals(seasonGames),
     }));
+    if (seasonRows.length === 1) return seasonRows;
     return [...seasonRows, { id: 'career', label: 'Career', line: computePlayerTotals(games), isTotal: true }];
 }
 
@@ -102,6 +103,7 @@ export function PlayerStatsSection({ stats, season }: { stats: Schemas['PlayerSt
     const columns = createCategoryColumns(category, inningsPerGame);
     const careerGames = stats.games.filter((game) => hasCategoryStats(computePlayerTotals([game]), category));
     const games = careerGames.filter(({ seasonId }) => season === ALL_SEASONS || seasonId === season);
+    const hasOtherSeasons = careerGames.some(({ seasonId }) => seasonId !== games[0]?.seasonId);
     return (
         <>
             <SegmentedControl options={STAT_CATEGORIES} value={category} onChange={setCategory} />
@@ -110,7 +112,7 @@ export function PlayerStatsSection({ stats, season }: { stats: Schemas['PlayerSt
             ) : (
                 <Notice tone="neutral" message={`No ${category} stats ${careerGames.length > 0 ? 'in this season' : 'yet'}.`} />
             )}
-            {careerGames.length > 0 && <StatTable title="By season" columns={columns} rows={createCareerRows(careerGames)} />}
+            {hasOtherSeasons && <StatTable title="By season" columns={columns} rows={createCareerRows(careerGames)} />}
         </>
     );
 }

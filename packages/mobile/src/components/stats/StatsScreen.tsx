@@ -24,9 +24,9 @@ const VIEWS = [
 ] as const;
 
 /** Lists the competitions that have a final game. Across seasons, each is named with its season. */
-function listCompetitionOptions(games: Schemas['CountedGame'][], namesSeason: boolean): Option<string | undefined>[] {
+function listCompetitionOptions(games: Schemas['CountedGame'][], includesSeasonName: boolean): Option<string | undefined>[] {
     return [...groupBy(games, ({ competitionId }) => competitionId)].flatMap(([value, [{ competitionName, seasonName }]]) =>
-        value ? { value, label: [competitionName, namesSeason && seasonName].filter(Boolean).join(' · ') } : []
+        value ? { value, label: [competitionName, includesSeasonName && seasonName].filter(Boolean).join(' · ') } : []
     );
 }
 
@@ -52,7 +52,7 @@ export function StatsScreen(): ReactNode {
     const season = isUnknownSeason ? team.seasonId : requestedSeason;
     const [view, setView] = useState<(typeof VIEWS)[number]['value']>('team');
     const [category, setCategory] = useState<StatCategory>('batting');
-    const [selectedCompetitionId, setCompetitionId] = useState<string>();
+    const [selectedCompetitionId, setSelectedCompetitionId] = useState<string>();
 
     const seasonId = season === ALL_SEASONS ? undefined : season;
     const seasonQuery = useSeasonStats({ seasonId });
@@ -62,7 +62,8 @@ export function StatsScreen(): ReactNode {
     const openPlayer = (playerId: string): void => router.push(`/player/${playerId}?season=${season}`);
 
     function renderView(stats: Schemas['TeamStats']): ReactNode {
-        if (view === 'team') return <TeamOverview stats={stats} onOpenPlayer={openPlayer} />;
+        if (view === 'team')
+            return <TeamOverview stats={stats} isOneCompetition={competitionId !== undefined} onOpenPlayer={openPlayer} />;
         return (
             <>
                 <SegmentedControl options={STAT_CATEGORIES} value={category} onChange={setCategory} />
@@ -82,10 +83,10 @@ export function StatsScreen(): ReactNode {
                         label="Competition"
                         options={[{ value: undefined, label: 'All games' }, ...competitionOptions]}
                         value={competitionId}
-                        onChange={setCompetitionId}
+                        onChange={setSelectedCompetitionId}
                     />
                 )}
-                <QueryBoundary query={filteredQuery} skeleton={<StatsSkeleton />}>
+                <QueryBoundary query={filteredQuery} skeleton={<StatsSkeleton isNested />}>
                     {renderView}
                 </QueryBoundary>
             </>

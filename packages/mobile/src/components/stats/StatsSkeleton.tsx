@@ -5,9 +5,10 @@ import { Skeleton } from '../common/LoadingState';
 
 const TILE_COUNT = 4;
 
-export function StatsSkeleton(): ReactNode {
+/** `isNested` cancels the padding of `LoadingState` inside content that already has the screen's margins. */
+export function StatsSkeleton({ isNested }: { isNested?: boolean }): ReactNode {
     return (
-        <>
+        <View style={[styles.skeleton, isNested && styles.nested]}>
             <Skeleton height={44} />
             <View style={styles.tiles}>
                 {Array.from({ length: TILE_COUNT }, (_, index) => (
@@ -16,10 +17,12 @@ export function StatsSkeleton(): ReactNode {
             </View>
             <Skeleton height={170} />
             <Skeleton height={170} />
-        </>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
+    skeleton: { gap: spacing.md },
+    nested: { margin: -spacing.lg },
     tiles: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -29,17 +29,27 @@ function describeLead({ column, tiedPlayers }: Leader<Schemas['PlayerTotals']>):
     return `${column.name} · tied with ${names}`;
 }
 
-export function TeamOverview({ stats: { games, players, inningsPerGame }, onOpenPlayer }: StatsViewProps): ReactNode {
+interface TeamOverviewProps extends StatsViewProps {
+    /** The record then has no season total, because `stats` lacks the season's other games. */
+    isOneCompetition: boolean;
+}
+
+export function TeamOverview({
+    stats: { games, players, inningsPerGame },
+    isOneCompetition,
+    onOpenPlayer,
+}: TeamOverviewProps): ReactNode {
     const { avg, obp, slg } = BATTING_COLUMNS;
     const battingColumns = [avg, obp, slg].map((column) => bindColumn('batting', column));
     const columns = [...battingColumns, bindColumn('pitching', createEraColumn(inningsPerGame))];
+    const recordRows = groupRecords(games).filter(({ isTotal }) => !(isOneCompetition && isTotal));
     const leaders = findLeaders(players, inningsPerGame);
     return (
         <>
             <StatTiles columns={columns} line={computeTeamTotals(players, games.length)} />
             <EraNote inningsPerGame={inningsPerGame} />
             <RunMarginChart games={games} />
-            <StatTable title="Record" columns={RECORD_COLUMNS} rows={groupRecords(games)} />
+            <StatTable title="Record" columns={RECORD_COLUMNS} rows={recordRows} />
             {leaders.length > 0 && (
                 <>
                     <SectionHeader title="Leaders" />

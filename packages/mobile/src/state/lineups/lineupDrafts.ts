@@ -17,7 +17,7 @@ export interface LineupDraft {
     isRefused: boolean;
 }
 
-export interface LineupDraftState {
+interface LineupDraftState {
     /** Null until the signed-in user's drafts have been read from the device. */
     userId: string | null;
     /** By event id. */

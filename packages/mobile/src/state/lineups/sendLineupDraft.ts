@@ -5,7 +5,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { getLineupDraftState, setLineupDraft, type LineupDraft } from './lineupDrafts';
 import { cacheSavedLineup } from './lineupQueries';
 
-export interface DraftSender {
+interface DraftSender {
     api: ApiClient;
     queryClient: QueryClient;
     showMessage: (message: string) => void;

@@ -1,5 +1,7 @@
 import type { Schemas } from '@homestand/shared/api/types';
+import { formatList } from '@homestand/shared/format/list';
 import { formatPlayerName } from '@homestand/shared/format/playerName';
+import { movePlayer, type PlayerGroup } from '@homestand/shared/lineup/battingOrder';
 import { resizeDefense } from '@homestand/shared/lineup/editDefense';
 import { mergeLineups } from '@homestand/shared/lineup/mergeLineups';
 import { getBatteryLimits, type Rotation } from '@homestand/shared/lineup/rotation';
@@ -13,7 +15,7 @@ import { useTeamRules } from '../rules/useTeamRules';
 import { useEvent } from '../schedule/useEvents';
 import { useRsvps } from '../schedule/useRsvps';
 import { useIsStaff } from '../teams/TeamContext';
-import { usePlayingTime, type DerivedQuery } from './lineupQueries';
+import { usePlayingTime, useSavedLineup, type DerivedQuery } from './lineupQueries';
 import { useLineup, useSaveLineup } from './useLineup';
 
 type Player = Schemas['Player'];
@@ -22,6 +24,8 @@ export interface LineupEditor {
     event: Schemas['TeamEvent'];
     /** `defense` has the innings and positions of the team's rules. */
     lineup: Lineup;
+    /** True until a coach saves the lineup or starts the game. */
+    isDefault: boolean;
     rotation: Rotation;
     canEdit: boolean;
     hasMandatoryPlay: boolean;
@@ -33,6 +37,8 @@ export interface LineupEditor {
     getName(playerId: string): string;
     /** With `undoMessage`, the edit can be undone until the next one. */
     editLineup(changes: Partial<Lineup>, undoMessage?: string): void;
+    /** A move to `absent` can be undone, because it also empties the players' slots in the defense. */
+    movePlayers(playerIds: readonly string[], group: PlayerGroup, index?: number): void;
     undoableEdit: { message: string; undo(): void } | null;
 }
 
@@ -46,6 +52,7 @@ interface RecordedEdit {
 export function useLineupEditor(eventId: string): DerivedQuery<LineupEditor> {
     const eventQuery = useEvent(eventId);
     const lineupQuery = useLineup(eventId);
+    const savedVersion = useSavedLineup(eventId).data?.version;
     const playersQuery = usePlayers();
     const rulesQuery = useTeamRules();
     const pitchingQuery = usePitchingHistory();
@@ -92,6 +99,12 @@ export function useLineupEditor(eventId: string): DerivedQuery<LineupEditor> {
         return player ? formatPlayerName(player) : 'A player';
     }
 
+    function movePlayers(playerIds: readonly string[], group: PlayerGroup, index?: number): void {
+        const editedLineup = playerIds.reduce<Lineup>((result, playerId) => movePlayer(result, playerId, group, index), lineup);
+        const isRemoval = editedLineup.absent.length > absent.length;
+        editLineup(editedLineup, isRemoval ? `Took ${formatList(playerIds.map(getName))} out of this game.` : undefined);
+    }
+
     // Undoing by a merge keeps what another coach has changed since the edit.
     const undoableEdit = lastEdit && {
         message: lastEdit.message,
@@ -100,6 +113,7 @@ export function useLineupEditor(eventId: string): DerivedQuery<LineupEditor> {
     const data: LineupEditor = {
         event: eventQuery.data,
         lineup,
+        isDefault: savedVersion === 0 && eventQuery.data.status === 'scheduled',
         rotation: { players, inningCount, fielderCount, isCoachPitch },
         canEdit,
         hasMandatoryPlay: pitchingQuery.data.rules.hasMandatoryPlay,
@@ -108,6 +122,7 @@ export function useLineupEditor(eventId: string): DerivedQuery<LineupEditor> {
         availabilities: isCoachPitch ? new Map() : availabilities,
         getName,
         editLineup,
+        movePlayers,
         undoableEdit,
     };
     return { ...status, data };

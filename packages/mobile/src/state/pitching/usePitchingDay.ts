@@ -9,7 +9,7 @@ import { useAppSelector } from '../store';
 import { useTeam } from '../teams/TeamContext';
 import { usePitchingHistory, useToday } from './pitchingQueries';
 
-export interface PitchingDay {
+interface PitchingDay {
     date: string;
     history: Schemas['PitchingHistory'];
 }

@@ -1,12 +1,12 @@
 import { computeRecord, computeStreak, computeWinningPercentage, formatRecord, groupRecords } from '../record';
 
-const buildGames = (results) => [...results].map((result) => ({ result }));
+const createGames = (results) => [...results].map((result) => ({ result }));
 
 test.each([
     ['WLWTW', '3–1–1'],
     ['WL', '1–1'],
 ])('formats the record of %s', (results, expectedText) => {
-    expect(formatRecord(computeRecord(buildGames(results)))).toBe(expectedText);
+    expect(formatRecord(computeRecord(createGames(results)))).toBe(expectedText);
 });
 
 test('counts a tie as half a win', () => {
@@ -18,7 +18,7 @@ test.each([
     ['WW', { result: 'W', length: 2 }],
     ['LWLLL', { result: 'L', length: 3 }],
 ])('computes the streak of "%s"', (results, expectedStreak) => {
-    expect(computeStreak(buildGames(results))).toEqual(expectedStreak);
+    expect(computeStreak(createGames(results))).toEqual(expectedStreak);
 });
 
 test('groups the record by season and competition', () => {
