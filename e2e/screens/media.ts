@@ -2,7 +2,13 @@ import { drawTeam, drawTrophy } from '../../packages/api/dev/seed/mediaPictures'
 import { callApi, createCoach, getDemoAccount } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { getButton, getField, openApp, openTab } from '../support/app';
-import { pickFiles, UPLOAD_URL } from '../support/media';
+import { createMedia, pickFiles, UPLOAD_URL } from '../support/media';
+import { openAsDemo } from '../support/screenStates';
+
+const ALBUMS_URL = `${API_URL}/teams/*/albums*`;
+const MEDIA_URL = new RegExp(`^${API_URL}/media(/[^/]+)?\\?`);
+const LONG_CAPTION =
+    'Bottom of the sixth, two outs, bases loaded, and the whole dugout on the fence when the ball finally dropped in behind second base. What a way to end the tournament weekend, everyone!';
 
 const [TEAM_PICTURE, TROPHY_PICTURE] = [drawTeam('day'), drawTrophy()].map((picture) => ({
     name: 'picture.svg',
@@ -41,8 +47,34 @@ function markItemsUnready(page) {
     });
 }
 
+/** A team with a 30-character name, an album with the longest title, and a photo with a long caption that tags every player. */
+async function createStressMedia() {
+    const coach = await createCoach({ name: 'Westside Thundering Wolverines', playerCount: 12 });
+    const album = await callApi(coach, 'POST', `${coach.teamPath}/albums`, { title: 'Memorial Day Weekend Invitational Finals' });
+    await callApi(coach, 'POST', `${coach.teamPath}/albums`, { title: 'Party' });
+    const playerIds = coach.players.map(({ id }) => id).join(',');
+    return { coach, media: await createMedia(coach, { albumId: album.id, caption: LONG_CAPTION, playerIds }) };
+}
+
 export const screens = [
-    { name: 'albums', open: async (page) => openApp(page, await getDemoAccount('coach'), '/media') },
+    { name: 'albums', open: openAsDemo('coach', '/media'), dataUrl: ALBUMS_URL },
+    { name: 'everything', open: openAsDemo('parent', '/album/all'), dataUrl: MEDIA_URL },
+    { name: 'albums-stress', open: async (page) => openApp(page, (await createStressMedia()).coach, '/media') },
+    {
+        name: 'viewer-stress',
+        dataUrl: MEDIA_URL,
+        async open(page) {
+            const { coach, media } = await createStressMedia();
+            await openApp(page, coach, `/media/${media.id}`);
+        },
+    },
+    {
+        name: 'album-picker-stress',
+        async open(page) {
+            await openApp(page, (await createStressMedia()).coach, '/upload');
+            await getButton(page, 'No album').click();
+        },
+    },
     { name: 'empty', open: async (page) => openApp(page, await createCoach(), '/media') },
     { name: 'uploading', expectsFailedRequests: true, open: startStalledUploads },
     {
@@ -101,6 +133,7 @@ export const screens = [
     },
     {
         name: 'edit-item',
+        dataUrl: MEDIA_URL,
         async open(page) {
             const coach = await getDemoAccount('coach');
             const { items } = await callApi(coach, 'GET', `/media?teamId=${coach.team.id}`);
@@ -116,14 +149,22 @@ export const screens = [
     },
     {
         name: 'highlights',
+        dataUrl: `${API_URL}/media?isHighlight=*`,
         async open(page) {
             await openApp(page, await getDemoAccount('coach'), '/media');
             await openTab(page, 'Highlights');
-            await getButton(page, /^(Tap for sound|Upload a video)$/).waitFor();
+        },
+    },
+    {
+        name: 'no-highlights',
+        async open(page) {
+            await openApp(page, await createCoach(), '/media');
+            await openTab(page, 'Highlights');
         },
     },
     {
         name: 'upload-form',
+        hasOfflineState: true,
         async open(page) {
             await openApp(page, await getDemoAccount('parent'), '/upload');
             await pickFiles(page, [TEAM_PICTURE, TROPHY_PICTURE, { ...TEAM_PICTURE, name: 'hit.mp4', mimeType: 'video/mp4' }]);
@@ -139,15 +180,6 @@ export const screens = [
             await openApp(page, await getDemoAccount('parent'), '/upload');
             await getButton(page, 'Take photo').click();
             await getButton(page, 'Open settings').waitFor();
-        },
-    },
-    {
-        name: 'error',
-        expectsFailedRequests: true,
-        async open(page) {
-            await page.route(`${API_URL}/teams/*/albums*`, (route) => route.abort());
-            await openApp(page, await getDemoAccount('coach'), '/media');
-            await getButton(page, 'Try again').waitFor();
         },
     },
 ];

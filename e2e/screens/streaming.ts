@@ -1,6 +1,7 @@
 import { createResultEntry } from '../../packages/shared/src/scoring/createEntries';
-import { createParent, getDemoAccount } from '../support/accounts';
+import { createParent } from '../support/accounts';
 import { getButton, getText, openApp } from '../support/app';
+import { openAsDemo, TEAM_DATA_URL } from '../support/screenStates';
 import {
     createStreamableGame,
     endStream,
@@ -57,6 +58,22 @@ export const screens = [
             await getText(page, 'No live video').waitFor();
         },
     },
+    {
+        name: 'parent-not-allowed',
+        dataUrl: TEAM_DATA_URL,
+        async open(page) {
+            const { coach, gameId } = await createStreamableGame();
+            await openApp(page, await createParent(coach), `/game/${gameId}/broadcast`);
+        },
+    },
+    {
+        name: 'no-replay',
+        dataUrl: TEAM_DATA_URL,
+        async open(page) {
+            const { coach, gameId } = await createStreamableGame();
+            await openApp(page, coach, `/game/${gameId}/replay`);
+        },
+    },
     { name: 'preview', open: async (page) => openCamera(page, await createGame()) },
     { name: 'live', viewports: [PHONE_VIEWPORT, LANDSCAPE_VIEWPORT], open: createLiveGame },
     {
@@ -88,6 +105,6 @@ export const screens = [
             await getButton(page, 'Delete replay').waitFor();
         },
     },
-    { name: 'clip-settings', open: async (page) => openApp(page, await getDemoAccount('parent'), '/settings/clips') },
-    { name: 'clip-settings-coach', open: async (page) => openApp(page, await getDemoAccount('coach'), '/settings/clips') },
+    { name: 'clip-settings', open: openAsDemo('parent', '/settings/clips'), dataUrl: TEAM_DATA_URL },
+    { name: 'clip-settings-coach', open: openAsDemo('coach', '/settings/clips') },
 ];

@@ -4,22 +4,57 @@ import { getText, openApp, openTab } from '../support/app';
 import { createScoredGame } from '../support/games';
 import { DESKTOP_VIEWPORT, PHONE_VIEWPORTS } from '../support/viewports';
 import { getScoreboard } from '../support/scoring';
+import { openAsDemo, TEAM_DATA_URL } from '../support/screenStates';
 import { createNetworkSwitch } from '../support/sync';
 import { createGameLink } from '../support/watchLinks';
 
 const viewports = [...PHONE_VIEWPORTS, DESKTOP_VIEWPORT];
 
-async function openDemoLink(page) {
+async function getDemoLinkUrl() {
     const coach = await getDemoAccount('coach');
     const [link] = await callApi(coach, 'GET', `${coach.teamPath}/watch-links`);
-    await page.goto(link.url);
+    return link.url;
+}
+
+async function openDemoLink(page) {
+    await page.goto(await getDemoLinkUrl());
     await getScoreboard(page).waitFor();
 }
 
+/** A live game between teams with long names. */
+async function createStressGame() {
+    const coach = await createCoach({ name: 'Westside Thundering Wolverines', playerCount: 12 });
+    const { event } = await createScoredGame(coach, {
+        event: { opponent: 'North Chattanooga River Bandits Blue' },
+        shouldStop: (_state, eventCount) => eventCount >= 120,
+    });
+    return { coach, link: await createGameLink(coach, event.id) };
+}
+
 export const screens = [
-    { name: 'links', open: async (page) => openApp(page, await getDemoAccount('coach'), '/watch-links') },
+    { name: 'links', open: openAsDemo('coach', '/watch-links'), dataUrl: TEAM_DATA_URL },
+    { name: 'links-parent', open: openAsDemo('parent', '/watch-links') },
     { name: 'no-links', open: async (page) => openApp(page, await createCoach(), '/watch-links') },
-    { name: 'new-link', open: async (page) => openApp(page, await getDemoAccount('coach'), '/watch-links/new') },
+    { name: 'new-link', open: openAsDemo('coach', '/watch-links/new'), hasOfflineState: true },
+    { name: 'links-stress', open: async (page) => openApp(page, (await createStressGame()).coach, '/watch-links') },
+    { name: 'new-link-stress', open: async (page) => openApp(page, (await createStressGame()).coach, '/watch-links/new') },
+    {
+        name: 'page-loading',
+        viewports,
+        isLoadingState: true,
+        async open(page) {
+            await page.route('**/game', () => {});
+            await page.goto(await getDemoLinkUrl());
+        },
+    },
+    {
+        name: 'page-stress',
+        viewports,
+        async open(page) {
+            await page.goto((await createStressGame()).link.url);
+            await getScoreboard(page).waitFor();
+        },
+    },
     { name: 'page-live', viewports, open: openDemoLink },
     {
         name: 'page-pregame',

@@ -1,12 +1,12 @@
-import { CUT_CLIP_JOB } from '../services/streaming/clip.service';
+import { cutClipJobType } from '../services/streaming/clip.service';
 import { cutClip } from '../services/streaming/clipCut.service';
-import { SYNC_CLIPS_JOB } from '../services/streaming/clipQueue';
+import { syncClipsJobType } from '../services/streaming/clipQueue';
 import { syncClips } from '../services/streaming/clipSync.service';
 import { deleteExpiredRecordings } from '../services/streaming/recording.service';
 import { defineJob, type Job } from './defineJob';
 
 export const streamingJobs: Job[] = [
-    defineJob(SYNC_CLIPS_JOB, syncClips),
-    defineJob(CUT_CLIP_JOB, cutClip),
+    defineJob(syncClipsJobType, syncClips),
+    defineJob(cutClipJobType, cutClip),
     { name: 'deleteExpiredRecordings', cronPattern: '*/10 * * * *', run: deleteExpiredRecordings },
 ];

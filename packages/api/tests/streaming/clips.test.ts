@@ -29,6 +29,8 @@ beforeEach(async () => {
     await recordSegment(context, game.gameId, -4800);
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 /** Posts the entry as a scorer whose clock is `clockOffsetMs` behind. */
 async function postEntry(entry, clockOffsetMs = 0) {
     const ts = new Date(context.clock.now().getTime() - clockOffsetMs).toISOString();
@@ -97,6 +99,23 @@ describeWithPrograms(['ffmpeg'], 'clips', () => {
         await postEntry(createUndoEntry(log));
         expect(await processClips()).toEqual([]);
         expect(await listHighlights()).toEqual([]);
+    });
+
+    test('members are told to refetch after the clip is linked to its play', async () => {
+        await startGame('away');
+        await postResult('single');
+        const emit = jest.spyOn(context.dependencies.realtime, 'emit');
+        await processClips();
+        expect(emit.mock.calls.slice(-2).map(([, eventName]) => eventName)).toEqual(['clips:update', 'team:changed']);
+    });
+
+    test('deleting the highlight removes the clip from open spectator pages', async () => {
+        await startGame('away');
+        await postResult('single');
+        const [{ mediaId }] = await processClips();
+        const emit = jest.spyOn(context.dependencies.realtime, 'emit');
+        await game.team.coach.delete(`/media/${mediaId}?teamId=${game.team.id}`).expect(204);
+        expect(emit).toHaveBeenCalledWith(`game:${game.gameId}`, 'clips:update', { gameId: game.gameId, clips: [] });
     });
 
     test('correcting the hit changes the caption', async () => {

@@ -50,6 +50,12 @@ test('the live playlist holds only recent segments', async () => {
     expect(await getPlaylistLines('live.m3u8')).toEqual(['#EXT-X-DISCONTINUITY-SEQUENCE:1', `segments/${secondSegment}`]);
 });
 
+test('the live playlist gives the capture time of each segment', async () => {
+    await recordSegment(context, game.gameId, -1000);
+    const { text } = await game.anonymous.get(`${game.watchPath}/stream/live.m3u8`).buffer(true).expect(200);
+    expect(text).toContain(`#EXT-X-PROGRAM-DATE-TIME:${new Date(context.clock.now().getTime() - 1000).toISOString()}\n#EXTINF`);
+});
+
 test('a recording is deleted at the stated time, 14 days after the stream', async () => {
     expect(Date.parse((await getStream()).recording.expiresAt)).toBe(context.clock.now().getTime() + RETENTION_MS);
     context.clock.advanceTime(RETENTION_MS - 1);

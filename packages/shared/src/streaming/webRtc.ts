@@ -1,6 +1,6 @@
 // The part of the WebRTC API that the browser and react-native-webrtc have in common.
 
-export interface MediaTrack {
+interface MediaTrack {
     readonly kind: string;
     enabled: boolean;
 }

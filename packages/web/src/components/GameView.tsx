@@ -1,17 +1,16 @@
-import styled from '@emotion/styled';
 import type { Schemas } from '@homestand/shared/api/types';
 import { useDelayedValue } from '@homestand/shared/react/useDelayedValue';
 import type { ClientSocket } from '@homestand/shared/realtime/connection';
 import { getScoreboardSummary } from '@homestand/shared/scoring/scoreboardSummary';
-import { radius, spacing } from '@homestand/shared/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { useLiveGame } from '../hooks/useLiveGame';
-import { WIDE_WINDOW } from '../styles/theme';
-import { ClipList, PlayClipButton, useClips } from '../video/Clips';
+import { ClipList, PlayClipButton } from '../video/Clips';
+import { useClips } from '../video/useClips';
 import { VideoPanel } from '../video/VideoPanel';
 import { BoxScoreTables } from './BoxScoreTables';
 import type { ConnectionProps } from './ConnectionPanel';
 import { TabList } from './controls';
+import { GameColumns } from './GameColumns';
 import { PageFrame } from './PageFrame';
 import { PlayList } from './PlayList';
 import { Matchup, Scoreboard } from './Scoreboard';
@@ -31,7 +30,7 @@ export function GameView({ token, teamName, game, socket, connectionStatus, retr
     const [videoDelayMs, setVideoDelayMs] = useState(0);
     const { log: latestLog, viewerCount } = useLiveGame(socket, game.id);
     const log = useDelayedValue(latestLog, videoDelayMs) ?? latestLog;
-    const clips = useClips({ token, socket, gameId: game.id });
+    const clips = useClips(token, socket, game.id);
 
     const hasStarted = log !== null && log.state.status !== 'notStarted';
     const scoreboard = hasStarted ? (
@@ -39,53 +38,38 @@ export function GameView({ token, teamName, game, socket, connectionStatus, retr
     ) : (
         <Matchup teamName={teamName} {...game} />
     );
+    const stage = (
+        <>
+            <VideoPanel
+                token={token}
+                game={game}
+                socket={socket}
+                connectionStatus={connectionStatus}
+                scoreboard={scoreboard}
+                onDelayChange={setVideoDelayMs}
+                placeholder={
+                    <VideoPlaceholder
+                        game={game}
+                        gameStatus={log?.state.status}
+                        connectionStatus={connectionStatus}
+                        retry={retry}
+                    />
+                }
+            />
+            {scoreboard}
+        </>
+    );
     return (
         <PageFrame viewerCount={connectionStatus === 'connected' ? viewerCount : 0}>
             <title>{`${teamName} ${game.isHome ? 'vs' : 'at'} ${game.opponent} · Homestand`}</title>
-            <Columns>
-                <Stage>
-                    <VideoPanel
-                        token={token}
-                        game={game}
-                        socket={socket}
-                        connectionStatus={connectionStatus}
-                        scoreboard={scoreboard}
-                        onDelayChange={setVideoDelayMs}
-                        placeholder={
-                            <VideoPlaceholder
-                                game={game}
-                                gameStatus={log?.state.status}
-                                connectionStatus={connectionStatus}
-                                retry={retry}
-                            />
-                        }
-                    />
-                    {scoreboard}
-                </Stage>
-                <Details>
-                    <TabList names={TAB_NAMES} selectedName={tabName} onSelect={setTabName} />
-                    {log && tabName === 'Plays' && (
-                        <PlayList log={log} renderAccessory={({ id }) => <PlayClipButton clips={clips} playId={id} />} />
-                    )}
-                    {log && tabName === 'Box score' && <BoxScoreTables state={log.state} />}
-                    {tabName === 'Clips' && <ClipList clips={clips} />}
-                </Details>
-            </Columns>
+            <GameColumns stage={stage}>
+                <TabList names={TAB_NAMES} selectedName={tabName} onSelect={setTabName} />
+                {log && tabName === 'Plays' && (
+                    <PlayList log={log} renderAccessory={({ id }) => <PlayClipButton clips={clips} playId={id} />} />
+                )}
+                {log && tabName === 'Box score' && <BoxScoreTables state={log.state} />}
+                {tabName === 'Clips' && <ClipList clips={clips} />}
+            </GameColumns>
         </PageFrame>
     );
 }
-
-const Columns = styled.div({
-    display: 'grid',
-    gridTemplateColumns: '100%',
-    alignItems: 'start',
-    [WIDE_WINDOW]: { gridTemplateColumns: 'minmax(0, 1fr) 400px', gap: spacing.xl },
-});
-const Stage = styled.div({ [WIDE_WINDOW]: { position: 'sticky', top: spacing.lg, overflow: 'hidden', borderRadius: radius.card } });
-const Details = styled.div({
-    display: 'grid',
-    gridTemplateColumns: '100%',
-    gap: spacing.lg,
-    padding: spacing.lg,
-    [WIDE_WINDOW]: { padding: 0 },
-});

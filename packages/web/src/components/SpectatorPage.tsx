@@ -1,7 +1,8 @@
-import { mdiBaseball, mdiCalendarBlank, mdiLinkOff } from '@mdi/js';
+import { mdiCalendarBlank, mdiLinkOff } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useWatchLink } from '../hooks/useWatchLink';
 import { ConnectionPanel, isInterrupted } from './ConnectionPanel';
+import { GameSkeleton } from './GameColumns';
 import { GameView } from './GameView';
 import { PageFrame } from './PageFrame';
 import { StatusPanel } from './StatusPanel';
@@ -17,7 +18,7 @@ export function SpectatorPage({ token }: { token: string }): ReactNode {
                 <StatusPanel iconPath={mdiLinkOff} title="Link expired" message="Ask the team for a new link to keep watching." />
             );
         if (isInterrupted(connection.connectionStatus)) return <ConnectionPanel {...connection} />;
-        if (!view) return <StatusPanel iconPath={mdiBaseball} title="Heading to the field" message="Loading the game…" />;
+        if (!view) return <GameSkeleton />;
         const message = `Keep this link. It will show the next ${view.teamName} game.`;
         return <StatusPanel iconPath={mdiCalendarBlank} title="No game scheduled" message={message} />;
     }

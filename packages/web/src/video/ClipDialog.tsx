@@ -1,13 +1,11 @@
 import styled from '@emotion/styled';
-import type { Schemas } from '@homestand/shared/api/types';
 import { darkColors, MINIMUM_TOUCH_SIZE, palette, radius, spacing } from '@homestand/shared/theme/tokens';
 import { mdiClose, mdiVideoOff } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { Icon } from '../components/Icon';
 import { StatusPanel } from '../components/StatusPanel';
 import { displayText } from '../styles/theme';
-
-export type SpectatorClip = Schemas['Clip'] & { videoUrl: string; thumbnailUrl: string };
+import type { SpectatorClip } from './useClips';
 
 function openDialog(dialog: HTMLDialogElement | null): void {
     if (dialog && !dialog.open) dialog.showModal();

@@ -1,37 +1,11 @@
 import styled from '@emotion/styled';
-import { readData } from '@homestand/shared/api/client';
-import type { Schemas } from '@homestand/shared/api/types';
-import type { ClientSocket } from '@homestand/shared/realtime/connection';
-import type { ServerEventPayload } from '@homestand/shared/realtime/events';
 import { darkColors, MINIMUM_TOUCH_SIZE, palette, radius, spacing } from '@homestand/shared/theme/tokens';
 import { mdiMovieOpenStar, mdiPlayCircle } from '@mdi/js';
-import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { api } from '../api';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Icon } from '../components/Icon';
 import { StatusPanel } from '../components/StatusPanel';
-import { ClipDialog, type SpectatorClip } from './ClipDialog';
-import { useLiveValue, type LiveSource } from './useLiveValue';
-
-/** The game's clips, newest first. */
-export function useClips({ token, socket, gameId }: { token: string; socket: ClientSocket; gameId: string }): SpectatorClip[] {
-    const source = useMemo<LiveSource<Schemas['Clip'][]>>(
-        () => ({
-            load: () => readData(api.GET('/watch/{watchToken}/clips', { params: { path: { watchToken: token } } })),
-            subscribe(onValue) {
-                function handleUpdate(update: ServerEventPayload<'clips:update'>): void {
-                    if (update.gameId === gameId) onValue(update.clips);
-                }
-                socket.on('clips:update', handleUpdate);
-                return () => socket.off('clips:update', handleUpdate);
-            },
-        }),
-        [token, socket, gameId]
-    );
-    return (useLiveValue(socket, source) ?? []).map((clip) => {
-        const videoUrl = `/watch/${token}/clips/${clip.mediaId}`;
-        return { ...clip, videoUrl, thumbnailUrl: `${videoUrl}?variant=thumbnail` };
-    });
-}
+import { ClipDialog } from './ClipDialog';
+import type { SpectatorClip } from './useClips';
 
 function ClipOpener({ clip, className, children }: PropsWithChildren<{ clip: SpectatorClip; className?: string }>): ReactNode {
     const [isOpen, setIsOpen] = useState(false);

@@ -4,6 +4,7 @@ import { ApiError } from '../../errors';
 import { defineRoute } from '../../routing/defineRoute';
 import type { SpectatorActor } from '../../services/actors';
 import { sendMediaFile } from '../../services/media/mediaFiles';
+import { mediaVariantSchema } from '../../services/media/mediaSchemas';
 import { assertClipExists, listClips } from '../../services/streaming/clip.service';
 import { createLivePlaylist, SPECTATOR_SEGMENT_AGE_LIMIT_MS } from '../../services/streaming/playlist.service';
 import { assertSegmentExists } from '../../services/streaming/segment.service';
@@ -77,7 +78,7 @@ export const spectatorVideoRoutes = [
         method: 'get',
         path: '/watch/{watchToken}/clips/{mediaId}',
         access: 'watchLink',
-        query: z.object({ variant: z.enum(['full', 'thumbnail']).default('full') }),
+        query: z.object({ variant: mediaVariantSchema.default('full') }),
         responseContentType: 'application/octet-stream',
         async handler({ dependencies, actor, params, query, response }) {
             await assertClipExists(dependencies.database, getGameId(actor), params.mediaId);

@@ -5,6 +5,7 @@ import type { Media as MediaTable } from '../../database/schema.generated';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
 import type { MemberActor } from '../actors';
+import { emitClipChange } from '../streaming/clip.service';
 import type { Media, MediaListQuery, MediaPage } from './mediaSchemas';
 import { createMediaUrl } from './mediaUrls';
 import { splitPage } from './pagination';
@@ -100,7 +101,9 @@ export async function deleteMediaRows(database: Database, mediaIds: string[]): P
 
 export async function deleteMedia(dependencies: Dependencies, actor: MemberActor, mediaId: string): Promise<void> {
     assertCanEdit(await getMedia(dependencies, actor, mediaId));
+    const clip = await dependencies.database.selectFrom('clips').select('gameId').where('mediaId', '=', mediaId).executeTakeFirst();
     await deleteMediaRows(dependencies.database, [mediaId]);
+    if (clip) await emitClipChange(dependencies, actor.teamId, clip.gameId);
 }
 
 /** Deletes the user's uploads in every team. Call it before deleting the user, which sets `uploaderId` to null. */

@@ -16,7 +16,7 @@ import { assertIsBroadcaster } from './stream.service';
 const MAXIMUM_MANUAL_CLIP_COUNT = 100;
 const MAXIMUM_LISTED_CLIP_COUNT = 300;
 
-export const CUT_CLIP_JOB: JobType<{ clipId: string }> = { name: 'cutClip', payloadSchema: z.object({ clipId: z.uuid() }) };
+export const cutClipJobType: JobType<{ clipId: string }> = { name: 'cutClip', payloadSchema: z.object({ clipId: z.uuid() }) };
 
 /** Returns the game's playable clips, newest first. */
 export function listClips(database: Database, teamId: string, gameId: string): Promise<Clip[]> {
@@ -31,8 +31,10 @@ export function listClips(database: Database, teamId: string, gameId: string): P
         .execute();
 }
 
-export async function emitClips({ database, realtime }: Dependencies, teamId: string, gameId: string): Promise<void> {
+/** Spectators receive the list itself, and members refetch it. */
+export async function emitClipChange({ database, realtime }: Dependencies, teamId: string, gameId: string): Promise<void> {
     realtime.emit(`game:${gameId}`, 'clips:update', { gameId, clips: await listClips(database, teamId, gameId) });
+    realtime.emit(`team:${teamId}`, 'team:changed', { teamId });
 }
 
 export async function assertClipExists(database: Database, gameId: string, mediaId: string): Promise<void> {
@@ -46,7 +48,7 @@ export async function assertClipExists(database: Database, gameId: string, media
 
 /** All clips share one queue, so that a server encodes one at a time. */
 export function enqueueClipCut(database: Database, clipId: string, runAt: Date): Promise<void> {
-    return enqueueJob(database, CUT_CLIP_JOB, { clipId }, { runAt, queueName: CUT_CLIP_JOB.name, maxAttempts: 3 });
+    return enqueueJob(database, cutClipJobType, { clipId }, { runAt, queueName: cutClipJobType.name, maxAttempts: 3 });
 }
 
 export async function insertClip(database: Database, clip: Insertable<Clips>): Promise<string> {

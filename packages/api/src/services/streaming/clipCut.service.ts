@@ -4,7 +4,7 @@ import type { Dependencies } from '../../dependencies';
 import { H264_AAC_OUTPUT_ARGUMENTS, runFfmpeg } from '../media/ffmpeg';
 import { registerHighlightVideo } from '../media/highlight.service';
 import { deleteMediaRows } from '../media/media.service';
-import { emitClips, enqueueClipCut } from './clip.service';
+import { emitClipChange, enqueueClipCut } from './clip.service';
 import { getRecordingDirectory, getSegmentEndMs, listSegments, SEGMENT_DURATION_SEC, type Segment } from './segment.service';
 import { STALL_TIMEOUT_MS } from './streamStatus.service';
 
@@ -62,5 +62,5 @@ export async function cutClip(dependencies: Dependencies, { clipId }: { clipId: 
         const { numUpdatedRows } = await database.updateTable('clips').set({ mediaId }).where('id', '=', clipId).executeTakeFirst();
         if (numUpdatedRows === 0n) await deleteMediaRows(database, [mediaId]);
     });
-    await emitClips(dependencies, teamId, gameId);
+    await emitClipChange(dependencies, teamId, gameId);
 }

@@ -9,7 +9,7 @@ const clipSyncSchema = z.object({ gameId: z.uuid(), clockOffsetMs: z.number() })
 /** `clockOffsetMs` is the server's clock minus the scorer's. */
 export type ClipSync = z.infer<typeof clipSyncSchema>;
 
-export const SYNC_CLIPS_JOB: JobType<ClipSync> = { name: 'syncClips', payloadSchema: clipSyncSchema };
+export const syncClipsJobType: JobType<ClipSync> = { name: 'syncClips', payloadSchema: clipSyncSchema };
 
 const CLIP_CHANGING_KINDS: readonly PlayEvent['kind'][] = ['result', 'undo', 'correction'];
 
@@ -25,6 +25,6 @@ export async function enqueueClipSync(
     if (!playEvents.some(({ kind }) => CLIP_CHANGING_KINDS.includes(kind))) return;
     const { gameId } = clipSync;
     const { rows } = await database.executeQuery(CompiledQuery.raw(`SELECT WHERE ${HAS_VIDEO_CONDITION}`, [gameId]));
-    const jobOptions = { jobKey: `${SYNC_CLIPS_JOB.name}:${gameId}`, queueName: SYNC_CLIPS_JOB.name };
-    if (rows.length > 0) await enqueueJob(database, SYNC_CLIPS_JOB, clipSync, jobOptions);
+    const jobOptions = { jobKey: `${syncClipsJobType.name}:${gameId}`, queueName: syncClipsJobType.name };
+    if (rows.length > 0) await enqueueJob(database, syncClipsJobType, clipSync, jobOptions);
 }

@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies';
 import { updateHighlightVideo } from '../media/highlight.service';
 import { deleteMediaRows } from '../media/media.service';
 import { getGameLog } from '../scoring/storedGames';
-import { emitClips, enqueueClipCut, insertClip } from './clip.service';
+import { emitClipChange, enqueueClipCut, insertClip } from './clip.service';
 import { listTeamClipPreferences, type ClipPreference } from './clipOptOut.service';
 import type { ClipSync } from './clipQueue';
 
@@ -85,7 +85,7 @@ async function reconcileClips(dependencies: Dependencies, teamId: string, { game
 
 /** Makes the game's automatic clips match its play log. */
 export async function syncClips(dependencies: Dependencies, clipSync: ClipSync): Promise<void> {
-    const { database, realtime } = dependencies;
+    const { database } = dependencies;
     const { gameId } = clipSync;
     const event = await database.selectFrom('events').select('teamId').where('id', '=', gameId).executeTakeFirst();
     if (!event) return;
@@ -93,7 +93,5 @@ export async function syncClips(dependencies: Dependencies, clipSync: ClipSync):
     const hasChanged = await database
         .transaction()
         .execute((transaction) => reconcileClips({ ...dependencies, database: transaction }, teamId, clipSync));
-    if (!hasChanged) return;
-    await emitClips(dependencies, teamId, gameId);
-    realtime.emit(`team:${teamId}`, 'team:changed', { teamId });
+    if (hasChanged) await emitClipChange(dependencies, teamId, gameId);
 }

@@ -11,8 +11,10 @@ function formatPlaylist(gameId: string, segments: Segment[], type: 'live' | 'rep
     const [firstSegment] = segments;
     if (!firstSegment) throw new ApiError(404, 'NOT_FOUND', `gameId=${gameId} has no ${type} segments`);
     const targetDurationSec = Math.max(SEGMENT_DURATION_SEC, ...segments.map(({ durationMs }) => Math.round(durationMs / 1000)));
-    const segmentLines = segments.flatMap(({ discontinuitySequence, durationMs, fileName }, index) => [
+    const segmentLines = segments.flatMap(({ discontinuitySequence, startedAt, durationMs, fileName }, index) => [
         discontinuitySequence !== (segments[index - 1] ?? firstSegment).discontinuitySequence && '#EXT-X-DISCONTINUITY',
+        // AVPlayer and ExoPlayer compute their offset from live from this tag.
+        type === 'live' && `#EXT-X-PROGRAM-DATE-TIME:${startedAt}`,
         `#EXTINF:${(durationMs / 1000).toFixed(3)},`,
         `segments/${fileName}`,
     ]);

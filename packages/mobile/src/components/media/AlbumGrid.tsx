@@ -4,13 +4,14 @@ import { formatInstant } from '@homestand/shared/format/dateTime';
 import { radius, spacing, TABLET_MINIMUM_WIDTH } from '@homestand/shared/theme/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAlbumList } from '../../state/media/useAlbums';
 import { useMediaPreview } from '../../state/media/useMedia';
 import { useTeam } from '../../state/teams/TeamContext';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { FloatingButton } from '../common/FloatingButton';
+import { Skeleton } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { useScrollProps } from '../common/ScrollContent';
 import { Text } from '../common/Text';
@@ -18,9 +19,10 @@ import { Touchable } from '../common/Touchable';
 import { MediaImage } from './MediaImage';
 import { openUploadForm } from './mediaRoutes';
 import { Thumbnail } from './Thumbnail';
-import { GridCell, gridRowStyle, SkeletonGrid } from './TileGrid';
+import { GridCell, gridRowStyle, TileGrid } from './TileGrid';
 
 const COVER_CANDIDATE_COUNT = 3;
+const SKELETON_ROW_COUNT = 3;
 
 interface AlbumTileProps {
     path: string;
@@ -103,11 +105,27 @@ function AlbumTiles({ albumList, columnCount, onNewAlbum, onEndReached }: AlbumT
     );
 }
 
+function SkeletonAlbums({ columnCount }: { columnCount: number }): ReactNode {
+    return (
+        <View style={styles.skeleton}>
+            <TileGrid columnCount={columnCount}>
+                {Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_, index) => (
+                    <View key={index} style={[styles.tile, styles.skeletonTile]}>
+                        <Skeleton aspectRatio={1} />
+                        <Skeleton width="60%" height={14} />
+                        <Skeleton width="40%" height={10} />
+                    </View>
+                ))}
+            </TileGrid>
+        </View>
+    );
+}
+
 export function AlbumGrid({ onNewAlbum }: Pick<AlbumTilesProps, 'onNewAlbum'>): ReactNode {
     const listQuery = useAlbumList();
     const columnCount = useWindowDimensions().width >= TABLET_MINIMUM_WIDTH ? 3 : 2;
     return (
-        <QueryBoundary query={listQuery} skeleton={<SkeletonGrid columnCount={columnCount} rowCount={3} />}>
+        <QueryBoundary query={listQuery} skeleton={<SkeletonAlbums columnCount={columnCount} />}>
             {(albumList) => (
                 <AlbumTiles
                     albumList={albumList}
@@ -122,6 +140,8 @@ export function AlbumGrid({ onNewAlbum }: Pick<AlbumTilesProps, 'onNewAlbum'>): 
 
 const styles = StyleSheet.create({
     content: { paddingTop: 0 },
+    skeleton: { marginTop: -spacing.md },
+    skeletonTile: { gap: spacing.sm },
     tile: { marginBottom: spacing.sm },
     cover: { marginBottom: 6, borderRadius: radius.card },
 });

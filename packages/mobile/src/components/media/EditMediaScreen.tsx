@@ -2,6 +2,7 @@ import { mediaDetailsSchema } from '@homestand/shared/schemas/media';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useMediaItem, useUpdateMedia } from '../../state/media/useMedia';
+import { SkeletonForm } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { navigateBack } from '../common/ScreenHeader';
@@ -25,7 +26,9 @@ export function EditMediaScreen(): ReactNode {
     if (!media) {
         return (
             <Screen title={TITLE} hasBackButton>
-                <QueryBoundary query={{ ...mediaQuery, data: undefined }}>{() => null}</QueryBoundary>
+                <QueryBoundary query={{ ...mediaQuery, data: undefined }} skeleton={<SkeletonForm fieldCount={3} />}>
+                    {() => null}
+                </QueryBoundary>
             </Screen>
         );
     }

@@ -47,7 +47,7 @@ export function MediaPreviewSection({ title, filter, rowCount, emptyMessage, onS
             )}
             {!data && !error && <SkeletonGrid columnCount={COLUMN_COUNT} rowCount={1} />}
             {!data && error && (
-                <Notice tone="neutral" message={getErrorMessage(error)} action={{ label: 'Retry', onPress: () => refetch() }} />
+                <Notice tone="neutral" message={getErrorMessage(error)} action={{ label: 'Try again', onPress: () => refetch() }} />
             )}
         </>
     );

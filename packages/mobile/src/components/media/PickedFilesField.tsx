@@ -50,21 +50,21 @@ export function PickedFilesField(): ReactNode {
     const { colors } = useAppTheme();
     const { pickMedia } = useDeviceServices();
     const [{ value: files }, meta, { setValue }] = useField<PickedMedia[]>('files');
-    const [problem, setProblem] = useState<string | null>(null);
+    const [errorMessage, setErrorMessage] = useState<string | null>(null);
     const [isDenied, setIsDenied] = useState(false);
     const [isPicking, setIsPicking] = useState(false);
 
     async function addFiles(source: MediaSource): Promise<void> {
         const result = await pickMedia(source);
         if (result === 'permissionDenied') return setIsDenied(true);
-        setProblem(describeRefusals(result));
+        setErrorMessage(describeRefusals(result));
         await setValue([...files, ...result.filter((file) => !findExceededLimit(file))]);
     }
 
     function startPicking(source: MediaSource): void {
         setIsPicking(true);
         addFiles(source)
-            .catch(() => setProblem('That didn’t open. Please try again.'))
+            .catch(() => setErrorMessage('That didn’t open. Please try again.'))
             .finally(() => setIsPicking(false));
     }
 
@@ -91,7 +91,7 @@ export function PickedFilesField(): ReactNode {
                     />
                 ))}
             </TileGrid>
-            {problem && <Notice tone="danger" message={problem} />}
+            {errorMessage && <Notice tone="danger" message={errorMessage} />}
             {isDenied && (
                 <Sheet title="Camera" onClose={() => setIsDenied(false)}>
                     <PermissionDenied

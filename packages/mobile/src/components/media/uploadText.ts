@@ -6,6 +6,7 @@ import { LIMIT_MESSAGES } from './mediaText';
 const FAILURE_MESSAGES: Record<string, string> = {
     ...LIMIT_MESSAGES,
     [UNREACHABLE_CODE]: 'No connection.',
+    PAYLOAD_TOO_LARGE: 'This file is too large to send.',
     UNSUPPORTED_MEDIA: 'This isn’t a photo or video that Homestand can read.',
     VIDEO_UNAVAILABLE: 'Videos aren’t set up for your league yet. Photos still work.',
     STORAGE_FULL: 'Homestand is out of room for new media.',

@@ -6,12 +6,19 @@ import { useStream } from '../../state/streaming/useStream';
 import { useTeam } from '../../state/teams/TeamContext';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { LoadingState } from '../common/LoadingState';
+import { LoadingState, Skeleton } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { PermissionDenied } from '../media/PermissionDenied';
 import { BroadcastCameraScreen } from './BroadcastCameraScreen';
+
+const CAMERA_SKELETON = (
+    <>
+        <Skeleton flex={1} />
+        <Skeleton height={120} />
+    </>
+);
 
 export function BroadcastScreen(): ReactNode {
     const { id: gameId } = useLocalSearchParams<{ id: string }>();
@@ -40,7 +47,7 @@ export function BroadcastScreen(): ReactNode {
                 </EmptyState>
             );
         }
-        if (permission === 'checking') return <LoadingState />;
+        if (permission === 'checking') return <LoadingState>{CAMERA_SKELETON}</LoadingState>;
         if (permission === 'denied') {
             const message =
                 'Homestand needs the camera and the microphone to stream the game. Turn both on in Settings, then come back.';
@@ -56,7 +63,9 @@ export function BroadcastScreen(): ReactNode {
 
     return (
         <Screen title="Go live" hasBackButton>
-            <QueryBoundary query={streamQuery}>{() => <ScrollContent>{renderPrerequisite()}</ScrollContent>}</QueryBoundary>
+            <QueryBoundary query={streamQuery} skeleton={CAMERA_SKELETON}>
+                {() => <ScrollContent>{renderPrerequisite()}</ScrollContent>}
+            </QueryBoundary>
         </Screen>
     );
 }

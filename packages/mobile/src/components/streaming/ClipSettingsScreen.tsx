@@ -7,6 +7,7 @@ import { useClipPreferences, useSetClipPreference } from '../../state/streaming/
 import { useTeam } from '../../state/teams/TeamContext';
 import { RowCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
+import { Skeleton, SkeletonRows } from '../common/LoadingState';
 import { Notice } from '../common/Notice';
 import { Pill } from '../common/Pill';
 import { QueryBoundary } from '../common/QueryBoundary';
@@ -17,6 +18,13 @@ import { SwitchRow } from '../common/SwitchRow';
 import { Text } from '../common/Text';
 
 type ClipPreference = Schemas['ClipPreference'];
+
+const PREFERENCES_SKELETON = (
+    <>
+        <Skeleton height={80} />
+        <SkeletonRows rowCount={2} />
+    </>
+);
 
 function PreferenceSwitch({ preference }: { preference: ClipPreference }): ReactNode {
     const { mutate, isPending, variables } = useSetClipPreference(preference.playerId);
@@ -69,7 +77,7 @@ function PreferenceList({ preferences }: { preferences: ClipPreference[] }): Rea
                             <ListRow
                                 key={playerId}
                                 title={formatPlayerName(name)}
-                                trailing={
+                                status={
                                     <Pill label={isEnabled ? 'Clips on' : 'Clips off'} tone={isEnabled ? 'success' : 'neutral'} />
                                 }
                             />
@@ -85,7 +93,9 @@ export function ClipSettingsScreen(): ReactNode {
     const preferencesQuery = useClipPreferences();
     return (
         <Screen title="Highlight clips" hasBackButton>
-            <QueryBoundary query={preferencesQuery}>{(preferences) => <PreferenceList preferences={preferences} />}</QueryBoundary>
+            <QueryBoundary query={preferencesQuery} skeleton={PREFERENCES_SKELETON}>
+                {(preferences) => <PreferenceList preferences={preferences} />}
+            </QueryBoundary>
         </Screen>
     );
 }

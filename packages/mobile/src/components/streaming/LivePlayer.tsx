@@ -1,7 +1,6 @@
-import { TYPICAL_HLS_DELAY_MS } from '@homestand/shared/streaming/limits';
 import { palette, radius, spacing } from '@homestand/shared/theme/tokens';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDeviceServices } from '../../services/device/context';
@@ -30,17 +29,13 @@ export function LivePlayer(props: LivePlayerProps): ReactNode {
     const playback = usePlayback(gameId);
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-    useEffect(() => {
-        if (playback.mode !== 'hls' || !onDelayChange) return;
-        onDelayChange(TYPICAL_HLS_DELAY_MS);
-        return () => onDelayChange(0);
-    }, [playback.mode, onDelayChange]);
-
     const content = (
         <>
             {playback.mode === 'connecting' && <VideoStatus label="Connecting" />}
             {playback.mode === 'webRtc' && <StreamView stream={playback.stream} isMuted={isMuted} />}
-            {playback.mode === 'hls' && <HlsView uri={`${apiUrl}${playbackPath}/live.m3u8`} isMuted={isMuted} />}
+            {playback.mode === 'hls' && (
+                <HlsView uri={`${apiUrl}${playbackPath}/live.m3u8`} isMuted={isMuted} onDelayChange={onDelayChange} />
+            )}
             <View style={[styles.overlay, isFullScreen && insets]}>
                 <View style={styles.row}>
                     <OverlayBadge icon="circle" backgroundColor={palette.live} label="LIVE" />

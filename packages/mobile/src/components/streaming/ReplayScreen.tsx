@@ -18,12 +18,21 @@ import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
+import { Skeleton, SkeletonRows } from '../common/LoadingState';
 import { Notice } from '../common/Notice';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
+import { navigateBack } from '../common/ScreenHeader';
 import { ScrollContent } from '../common/ScrollContent';
 import { SectionHeader } from '../common/SectionHeader';
 import { VideoFrame } from './VideoFrame';
+
+const REPLAY_SKELETON = (
+    <>
+        <Skeleton aspectRatio={16 / 9} />
+        <SkeletonRows rowCount={2} />
+    </>
+);
 
 function ReplayPlayer({ playbackPath }: { playbackPath: string }): ReactNode {
     const uri = `${useDeviceServices().apiUrl}${playbackPath}/replay.m3u8`;
@@ -72,9 +81,9 @@ function ReplayContent({ stream }: { stream: Schemas['StreamDetails'] }): ReactN
     if (!recording) {
         const message = `A streamed game can be replayed for ${retention}, unless a coach deletes it. Clips stay in Highlights.`;
         return (
-            <ScrollContent>
-                <EmptyState icon="movie-open-off-outline" title="No replay" message={message} />
-            </ScrollContent>
+            <EmptyState icon="movie-open-off-outline" title="No replay" message={message}>
+                <Button variant="outline" label="Go back" onPress={navigateBack} />
+            </EmptyState>
         );
     }
     return (
@@ -116,7 +125,9 @@ export function ReplayScreen(): ReactNode {
     const streamQuery = useStream(gameId);
     return (
         <Screen title="Replay" subtitle={event && formatEventTitle(event)} hasBackButton>
-            <QueryBoundary query={streamQuery}>{(stream) => <ReplayContent stream={stream} />}</QueryBoundary>
+            <QueryBoundary query={streamQuery} skeleton={REPLAY_SKELETON}>
+                {(stream) => <ReplayContent stream={stream} />}
+            </QueryBoundary>
         </Screen>
     );
 }

@@ -11,7 +11,19 @@ import { useTeam } from '../../state/teams/TeamContext';
 import { formatShareMessage } from '../../state/watch/useShareWatchLink';
 import { useRevokeWatchLink } from '../../state/watch/useWatchLinks';
 import { Button } from '../common/Button';
+import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
+import { Skeleton } from '../common/LoadingState';
+
+export function SkeletonWatchLinkCard(): ReactNode {
+    return (
+        <Card style={styles.skeleton}>
+            <Skeleton width="45%" height={14} />
+            <Skeleton width="70%" height={10} />
+            <Skeleton height={48} />
+        </Card>
+    );
+}
 
 export function WatchLinkCard({ link }: { link: Schemas['WatchLink'] }): ReactNode {
     const team = useTeam();
@@ -30,7 +42,7 @@ export function WatchLinkCard({ link }: { link: Schemas['WatchLink'] }): ReactNo
     async function confirmRevocation(): Promise<void> {
         const message = `Anyone watching with the “${title}” link is cut off right away, and it won’t work again.`;
         if (await confirm({ title: 'Revoke this link?', message, confirmLabel: 'Revoke link', isDestructive: true })) {
-            revokeLink.mutate(link.id, { onError: showError });
+            await revokeLink.mutateAsync(link.id).then(() => showToast('Link revoked.'), showError);
         }
     }
 
@@ -62,6 +74,7 @@ export function WatchLinkCard({ link }: { link: Schemas['WatchLink'] }): ReactNo
 
 const styles = StyleSheet.create({
     card: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
+    skeleton: { gap: spacing.md },
     actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     action: { flexGrow: 1 },
 });

@@ -8,7 +8,7 @@ import { EmptyState } from '../common/EmptyState';
 import { FloatingButton } from '../common/FloatingButton';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
-import { WatchLinkCard } from './WatchLinkCard';
+import { SkeletonWatchLinkCard, WatchLinkCard } from './WatchLinkCard';
 
 const EXPLANATION =
     'Family and friends tap a link to follow the game, with no app or account. They see only first names, last initials and numbers.';
@@ -22,7 +22,7 @@ function WatchLinkList(): ReactNode {
         </EmptyState>
     );
     return (
-        <QueryBoundary query={useWatchLinks()}>
+        <QueryBoundary query={useWatchLinks()} skeleton={<SkeletonWatchLinkCard />}>
             {(links) => (
                 <>
                     <CardList

@@ -4,6 +4,7 @@ import { useSocketEvent } from '../realtime/RealtimeProvider';
 import { useTeam } from '../teams/TeamContext';
 import { getTeamQueryKey, useTeamMutation, useTeamQuery } from '../teams/teamQuery';
 
+const TRANSITION_STATUSES = ['connecting', 'reconnecting'];
 const TRANSITION_POLL_INTERVAL_MS = 5_000;
 const STREAM_PATH = '/teams/{teamId}/games/{gameId}/stream';
 
@@ -19,7 +20,8 @@ export function useStream(gameId: string): UseQueryResult<Schemas['StreamDetails
         meta: { isPersisted: false },
         staleTime: 0,
         // Covers a change that happens before the socket has joined the game's room.
-        refetchInterval: ({ state }) => (state.data?.status.endsWith('connecting') ? TRANSITION_POLL_INTERVAL_MS : false),
+        refetchInterval: ({ state }) =>
+            state.data && TRANSITION_STATUSES.includes(state.data.status) ? TRANSITION_POLL_INTERVAL_MS : false,
     });
 }
 

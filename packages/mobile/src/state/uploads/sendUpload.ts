@@ -15,6 +15,10 @@ function createFields({ id, details: { albumId, caption, isHighlight, playerIds 
 
 /** Only the API's own JSON counts, because a captive portal answers 200 without storing anything. */
 function readUploadError({ status, body }: UploadResponse): RequestError | null {
+    // A reverse proxy refuses a large body with its own page, and would refuse every retry.
+    if (status === 413 && !body.startsWith('{')) {
+        return new RequestError(status, { code: 'PAYLOAD_TOO_LARGE', message: 'a proxy refused the upload with status=413' });
+    }
     const content: Partial<Schemas['Media'] & Schemas['ErrorBody']> = JSON.parse(body);
     if (status === 201 && content.id) return null;
     return new RequestError(status, { code: content.code ?? UNREACHABLE_CODE, message: `upload ended with status=${status}` });

@@ -81,6 +81,12 @@ test.each([
     expect(sendFile).toHaveBeenCalledTimes(expectedCount);
 });
 
+test('a proxy’s 413 page is a refusal and is not retried', async () => {
+    sendFile.mockResolvedValue({ status: 413, body: '<html>Request Entity Too Large</html>' });
+    await enqueuePhotos();
+    expect(listUploads()).toMatchObject([{ errorCode: 'PAYLOAD_TOO_LARGE', nextAttemptMs: null }]);
+});
+
 test('a refused upload does not block the next', async () => {
     sendFile.mockResolvedValueOnce(createRefusal(415, 'UNSUPPORTED_MEDIA'));
     await enqueuePhotos(2);
