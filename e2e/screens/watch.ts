@@ -1,3 +1,4 @@
+import { createSampleSetup } from '../../packages/shared/dev/sampleSetup';
 import { callApi, createCoach, createEvent, getDemoAccount } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { getText, openApp, openTab } from '../support/app';
@@ -24,8 +25,11 @@ async function openDemoLink(page) {
 /** A live game between teams with long names. */
 async function createStressGame() {
     const coach = await createCoach({ name: 'Westside Thundering Wolverines', playerCount: 12 });
+    const opponent = 'North Chattanooga River Bandits Blue';
+    const ourTeam = { ...createSampleSetup({}, coach.players).ourTeam, name: coach.team.name };
     const { event } = await createScoredGame(coach, {
-        event: { opponent: 'North Chattanooga River Bandits Blue' },
+        event: { opponent },
+        setup: { ourTeam, opponent: { name: opponent } },
         shouldStop: (_state, eventCount) => eventCount >= 120,
     });
     return { coach, link: await createGameLink(coach, event.id) };
