@@ -5,7 +5,7 @@ import { connectClient } from '../../src/database/connection';
 import { createTestClient } from '../support/factories';
 import { createTestDatabase, startServerProcess } from './faultSupport';
 
-// One plain `pg_dump --inserts` for each released version. A dump is never edited: a later version must migrate it.
+// One dump for each released version, from `npm run capture:fixtures`. A dump is never edited: a later version must migrate it.
 const DUMP_DIRECTORY = path.join(__dirname, '../fixtures/upgrades');
 
 async function restoreDump(fileName) {
