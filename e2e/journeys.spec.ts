@@ -1,6 +1,9 @@
-import { callApi, createAccount, createCoach, createEvent, createParent, generateEmail, TEST_PASSWORD } from './support/accounts';
+import { callApi, createAccount, createCoach, createEvent, createParent } from './support/accounts';
 import { chooseOption, expect, getButton, getField, getText, openApp, openTab, test } from './support/app';
 import { createScoredGame } from './support/games';
+import { createTeam, joinTeam, signUp } from './support/onboarding';
+import { submitNewPlayer } from './support/roster';
+import { saveEvent } from './support/schedule';
 import { expectScoreboard, startGame, tapMenu, tapPitches, tapResults, tapThreeOuts } from './support/scoring';
 import { createGameLink } from './support/watchLinks';
 
@@ -12,43 +15,12 @@ const PLAYERS = [
     { firstName: 'Luis', lastInitial: 'M', jersey: '4', position: 'Shortstop' },
 ];
 
-async function signUpAndCreateTeam(page) {
-    await page.goto('/');
-    await getButton(page, 'Create an account').click();
-    await getField(page, 'Your name').fill('Dana Reyes');
-    await getField(page, 'Email').fill(generateEmail());
-    await getField(page, 'Password').fill(TEST_PASSWORD);
-    await getButton(page, 'Create account').click();
-    await getButton(page, 'Create team').click();
-    await getField(page, 'Team name').fill('Hawks');
-    await chooseOption(page, 'Age group', '10U');
-    await getButton(page, 'Create team').click();
-}
-
-async function addPlayer(page, { firstName, lastInitial, jersey, position }) {
-    await getButton(page, 'Add player').click();
-    await getField(page, 'First name').fill(firstName);
-    await getField(page, 'Last initial').fill(lastInitial);
-    await getField(page, 'Jersey number').fill(jersey);
-    await chooseOption(page, 'Main position', position);
-    await getButton(page, 'Save player').click();
-    await getText(page, `${firstName} ${lastInitial}.`).waitFor();
-}
-
 async function addWeeklyPractice(page) {
     await getButton(page, 'New event').click();
     await chooseOption(page, 'Type', 'Practice');
     await page.getByRole('switch', { name: /Repeat weekly/ }).click();
-    await getButton(page, 'Save event').click();
-    await getButton(page, 'Edit event').waitFor();
+    await saveEvent(page);
     await getButton(page, 'Back').click();
-}
-
-async function joinTeam(page, { team }) {
-    await getButton(page, 'Join with code').click();
-    await getField(page, 'Invite code').fill(team.joinCode);
-    await getButton(page, 'Join team').click();
-    await getButton(page, `${team.name}, switch team`).waitFor();
 }
 
 /** The parent asks for the link by taps, and `coach` approves through the API. */
@@ -67,9 +39,11 @@ function getCheckedAnswer(page, question) {
 
 test('a new coach goes from sign-up through a week and a game scored offline to its stats', async ({ page }) => {
     test.slow();
-    await signUpAndCreateTeam(page);
+    await signUp(page);
+    await createTeam(page);
     await getButton(page, /Add your first player/).click();
-    for (const player of PLAYERS) await addPlayer(page, player);
+    for (const player of PLAYERS) await submitNewPlayer(page, player);
+    await getText(page, 'Luis M.').waitFor();
     await openTab(page, 'Home');
     await expect(getButton(page, /Fill your roster.*3 so far/)).toBeVisible();
 
@@ -119,7 +93,7 @@ test('a parent answers for a child on each of two teams and sees one team at a t
     const parent = await createAccount('Priya Raman');
 
     await openApp(page, parent);
-    await joinTeam(page, hawksCoach);
+    await joinTeam(page, hawksCoach.team);
     await linkChild(page, parent, hawksCoach, hawksCoach.players[0]);
     await chooseOption(page, 'Is Maya going?', 'Yes');
     await openTab(page, 'Roster');
@@ -127,7 +101,7 @@ test('a parent answers for a child on each of two teams and sees one team at a t
     await openTab(page, 'Home');
 
     await getButton(page, 'Hawks, switch team').click();
-    await joinTeam(page, foxesCoach);
+    await joinTeam(page, foxesCoach.team);
     await linkChild(page, parent, foxesCoach, foxesPlayer);
     await chooseOption(page, 'Is Ruby going?', 'No');
     await openTab(page, 'Schedule');
@@ -138,6 +112,7 @@ test('a parent answers for a child on each of two teams and sees one team at a t
 
     await openTab(page, 'Home');
     await getButton(page, 'Foxes, switch team').click();
+    await expect(getButton(page, /vs (Otters|Comets)/)).toHaveCount(2);
     await getButton(page, /Hawks/).click();
     await expect(getCheckedAnswer(page, 'Is Maya going?')).toHaveAccessibleName('Yes');
     await expect(page.getByText(/Ruby|Comets/)).toHaveCount(0);

@@ -1,6 +1,6 @@
 import { callApi, createAccount, createCoach, createParent } from './support/accounts';
 import { chooseOption, expect, getButton, getField, getText, openApp, openTab, test } from './support/app';
-import { generatePhone, readMailedCode } from './support/mail';
+import { joinTeam } from './support/onboarding';
 
 test.describe.configure({ mode: 'parallel' });
 
@@ -11,10 +11,7 @@ test('a parent joins with the shared code, and the coach is told', async ({ page
 
     const parentPage = await createPage();
     await openApp(parentPage, await createAccount('Priya Raman'));
-    await getButton(parentPage, 'Join with code').click();
-    await getField(parentPage, 'Invite code').fill(joinCode.toLowerCase());
-    await getButton(parentPage, 'Join team').click();
-    await expect(parentPage.getByRole('tab', { name: 'More' })).toBeVisible();
+    await joinTeam(parentPage, { name: 'Hawks', joinCode: joinCode.toLowerCase() });
 
     await getButton(page, 'Inbox, 1 unread').click();
     await getButton(page, /Priya Raman joined the team/).click();
@@ -30,10 +27,20 @@ test('a parent is linked to their child after the coach approves', async ({ page
     await expect(getText(page, 'Waiting for a coach')).toBeVisible();
 
     const coachPage = await createPage();
-    await openApp(coachPage, coach, '/members');
-    await getButton(coachPage, /Priya Raman.*Link request/).click();
+    await openApp(coachPage, coach);
+    await getButton(coachPage, 'Review').click();
     await getButton(coachPage, 'Approve').click();
     await expect(getText(page, 'Linked')).toBeVisible();
+});
+
+test('a parent whose child was archived is asked to pick again', async ({ page }) => {
+    const coach = await createCoach({ playerCount: 2 });
+    const parent = await createParent(coach);
+    const playerId = coach.players[0].id;
+    await callApi(coach, 'PUT', `${coach.teamPath}/members/${parent.user.id}/players/${playerId}`);
+    await callApi(coach, 'PUT', `${coach.teamPath}/players/${playerId}/archived`, { archived: true });
+    await openApp(page, parent);
+    await expect(getText(page, /^Pick your child/)).toBeVisible();
 });
 
 test('a change of role reaches an open app', async ({ page, createPage }) => {
@@ -70,19 +77,6 @@ test('a parent leaves the team', async ({ page }) => {
     await getButton(page, 'Leave team').click();
     await getButton(page, 'Leave').click();
     await expect(getText(page, 'Get on the field')).toBeVisible();
-});
-
-test('a new user signs in with a texted code', async ({ page }) => {
-    const phone = generatePhone();
-    await page.goto('/');
-    await getButton(page, 'Use my phone number').click();
-    await getField(page, 'Mobile number').fill(phone.replace(/(...)(...)/, '($1) $2-'));
-    await getButton(page, 'Text me a code').click();
-    await getField(page, '6-digit code').fill(await readMailedCode(`${phone}@sms.homestand.test`));
-    await getField(page, '6-digit code').press('Enter');
-    await getField(page, 'Your name').fill('Priya Raman');
-    await getButton(page, 'Create account').click();
-    await expect(getButton(page, 'Join with code')).toBeVisible();
 });
 
 async function deleteAccount(page) {

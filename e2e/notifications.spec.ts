@@ -1,5 +1,5 @@
 import { callApi, createCoach, createEvent, createParent } from './support/accounts';
-import { expect, getButton, getText, openApp, test } from './support/app';
+import { expect, getButton, getField, getText, openApp, test } from './support/app';
 import { listNotifications, recordNotifications, tapNotification } from './support/notifications';
 
 test.describe.configure({ mode: 'parallel' });
@@ -53,6 +53,23 @@ test('a tap opens the subject in its own team', async ({ page }) => {
     await tapNotification(page, 0);
     await expect(page).toHaveURL(`/event/${event.id}`);
     await expect(getText(page, 'Park behind the school')).toBeVisible();
+});
+
+test('a tap on another team’s notification leaves an unsaved form in its own team', async ({ page }) => {
+    const coach = await createCoach();
+    const otherCoach = await createCoach({ name: 'Comets' });
+    await callApi(coach, 'POST', '/teams/join', { joinCode: otherCoach.team.joinCode });
+    await recordNotifications(page);
+    await openApp(page, coach, '/schedule');
+    await getButton(page, 'New event').click();
+    await getField(page, 'Opponent').fill('Bears');
+    await announce(otherCoach, 'Bring water');
+    await expect.poll(() => listNotifications(page)).toHaveLength(1);
+
+    await tapNotification(page, 0);
+    await getButton(page, 'Keep editing').click();
+    await getButton(page, 'Save event').click();
+    await expect.poll(() => callApi(coach, 'GET', `${coach.teamPath}/events`)).toMatchObject([{ opponent: 'Bears' }]);
 });
 
 test('a switched-off category raises no alert', async ({ page }) => {

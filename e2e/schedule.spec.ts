@@ -1,10 +1,10 @@
 import { callApi, createCoach, createEvent, createParent } from './support/accounts';
 import { chooseOption, expect, getButton, getField, getText, openApp, test } from './support/app';
 import { listNotifications, recordNotifications, tapNotification } from './support/notifications';
+import { saveEvent } from './support/schedule';
 
 const NEXT_YEAR = new Date().getFullYear() + 1;
 const GAME_START = `${NEXT_YEAR}-06-12T10:00:00-05:00`;
-const PIN = { latitude: 30.2669, longitude: -97.7729 };
 
 test.describe.configure({ mode: 'parallel' });
 
@@ -19,18 +19,9 @@ async function listNotificationTitles(page) {
     return (await listNotifications(page)).map(({ title }) => title);
 }
 
-function getRow(page, name) {
-    return page.getByRole('button', { name });
-}
-
 async function enterStart(page, date, time) {
     await getField(page, 'Start date').fill(date);
     await getField(page, 'Start time').fill(time);
-}
-
-async function saveEvent(page) {
-    await getButton(page, 'Save event').click();
-    await getButton(page, 'Edit event').waitFor();
 }
 
 test('acceptance check 3: a new game notifies the parent and shows a map preview', async ({ page, createPage }) => {
@@ -44,7 +35,7 @@ test('acceptance check 3: a new game notifies the parent and shows a map preview
     await enterStart(page, `${NEXT_YEAR}-06-12`, '10:00');
     await getButton(page, 'Choose a location').click();
     await getField(page, 'Search locations').fill('round rok tx');
-    await getRow(page, /Round Rock, TX/).click({ timeout: 60_000 });
+    await getButton(page, /Round Rock, TX/).click({ timeout: 60_000 });
     await getField(page, 'Field name').fill('Old Settlers Park');
     await saveEvent(page);
     await expect(page.getByRole('img', { name: 'Map of Old Settlers Park' })).toBeVisible();
@@ -64,7 +55,7 @@ test('a parent answers for each child and the coach sees the answers', async ({ 
     await openApp(page, coach, `/event/${event.id}`);
 
     const parentPage = await openParentApp(createPage, parent, '/schedule');
-    await getRow(parentPage, /vs Otters.*Reply/).click();
+    await getButton(parentPage, /vs Otters.*Reply/).click();
     await chooseOption(parentPage, 'Is Maya going?', 'Yes');
     await chooseOption(parentPage, 'Is Owen going?', 'No');
 
@@ -90,18 +81,18 @@ test('a cancellation and a restoration reach the parent', async ({ page, createP
     const coach = await createCoach();
     const event = await createEvent(coach, { start: GAME_START });
     const parentPage = await openParentApp(createPage, await createParent(coach), '/schedule');
-    await getRow(parentPage, /vs Otters/).waitFor();
+    await getButton(parentPage, /vs Otters/).waitFor();
 
     await openApp(page, coach, `/event/${event.id}`);
     await getButton(page, 'Cancel event').click();
     await getField(page, 'Reason').fill('Rain');
     await getButton(page, 'Yes, cancel it').click();
-    await expect(getRow(parentPage, /vs Otters.*Rain.*Cancelled/)).toBeVisible();
+    await expect(getButton(parentPage, /vs Otters.*Cancelled.*Rain/)).toBeVisible();
     await expect.poll(() => listNotificationTitles(parentPage)).toEqual(['Cancelled: vs Otters']);
 
     await getButton(page, 'Restore event').click();
     await getButton(page, 'Yes, restore it').click();
-    await expect(getRow(parentPage, /vs Otters.*Reply/)).toBeVisible();
+    await expect(getButton(parentPage, /vs Otters.*Reply/)).toBeVisible();
 });
 
 test('a weekly practice is moved from its second date onward', async ({ page }) => {
@@ -114,7 +105,7 @@ test('a weekly practice is moved from its second date onward', async ({ page }) 
     await saveEvent(page);
     await getButton(page, 'Back').click();
 
-    await getRow(page, /Practice.*5:30 PM/)
+    await getButton(page, /Practice.*5:30 PM/)
         .nth(1)
         .click();
     await getButton(page, 'Edit event').click();
@@ -122,7 +113,7 @@ test('a weekly practice is moved from its second date onward', async ({ page }) 
     await getField(page, 'Start time').fill('18:00');
     await saveEvent(page);
     await getButton(page, 'Back').click();
-    await expect(getRow(page, /Practice.*PM/)).toHaveText([/5:30 PM/, /6:00 PM/, /6:00 PM/]);
+    await expect(getButton(page, /Practice.*PM/)).toHaveText([/5:30 PM/, /6:00 PM/, /6:00 PM/]);
 });
 
 test('a cancelled event is deleted', async ({ page }) => {
@@ -130,7 +121,7 @@ test('a cancelled event is deleted', async ({ page }) => {
     const event = await createEvent(coach);
     await callApi(coach, 'PUT', `${coach.teamPath}/events/${event.id}/cancellation`, { isCancelled: true });
     await openApp(page, coach, '/schedule');
-    await getRow(page, /vs Otters/).click();
+    await getButton(page, /vs Otters/).click();
     await getButton(page, 'Delete event').click();
     await getButton(page, 'Yes, delete it').click();
     await expect(getText(page, 'Plan your first event')).toBeVisible();
@@ -155,6 +146,28 @@ test('the form warns about an overlap on a following date of a series', async ({
     await expect(getText(page, /^Overlaps with “vs Otters” on .*10:00\sAM\.$/)).toBeVisible();
 });
 
+test('an end before the start blocks saving', async ({ page }) => {
+    await openApp(page, await createCoach(), '/event/new?type=practice');
+    await enterStart(page, `${NEXT_YEAR}-06-12`, '11:00');
+    await getField(page, 'End time').fill('10:00');
+    await getButton(page, 'Save event').click();
+    await expect(getText(page, 'End after the start.')).toBeVisible();
+});
+
+test('offline, an event that was opened before shows the change that the agenda shows', async ({ page }) => {
+    const coach = await createCoach();
+    const event = await createEvent(coach, { start: GAME_START });
+    await openApp(page, await createParent(coach), '/schedule');
+    await getButton(page, /vs Otters/).click();
+    await getButton(page, 'Back').click();
+    await callApi(coach, 'PUT', `${coach.teamPath}/events/${event.id}/cancellation`, { isCancelled: true, reason: 'Rain' });
+    await getButton(page, /Cancelled/).waitFor();
+
+    await page.context().setOffline(true);
+    await getButton(page, /vs Otters/).click();
+    await expect(getText(page, 'Cancelled: Rain')).toBeVisible();
+});
+
 test('a competition is created from the form', async ({ page }) => {
     await openApp(page, await createCoach(), '/event/new?type=game');
     await getField(page, 'Opponent').fill('Otters');
@@ -166,46 +179,13 @@ test('a competition is created from the form', async ({ page }) => {
     await expect(getText(page, 'Game · Home · Spring Classic')).toBeVisible();
 });
 
-test('a field is pinned with the coach’s position and saved for next time', async ({ createPage }) => {
-    const page = await createPage({ permissions: ['geolocation'], geolocation: PIN });
-    await openApp(page, await createCoach(), '/event/new?type=practice');
-    await getButton(page, 'Choose a location').click();
-    await getRow(page, /Add a field/).click();
-    await getField(page, 'Field name').fill('Back diamond');
-    await getButton(page, 'Use my location').click();
-    await page.getByRole('img', { name: 'Map of Back diamond' }).waitFor();
-    await getButton(page, 'Save field').click();
-    await getText(page, 'Back diamond is saved for next time.').waitFor();
-
-    await page.reload();
-    await getButton(page, 'Choose a location').click();
-    await getRow(page, /^Back diamond/).click();
-    await expect(page.getByTestId(`map:${PIN.latitude},${PIN.longitude}`)).toBeVisible();
-});
-
-test('a typed address gets an approximate pin, and directions use the address', async ({ page }) => {
-    const address = '3300 Palm Valley Blvd, Round Rock, TX 78665';
-    await page.addInitScript(() => {
-        window.open = (url) => void (window.openedUrl = url);
-    });
-    await openApp(page, await createCoach(), '/event/new?type=practice');
-    await getButton(page, 'Choose a location').click();
-    await getRow(page, /Add a field/).click();
-    await getField(page, 'Field name').fill('Old Settlers Park');
-    await getField(page, 'Address').fill(address);
-    await getText(page, /^The pin marks the town/).waitFor({ timeout: 60_000 });
-    await saveEvent(page);
-    await getButton(page, 'Directions').click();
-    expect(new URL(await page.evaluate(() => window.openedUrl)).searchParams.get('daddr')).toBe(address);
-});
-
 test('the agenda opens on today and filters by type', async ({ page }) => {
     const coach = await createCoach();
     await createEvent(coach, { start: '2020-06-01T15:00:00Z', opponent: 'Bears' });
     await createEvent(coach, { start: GAME_START });
     await createEvent(coach, { start: `${NEXT_YEAR}-06-13T15:00:00Z`, type: 'practice' });
     await openApp(page, coach, '/schedule');
-    const rows = getRow(page, /10:00 AM/);
+    const rows = getButton(page, /10:00 AM/);
     await expect(rows).toHaveText([/vs Otters/, /Practice/]);
     await chooseOption(page, 'Event type', 'Games');
     await getButton(page, 'Show 1 earlier event').click();

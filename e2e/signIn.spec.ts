@@ -1,9 +1,10 @@
 import { createSampleSetup } from '../packages/shared/dev/sampleSetup';
 import { simulateGame } from '../packages/shared/dev/simulateGame';
-import { callApi, createAccount, createCoach, createEvent, generateEmail, TEST_PASSWORD } from './support/accounts';
+import { callApi, createAccount, createCoach, createEvent, TEST_PASSWORD } from './support/accounts';
 import { API_URL } from './support/addresses';
 import { expect, getButton, getField, getText, openApp, openTab, test } from './support/app';
-import { readMailedCode } from './support/mail';
+import { generatePhone, readMailedCode } from './support/mail';
+import { signUp } from './support/onboarding';
 
 test.describe.configure({ mode: 'parallel' });
 
@@ -41,12 +42,7 @@ async function blockServer(page) {
 }
 
 test('sign-up leads to the team picker', async ({ page }) => {
-    await page.goto('/');
-    await getButton(page, 'Create an account').click();
-    await getField(page, 'Your name').fill('Dana Reyes');
-    await getField(page, 'Email').last().fill(generateEmail());
-    await getField(page, 'Password').last().fill(TEST_PASSWORD);
-    await getButton(page, 'Create account').click();
+    await signUp(page);
     await expect(getButton(page, 'Join with code')).toBeVisible();
 });
 
@@ -59,10 +55,29 @@ test('a refused login shows its message, and the right password then works', asy
     await expect(getButton(page, /Hawks/)).toBeVisible();
 });
 
+test('the password can be shown while it is typed', async ({ page }) => {
+    await page.goto('/');
+    await getButton(page, 'Show password').click();
+    await expect(getField(page, 'Password')).toHaveJSProperty('type', 'text');
+});
+
+test('a new user signs in with a texted code', async ({ page }) => {
+    const phone = generatePhone();
+    await page.goto('/');
+    await getButton(page, 'Use my phone number').click();
+    await getField(page, 'Mobile number').fill(phone.replace(/(...)(...)/, '($1) $2-'));
+    await getButton(page, 'Text me a code').click();
+    await getField(page, '6-digit code').fill(await readMailedCode(`${phone}@sms.homestand.test`));
+    await getField(page, 'Your name').fill('Priya Raman');
+    await getButton(page, 'Create account').click();
+    await expect(getButton(page, 'Join with code')).toBeVisible();
+});
+
 test('a forgotten password is reset with an e-mailed code', async ({ page }) => {
     const { user } = await createAccount();
-    await page.goto('/reset-password');
-    await getField(page, 'Email').last().fill(user.email);
+    await page.goto('/');
+    await getField(page, 'Email').fill(user.email);
+    await getButton(page, 'Forgot your password?').click();
     await getButton(page, 'Email me a code').click();
     await getField(page, '6-digit code').fill(await readMailedCode(user.email));
     await getField(page, 'New password').fill('a-new-password');

@@ -1,11 +1,10 @@
-import { callApi, createAccount, createCoach, createParent, getDemoAccount } from '../support/accounts';
-import { getButton, getField, getText, openApp } from '../support/app';
+import { callApi, createAccount, createCoach, createEvent, createParent, getDemoAccount } from '../support/accounts';
+import { API_URL } from '../support/addresses';
+import { getButton, getField, openApp } from '../support/app';
 import { generatePhone } from '../support/mail';
 import { recordNotifications } from '../support/notifications';
-
-function createDemoScreen(name, role, path) {
-    return { name, open: async (page) => openApp(page, await getDemoAccount(role), path) };
-}
+import { openAsDemo, TEAM_DATA_URL } from '../support/screenStates';
+import { getStressTeam, openAsStressMember } from '../support/stressTeam';
 
 export const screens = [
     { name: 'sign-in', open: (page) => page.goto('/') },
@@ -17,35 +16,53 @@ export const screens = [
             await page.goto('/phone');
             await getField(page, 'Mobile number').fill(generatePhone());
             await getButton(page, 'Text me a code').click();
-            await getText(page, 'Check your texts').waitFor();
+            await getField(page, '6-digit code').fill('204');
         },
     },
     { name: 'no-teams', open: async (page) => openApp(page, await createAccount()) },
-    createDemoScreen('teams', 'coach', '/teams'),
-    createDemoScreen('new-team', 'coach', '/teams/new'),
-    createDemoScreen('join-team', 'parent', '/teams/join'),
-    createDemoScreen('account', 'parent', '/account'),
-    createDemoScreen('edit-name', 'parent', '/account/name'),
-    createDemoScreen('coaches-only', 'parent', '/announcement'),
-    createDemoScreen('more', 'coach', '/more'),
+    { name: 'teams', open: openAsDemo('coach', '/teams'), dataUrl: `${API_URL}/teams` },
+    {
+        name: 'teams-long-names',
+        async open(page) {
+            const parent = await createParent(await createCoach());
+            const coach = await createCoach({ name: 'Northwest Suburban Thunderhawks' });
+            await createEvent(coach, { opponent: 'Lake Springfield Fighting Muskies Navy' });
+            await callApi(parent, 'POST', '/teams/join', { joinCode: coach.team.joinCode });
+            await openApp(page, parent, '/teams');
+            await getButton(page, /Muskies/).waitFor();
+        },
+    },
+    { name: 'new-team', open: openAsDemo('coach', '/teams/new'), hasOfflineState: true },
+    { name: 'join-team', open: openAsDemo('parent', '/teams/join') },
+    { name: 'account', open: openAsDemo('parent', '/account') },
+    { name: 'edit-name', open: openAsDemo('parent', '/account/name') },
+    { name: 'coaches-only', open: openAsDemo('parent', '/announcement') },
+    { name: 'more', open: openAsDemo('coach', '/more'), hasOfflineState: true },
     {
         name: 'more-new-parent',
         open: async (page) => openApp(page, await createParent(await createCoach({ playerCount: 1 })), '/more'),
     },
-    createDemoScreen('members', 'coach', '/members'),
+    { name: 'members', open: openAsDemo('coach', '/members'), dataUrl: TEAM_DATA_URL },
+    { name: 'members-parent', open: openAsDemo('parent', '/members') },
+    { name: 'members-empty', open: async (page) => openApp(page, await createCoach(), '/members') },
+    { name: 'members-long-names', open: openAsStressMember('coach', '/members') },
     {
-        name: 'member-link-request',
+        name: 'member',
+        dataUrl: TEAM_DATA_URL,
         async open(page) {
-            const coach = await createCoach({ playerCount: 1 });
-            const parent = await createParent(coach, 'Alexandria Montgomery-Whitfield');
-            await callApi(parent, 'PUT', `${coach.teamPath}/link-requests/${coach.players[0].id}`);
+            const { coach, parent } = await getStressTeam();
             await openApp(page, coach, `/members/${parent.user.id}`);
-            await getButton(page, 'Approve').waitFor();
         },
     },
-    createDemoScreen('my-players', 'parent', '/members/my-players'),
-    createDemoScreen('inbox', 'coach', '/inbox'),
-    createDemoScreen('announcement', 'coach', '/announcement'),
+    { name: 'my-players', open: openAsDemo('parent', '/members/my-players'), dataUrl: TEAM_DATA_URL },
+    { name: 'inbox', open: openAsDemo('coach', '/inbox'), dataUrl: `${API_URL}/me/notifications*` },
+    { name: 'inbox-empty', open: async (page) => openApp(page, await createCoach(), '/inbox') },
+    {
+        name: 'notifications',
+        open: openAsDemo('parent', '/settings/notifications'),
+        dataUrl: `${API_URL}/me/notifications/preferences`,
+    },
+    { name: 'announcement', open: openAsDemo('coach', '/announcement'), hasOfflineState: true },
     {
         name: 'notifications-denied',
         async open(page) {
@@ -55,7 +72,8 @@ export const screens = [
             await getButton(page, 'Open settings').waitFor();
         },
     },
-    createDemoScreen('team-settings', 'coach', '/settings/team'),
-    createDemoScreen('delete-team', 'coach', '/settings/delete-team'),
-    createDemoScreen('delete-account', 'parent', '/account/delete'),
+    { name: 'team-settings', open: openAsDemo('coach', '/settings/team') },
+    { name: 'delete-team', open: openAsDemo('coach', '/settings/delete-team') },
+    { name: 'delete-account-owner', open: openAsDemo('coach', '/account/delete') },
+    { name: 'delete-account', open: openAsDemo('parent', '/account/delete'), dataUrl: `${API_URL}/teams` },
 ];

@@ -1,10 +1,14 @@
-import { createCoach, createParent, getDemoAccount } from '../support/accounts';
+import { createCoach, createParent } from '../support/accounts';
 import { getText, openApp } from '../support/app';
 import { createScoredGame } from '../support/games';
+import { openAsDemo, TEAM_DATA_URL } from '../support/screenStates';
+import { openAsStressMember } from '../support/stressTeam';
 
 export const screens = [
-    { name: 'parent', open: async (page) => openApp(page, await getDemoAccount('parent')) },
-    { name: 'coach', open: async (page) => openApp(page, await getDemoAccount('coach')) },
+    { name: 'parent', open: openAsDemo('parent', '/'), dataUrl: TEAM_DATA_URL },
+    { name: 'coach', open: openAsDemo('coach', '/') },
+    { name: 'long-names-coach', open: openAsStressMember('coach', '/') },
+    { name: 'long-names-parent', open: openAsStressMember('parent', '/') },
     {
         name: 'new-team',
         async open(page) {
@@ -13,7 +17,7 @@ export const screens = [
         },
     },
     {
-        name: 'long-name',
+        name: 'long-names-live',
         async open(page) {
             const name = 'Northwest Suburban Thunderhawks';
             const coach = await createCoach({ name, playerCount: 9 });

@@ -1,10 +1,12 @@
 import { createCoach, getDemoAccount } from '../support/accounts';
 import { getButton, getField, openApp } from '../support/app';
 import { openAsDemo, TEAM_DATA_URL } from '../support/screenStates';
+import { openAsStressMember } from '../support/stressTeam';
 
 export const screens = [
     { name: 'list', open: openAsDemo('coach', '/roster'), dataUrl: TEAM_DATA_URL },
     { name: 'parent', open: openAsDemo('parent', '/roster') },
+    { name: 'long-names', open: openAsStressMember('coach', '/roster') },
     { name: 'empty', open: async (page) => openApp(page, await createCoach(), '/roster') },
     {
         name: 'invalid-player',

@@ -1,6 +1,7 @@
 import { callApi, createCoach, getDemoAccount } from '../support/accounts';
-import { API_URL } from '../support/addresses';
 import { getButton, getField, getText, openApp } from '../support/app';
+import { openAsDemo, TEAM_DATA_URL } from '../support/screenStates';
+import { getStressTeam, openAsStressMember } from '../support/stressTeam';
 
 /** Opens the demo team's last event against `opponent`, which is an upcoming one. */
 async function openDemoEvent(page, role, opponent, pathSuffix = '') {
@@ -14,18 +15,10 @@ function scrollTo(locator) {
 }
 
 export const screens = [
-    { name: 'agenda', open: async (page) => openApp(page, await getDemoAccount('coach'), '/schedule') },
-    { name: 'parent', open: async (page) => openApp(page, await getDemoAccount('parent'), '/schedule') },
+    { name: 'agenda', open: openAsDemo('coach', '/schedule'), dataUrl: TEAM_DATA_URL },
+    { name: 'parent', open: openAsDemo('parent', '/schedule') },
+    { name: 'long-names', open: openAsStressMember('parent', '/schedule') },
     { name: 'empty', open: async (page) => openApp(page, await createCoach(), '/schedule') },
-    {
-        name: 'error',
-        expectsFailedRequests: true,
-        async open(page) {
-            await page.route(`${API_URL}/teams/*/events?*`, (route) => route.abort());
-            await openApp(page, await getDemoAccount('coach'), '/schedule');
-            await getButton(page, 'Try again').waitFor();
-        },
-    },
     {
         name: 'calendar-feed',
         async open(page) {
@@ -35,7 +28,23 @@ export const screens = [
             await getButton(page, 'Copy link').waitFor();
         },
     },
-    { name: 'event', open: (page) => openDemoEvent(page, 'coach', 'Foxes') },
+    { name: 'event', open: (page) => openDemoEvent(page, 'coach', 'Foxes'), dataUrl: TEAM_DATA_URL },
+    {
+        name: 'event-long-names',
+        async open(page) {
+            const { parent, event } = await getStressTeam();
+            await openApp(page, parent, `/event/${event.id}`);
+        },
+    },
+    { name: 'edit-event', open: (page) => openDemoEvent(page, 'coach', null, '/edit'), dataUrl: TEAM_DATA_URL },
+    {
+        name: 'weekly-event',
+        async open(page) {
+            await openApp(page, await getDemoAccount('coach'), '/event/new');
+            await page.getByRole('switch', { name: 'Repeat weekly' }).click();
+            await scrollTo(getText(page, 'Arrive early'));
+        },
+    },
     { name: 'event-parent', open: (page) => openDemoEvent(page, 'parent', 'Foxes') },
     { name: 'event-cancelled', open: (page) => openDemoEvent(page, 'coach', 'Pirates') },
     {

@@ -1,18 +1,16 @@
 import type { Schemas } from '@homestand/shared/api/types';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useErrorToast, useToast } from '../../hooks/useToast';
-import { useDeviceServices } from '../../services/device/context';
-import { useSession, useSessionControls } from '../../state/session/SessionProvider';
-import { removeUserQueues } from '../../state/session/sessionStorage';
+import { useSession } from '../../state/session/SessionProvider';
+import { useDeleteAccount } from '../../state/session/useDeleteAccount';
 import { useUnsentItems } from '../../state/session/useUnsentItems';
 import { useOpenTeam, useTeams } from '../../state/teams/useTeams';
-import { clearStoredUploads } from '../../state/uploads/uploadStorage';
 import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
+import { SkeletonRows } from '../common/LoadingState';
 import { Notice } from '../common/Notice';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
@@ -25,9 +23,9 @@ function OwnedTeams({ teams }: { teams: Schemas['Team'][] }): ReactNode {
     const selectedTeamId = useSession().teamId;
     const openTeam = useOpenTeam();
 
-    async function openTeamScreen(team: Schemas['Team'], path: string): Promise<void> {
-        if (team.id !== selectedTeamId) await openTeam(team);
-        router.push(path);
+    function openTeamScreen(team: Schemas['Team'], path: string): void {
+        if (team.id === selectedTeamId) router.push(path);
+        else void openTeam(team, path);
     }
 
     return (
@@ -54,30 +52,23 @@ function OwnedTeams({ teams }: { teams: Schemas['Team'][] }): ReactNode {
 }
 
 function DeletionOptions(): ReactNode {
-    const { user } = useSession();
-    const { uploadFiles } = useDeviceServices();
-    const { api, clearSession } = useSessionControls();
     const [shouldDeleteUploads, setShouldDeleteUploads] = useState(false);
     const unsentItems = useUnsentItems();
     const confirm = useConfirm();
     const showToast = useToast();
-    const { mutate: deleteAccount, isPending } = useMutation({
-        async mutationFn() {
-            await api.DELETE('/me', { params: { query: { uploads: shouldDeleteUploads ? 'delete' : 'keep' } } });
-            showToast('Your account is deleted.');
-            await clearSession();
-            await clearStoredUploads(uploadFiles, user.id);
-            await removeUserQueues(user.id);
-        },
-        onError: useErrorToast({ TEAM_OWNER: OWNER_MESSAGE }),
-    });
+    const showError = useErrorToast({ TEAM_OWNER: OWNER_MESSAGE });
+    const { mutateAsync: deleteAccount, isPending } = useDeleteAccount();
 
     async function confirmDeletion(): Promise<void> {
         const message = shouldDeleteUploads
             ? 'Your account and every photo and video you shared are deleted for good.'
             : 'Your account is deleted for good. The photos and videos you shared stay with your teams.';
-        if (await confirm({ title: 'Delete your account?', message, confirmLabel: 'Delete for good', isDestructive: true }))
-            deleteAccount();
+        if (!(await confirm({ title: 'Delete your account?', message, confirmLabel: 'Delete for good', isDestructive: true })))
+            return;
+        await deleteAccount({ uploads: shouldDeleteUploads ? 'delete' : 'keep' }).then(
+            () => showToast('Your account is deleted.'),
+            showError
+        );
     }
 
     return (
@@ -89,7 +80,7 @@ function DeletionOptions(): ReactNode {
                     subtitle="Games you scored stay with the team"
                 />
                 <ListRow icon="cellphone-off" title="You’re signed out everywhere" subtitle="Reminders and messages stop" />
-                <ListRow icon="alert-outline" title="This can’t be undone" subtitle="To come back, you sign up and join again" />
+                <ListRow icon="alert-outline" title="This can’t be undone" subtitle="You’d have to sign up again" />
             </RowCard>
             {unsentItems ? (
                 <Notice message={`This phone hasn’t sent ${unsentItems}. That is lost if you delete your account now.`} />
@@ -111,7 +102,7 @@ export function DeleteAccountScreen(): ReactNode {
     const { user } = useSession();
     return (
         <Screen title="Delete account" subtitle={user.displayName} hasBackButton>
-            <QueryBoundary query={useTeams()}>
+            <QueryBoundary query={useTeams()} skeleton={<SkeletonRows rowCount={3} />}>
                 {(teams) => {
                     const ownedTeams = teams.filter(({ ownerId }) => ownerId === user.id);
                     return ownedTeams.length > 0 ? <OwnedTeams teams={ownedTeams} /> : <DeletionOptions />;

@@ -18,15 +18,19 @@ export function AuthScreen({ title, children }: PropsWithChildren<{ title: strin
                     colors={[palette.scoreboard, palette.bannerEnd]}
                     style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}
                 >
-                    <Logo size={48} />
-                    <Text variant="score" color={palette.white} maxFontSizeMultiplier={1.2}>
-                        HOMESTAND
+                    <View style={styles.wordmark}>
+                        <Logo size={36} />
+                        <Text variant="score" color={palette.white} maxFontSizeMultiplier={1.2}>
+                            HOMESTAND
+                        </Text>
+                    </View>
+                    <Text color={palette.chalk} maxFontSizeMultiplier={1.4}>
+                        Your team, every pitch.
                     </Text>
-                    <Text color={palette.chalk}>Your team, every pitch.</Text>
                 </LinearGradient>
                 <View style={[styles.panel, { backgroundColor: colors.background, paddingBottom: insets.bottom + spacing.lg }]}>
                     <View style={styles.form}>
-                        <Text variant="title" role="heading">
+                        <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
                             {title}
                         </Text>
                         {children}
@@ -40,6 +44,7 @@ export function AuthScreen({ title, children }: PropsWithChildren<{ title: strin
 const styles = StyleSheet.create({
     screen: { flex: 1 },
     scrollContent: { flexGrow: 1 },
+    wordmark: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: 48 },
     panel: { marginTop: -radius.sheet, padding: spacing.xl, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
     form: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: spacing.md },

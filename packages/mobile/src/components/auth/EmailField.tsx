@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { FormTextField } from '../forms/FormTextField';
 
-export function EmailField(): ReactNode {
+export function EmailField({ isLast }: { isLast?: boolean }): ReactNode {
     return (
         <FormTextField
             name="email"
@@ -10,6 +10,7 @@ export function EmailField(): ReactNode {
             autoComplete="email"
             autoCapitalize="none"
             autoCorrect={false}
+            isLast={isLast}
         />
     );
 }

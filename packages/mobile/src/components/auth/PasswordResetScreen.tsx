@@ -1,5 +1,5 @@
 import { passwordResetRequestSchema, passwordResetSchema } from '@homestand/shared/schemas/account';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useApi } from '../../state/session/SessionProvider';
 import { useStartSession } from '../../state/session/useStartSession';
@@ -37,21 +37,24 @@ function NewPasswordStep({ email, onChangeEmail }: { email: string; onChangeEmai
 
 export function PasswordResetScreen(): ReactNode {
     const api = useApi();
-    const [email, setEmail] = useState<string | null>(null);
-    if (email) return <NewPasswordStep email={email} onChangeEmail={() => setEmail(null)} />;
+    const params = useLocalSearchParams<{ email?: string }>();
+    const [email, setEmail] = useState(params.email ?? '');
+    const [isCodeSent, setIsCodeSent] = useState(false);
+    if (isCodeSent) return <NewPasswordStep email={email} onChangeEmail={() => setIsCodeSent(false)} />;
     return (
         <AuthScreen title="Reset your password">
             <Text isMuted>We’ll email you a code to set a new one.</Text>
             <Form
-                initialValues={{ email: '' }}
+                initialValues={{ email }}
                 schema={passwordResetRequestSchema}
                 errorMessages={CODE_ERROR_MESSAGES}
                 onSubmit={async (body) => {
                     await api.POST('/auth/password/request', { body });
                     setEmail(body.email);
+                    setIsCodeSent(true);
                 }}
             >
-                <EmailField />
+                <EmailField isLast />
                 <SubmitButton label="Email me a code" />
             </Form>
             <Button variant="text" label="Back to sign in" onPress={() => router.dismissTo('/sign-in')} />

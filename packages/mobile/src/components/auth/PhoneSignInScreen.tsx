@@ -64,12 +64,13 @@ function PhoneCodeStep({ phone, onChangeNumber }: { phone: string; onChangeNumbe
 
 export function PhoneSignInScreen(): ReactNode {
     const api = useApi();
-    const [phone, setPhone] = useState<string | null>(null);
-    if (phone) return <PhoneCodeStep phone={phone} onChangeNumber={() => setPhone(null)} />;
+    const [phone, setPhone] = useState('');
+    const [isCodeSent, setIsCodeSent] = useState(false);
+    if (isCodeSent) return <PhoneCodeStep phone={phone} onChangeNumber={() => setIsCodeSent(false)} />;
     return (
         <AuthScreen title="Sign in by text">
             <Form
-                initialValues={{ phone: '' }}
+                initialValues={{ phone }}
                 schema={phoneCodeRequestSchema}
                 errorMessages={{
                     ...CODE_ERROR_MESSAGES,
@@ -80,6 +81,7 @@ export function PhoneSignInScreen(): ReactNode {
                 onSubmit={async (body) => {
                     await api.POST('/auth/code/request', { body });
                     setPhone(body.phone);
+                    setIsCodeSent(true);
                 }}
             >
                 <FormTextField
@@ -88,6 +90,7 @@ export function PhoneSignInScreen(): ReactNode {
                     hint="We’ll text you a code. No password needed."
                     inputMode="tel"
                     autoComplete="tel"
+                    autoFocus
                     isLast
                 />
                 <SubmitButton label="Text me a code" />

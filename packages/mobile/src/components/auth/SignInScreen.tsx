@@ -1,8 +1,11 @@
 import { readData } from '@homestand/shared/api/client';
 import { signInSchema } from '@homestand/shared/schemas/account';
+import { spacing } from '@homestand/shared/theme/tokens';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useApi } from '../../state/session/SessionProvider';
 import { useStartSession } from '../../state/session/useStartSession';
 import { Button } from '../common/Button';
@@ -11,6 +14,18 @@ import { SubmitButton } from '../forms/SubmitButton';
 import { AuthScreen } from './AuthScreen';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
+
+function ForgotPasswordButton(): ReactNode {
+    const { email } = useFormikContext<{ email: string }>().values;
+    return (
+        <Button
+            variant="text"
+            label="Forgot your password?"
+            style={styles.forgotPassword}
+            onPress={() => router.push({ pathname: '/reset-password', params: { email } })}
+        />
+    );
+}
 
 export function SignInScreen(): ReactNode {
     const api = useApi();
@@ -29,13 +44,17 @@ export function SignInScreen(): ReactNode {
             >
                 <EmailField />
                 <PasswordField />
+                <ForgotPasswordButton />
                 <SubmitButton label="Sign in" />
             </Form>
             <Button variant="outline" label="Create an account" onPress={() => router.push('/sign-up')} />
             {methods?.hasPhoneSignIn && (
                 <Button variant="outline" icon="cellphone" label="Use my phone number" onPress={() => router.push('/phone')} />
             )}
-            <Button variant="text" label="Forgot your password?" onPress={() => router.push('/reset-password')} />
         </AuthScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    forgotPassword: { alignSelf: 'flex-end', paddingHorizontal: 0, marginTop: -spacing.lg, marginBottom: -spacing.sm },
+});

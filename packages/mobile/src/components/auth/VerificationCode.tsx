@@ -1,9 +1,11 @@
-import { VERIFICATION_CODE_LIFETIME_MINUTES } from '@homestand/shared/schemas/account';
+import { VERIFICATION_CODE_LENGTH, VERIFICATION_CODE_LIFETIME_MINUTES } from '@homestand/shared/schemas/account';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useFormikContext } from 'formik';
+import { useEffect, type ReactNode } from 'react';
 import { useErrorToast, useToast } from '../../hooks/useToast';
 import { Button } from '../common/Button';
 import { FormTextField } from '../forms/FormTextField';
+import { CODE_INPUT_STYLE } from './codeInputStyle';
 
 export const CODE_ERROR_MESSAGES = {
     WRONG_CODE: 'That code isn’t right. Check it and try again.',
@@ -14,7 +16,14 @@ export const CODE_ERROR_MESSAGES = {
 
 export const CODE_ERROR_FIELDS = { WRONG_CODE: 'code', CODE_EXPIRED: 'code' } as const;
 
+/** As the last field, it submits the form once the code is complete, because iOS's number pad has no return key. */
 export function CodeField({ isLast }: { isLast?: boolean }): ReactNode {
+    const { values, submitForm } = useFormikContext<{ code: string }>();
+    const digits = values.code.replace(/\D/g, '');
+    useEffect(() => {
+        if (isLast && digits.length === VERIFICATION_CODE_LENGTH) void submitForm();
+    }, [isLast, digits, submitForm]);
+
     return (
         <FormTextField
             name="code"
@@ -22,6 +31,7 @@ export function CodeField({ isLast }: { isLast?: boolean }): ReactNode {
             hint={`It works for ${VERIFICATION_CODE_LIFETIME_MINUTES} minutes.`}
             inputMode="numeric"
             autoComplete="one-time-code"
+            style={CODE_INPUT_STYLE}
             autoFocus
             isLast={isLast}
         />

@@ -28,7 +28,7 @@ export function FirstSteps({ playerCount, hasGames, hasMembers }: FirstStepsProp
     const steps: Step[] = [
         {
             title: playerCount === 0 ? 'Add your first player' : 'Fill your roster',
-            subtitle: playerCount === 0 ? 'One by one, or from a spreadsheet' : `${playerCount} so far`,
+            subtitle: playerCount === 0 ? 'Type or import your roster' : `${playerCount} so far`,
             icon: 'account-plus-outline',
             path: '/roster',
             isDone: playerCount >= MINIMUM_LINEUP_SIZE,
@@ -42,7 +42,7 @@ export function FirstSteps({ playerCount, hasGames, hasMembers }: FirstStepsProp
         },
         {
             title: 'Invite the parents',
-            subtitle: 'They join with a 6-character code',
+            subtitle: 'They join with a short code',
             icon: 'email-outline',
             path: '/members',
             isDone: hasMembers,

@@ -18,12 +18,13 @@ import { SectionHeader } from '../common/SectionHeader';
 import { GameRow } from '../games/GameRow';
 import { LiveBanner } from '../games/LiveBanner';
 import { LatestMedia } from '../media/LatestMedia';
-import { LinkPlayerNotice } from '../members/LinkPlayerNotice';
+import { PlayerLinkNotice } from '../members/PlayerLinkNotice';
 import { InboxButton } from '../notifications/InboxButton';
 import { NextEventCard } from '../schedule/NextEventCard';
 import { UnsentPlaysNotice } from '../sync/UnsentPlaysNotice';
 import { FirstSteps } from './FirstSteps';
 import { RecordBadge } from './RecordBadge';
+import { UpcomingCancellations } from './UpcomingCancellations';
 
 function StaffFirstSteps({ hasGames }: { hasGames: boolean }): ReactNode {
     const players = usePlayers().data;
@@ -38,14 +39,14 @@ function StaffFirstSteps({ hasGames }: { hasGames: boolean }): ReactNode {
     );
 }
 
-function EmptySchedule(): ReactNode {
+function EmptySchedule({ hasLiveGame }: { hasLiveGame: boolean }): ReactNode {
     const isStaff = useIsStaff();
     return (
         <RowCard>
             <ListRow
                 icon="calendar-blank-outline"
-                title="Nothing scheduled"
-                subtitle={isStaff ? 'Add a game or a practice' : 'You’ll hear when a coach adds something'}
+                title={hasLiveGame ? 'Nothing else scheduled' : 'Nothing scheduled'}
+                subtitle={isStaff ? 'Add a game or a practice' : 'We’ll tell you when that changes'}
                 onPress={isStaff ? () => router.push('/event/new') : undefined}
             />
         </RowCard>
@@ -70,9 +71,10 @@ function HomeContent({ events }: { events: Schemas['TeamEvent'][] }): ReactNode 
             {isStaff && !lastGame && live.length === 0 && (
                 <StaffFirstSteps hasGames={events.some(({ type }) => isGameType(type))} />
             )}
-            <LinkPlayerNotice />
+            <PlayerLinkNotice />
             <SectionHeader title="Next up" />
-            {nextEvent ? <NextEventCard event={nextEvent} /> : <EmptySchedule />}
+            <UpcomingCancellations events={events} />
+            {nextEvent ? <NextEventCard event={nextEvent} /> : <EmptySchedule hasLiveGame={live.length > 0} />}
             <LatestMedia />
             {lastGame && (
                 <>
@@ -90,8 +92,11 @@ export function HomeScreen(): ReactNode {
     const team = useTeam();
     const skeleton = (
         <>
-            <Skeleton height={130} />
-            <SkeletonRows rowCount={3} />
+            <Skeleton width="25%" height={12} />
+            <Skeleton height={140} />
+            <Skeleton width="25%" height={12} />
+            <Skeleton height={104} />
+            <SkeletonRows rowCount={1} />
         </>
     );
     return (

@@ -40,7 +40,7 @@ export function MemberAccess({ member }: { member: Schemas['Member'] }): ReactNo
             <SectionHeader title="Role" />
             <Card>
                 {team.role === 'coach' && !isOwner && (
-                    <ChipGroup label="Role" options={ROLE_OPTIONS} value={member.role} onChange={confirmRole} />
+                    <ChipGroup label="Role" options={ROLE_OPTIONS} isSingleRow value={member.role} onChange={confirmRole} />
                 )}
                 <Text variant="caption" isMuted>
                     {isOwner ? 'The owner stays a coach until they make someone else the owner.' : ROLE_DESCRIPTIONS[member.role]}

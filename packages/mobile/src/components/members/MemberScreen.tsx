@@ -9,6 +9,7 @@ import { useIsStaff } from '../../state/teams/TeamContext';
 import { RowCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
+import { Skeleton, SkeletonRows } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
@@ -45,7 +46,16 @@ export function MemberScreen(): ReactNode {
     if (!isStaff) return <Redirect href="/members" />;
     return (
         <Screen title={member?.displayName ?? 'Member'} subtitle={member && ROLE_NAMES[member.role]} hasBackButton>
-            <QueryBoundary query={membersQuery}>
+            <QueryBoundary
+                query={membersQuery}
+                skeleton={
+                    <>
+                        <SkeletonRows rowCount={1} />
+                        <SkeletonRows rowCount={2} />
+                        <Skeleton height={130} />
+                    </>
+                }
+            >
                 {() =>
                     member ? (
                         <MemberDetails member={member} />

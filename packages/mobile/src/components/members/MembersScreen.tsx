@@ -12,6 +12,7 @@ import { useSession } from '../../state/session/SessionProvider';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { CardList } from '../common/CardList';
 import { ListRow } from '../common/ListRow';
+import { Skeleton, SkeletonRows } from '../common/LoadingState';
 import { Notice } from '../common/Notice';
 import { Pill } from '../common/Pill';
 import { QueryBoundary } from '../common/QueryBoundary';
@@ -35,7 +36,7 @@ function MemberRow({ member, players }: { member: Schemas['Member']; players: Sc
             leading={<Avatar displayName={member.displayName} />}
             title={member.id === user.id ? `${member.displayName} (you)` : member.displayName}
             subtitle={details.filter(Boolean).join(' · ')}
-            trailing={isStaff && member.requestedPlayerIds.length > 0 ? <Pill tone="warning" label="Link request" /> : undefined}
+            status={isStaff && member.requestedPlayerIds.length > 0 ? <Pill tone="warning" label="Link request" /> : undefined}
             onPress={isStaff ? () => router.push(`/members/${member.id}`) : undefined}
         />
     );
@@ -54,9 +55,15 @@ export function MembersScreen(): ReactNode {
             )}
         </View>
     );
+    const skeleton = (
+        <>
+            <Skeleton height={isStaff ? 160 : 58} />
+            <SkeletonRows rowCount={4} />
+        </>
+    );
     return (
         <Screen title="Members" subtitle={membersQuery.data && formatCount(membersQuery.data.length, 'member')} hasBackButton>
-            <QueryBoundary query={membersQuery}>
+            <QueryBoundary query={membersQuery} skeleton={skeleton}>
                 {(members) => (
                     <CardList
                         sections={[

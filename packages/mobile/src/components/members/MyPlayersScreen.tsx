@@ -58,7 +58,7 @@ function PlayerChoices({ players }: { players: Player[] }): ReactNode {
             renderRow={(player) => (
                 <PlayerRow
                     player={player}
-                    trailing={
+                    status={
                         isLinked(player) ? (
                             <Pill tone="success" icon="check" label="Linked" />
                         ) : (
@@ -69,7 +69,7 @@ function PlayerChoices({ players }: { players: Player[] }): ReactNode {
             )}
             ListHeaderComponent={
                 <Text isMuted style={styles.introduction}>
-                    Pick your child. Once a coach approves, you can reply to games and practices for them.
+                    Pick your child. Once a coach approves, you can reply to events for them.
                 </Text>
             }
         />

@@ -9,7 +9,7 @@ import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { SectionHeader } from '../common/SectionHeader';
 import { InviteCard } from '../members/InviteCard';
-import { LinkPlayerNotice } from '../members/LinkPlayerNotice';
+import { PlayerLinkNotice } from '../members/PlayerLinkNotice';
 import { InboxButton } from '../notifications/InboxButton';
 import { LeaveTeamRow } from './LeaveTeamRow';
 import { listMenuSections } from './menuSections';
@@ -20,7 +20,7 @@ export function MoreScreen(): ReactNode {
         <Screen title="More" subtitle={`${team.name} · ${ROLE_NAMES[team.role]}`} headerRight={<InboxButton />}>
             <ScrollContent>
                 <InviteCard />
-                <LinkPlayerNotice />
+                <PlayerLinkNotice />
                 {listMenuSections(team).map(({ title, items }) => (
                     <Fragment key={title}>
                         <SectionHeader title={title} />

@@ -1,12 +1,11 @@
-import type { Schemas } from '@homestand/shared/api/types';
 import { announcementSchema, MAXIMUM_ANNOUNCEMENT_LENGTH } from '@homestand/shared/schemas/notification';
 import { spacing } from '@homestand/shared/theme/tokens';
 import { useField } from 'formik';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToast } from '../../hooks/useToast';
+import { useSendAnnouncement } from '../../state/notifications/useSendAnnouncement';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
-import { useTeamMutation } from '../../state/teams/teamQuery';
 import { RowCard } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { navigateBack } from '../common/ScreenHeader';
@@ -16,7 +15,7 @@ import { FormScreen } from '../forms/FormScreen';
 import { FormSwitchField } from '../forms/FormSwitchField';
 import { FormTextField } from '../forms/FormTextField';
 
-const SUGGESTED_MESSAGES = ['Running 15 minutes late', 'Rain delay, stand by', 'We’re on as scheduled', 'Ready for pickup'];
+const SUGGESTED_MESSAGES = ['Running 15 minutes late', 'Rain delay', 'We’re on as scheduled', 'Ready for pickup'];
 
 /** Hidden once there is text, which a tap would replace. */
 function SuggestedMessages(): ReactNode {
@@ -34,9 +33,7 @@ function SuggestedMessages(): ReactNode {
 export function AnnouncementScreen(): ReactNode {
     const { name } = useTeam();
     const showToast = useToast();
-    const { mutateAsync: sendAnnouncement } = useTeamMutation((api, teamId, body: Schemas['AnnouncementInput']) =>
-        api.POST('/teams/{teamId}/announcements', { params: { path: { teamId } }, body })
-    );
+    const { mutateAsync: sendAnnouncement } = useSendAnnouncement();
     if (!useIsStaff()) return <StaffOnlyScreen title="Message team" />;
     return (
         <Form

@@ -16,13 +16,12 @@ const CATEGORY_ICONS: Record<Schemas['Notification']['category'], IconName> = {
     team: 'bullhorn-outline',
 };
 
-export function NotificationRow({
-    notification,
-    onPress,
-}: {
+interface NotificationRowProps {
     notification: Schemas['Notification'];
     onPress: () => void;
-}): ReactNode {
+}
+
+export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactNode {
     const { category, title, body, teamName, time, isRead } = notification;
     const { timeZone } = useTeam();
     const { backgroundColor, color } = getToneColors(useAppTheme().colors, isRead ? 'neutral' : 'warning');

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useErrorToast } from '../../hooks/useToast';
 import { useNotificationPreferences, useSaveNotificationPreferences } from '../../state/notifications/useNotificationSettings';
 import { RowCard } from '../common/Card';
+import { SkeletonRows } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
@@ -43,7 +44,7 @@ function PreferenceSwitches({ savedPreferences }: { savedPreferences: Preference
 export function NotificationSettingsScreen(): ReactNode {
     return (
         <Screen title="Notifications" subtitle="For all your teams" hasBackButton>
-            <QueryBoundary query={useNotificationPreferences()}>
+            <QueryBoundary query={useNotificationPreferences()} skeleton={<SkeletonRows rowCount={PREFERENCE_ROWS.length} />}>
                 {(preferences) => (
                     <ScrollContent>
                         <PermissionNotice />

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { usePlayers } from '../../state/roster/usePlayers';
 import { EmptyState } from '../common/EmptyState';
+import { SkeletonForm } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { PlayerForm } from './PlayerForm';
@@ -13,7 +14,7 @@ export function EditPlayerScreen(): ReactNode {
     if (player) return <PlayerForm player={player} />;
     return (
         <Screen title="Edit player" hasBackButton>
-            <QueryBoundary query={playersQuery}>
+            <QueryBoundary query={playersQuery} skeleton={<SkeletonForm fieldCount={6} />}>
                 {() => (
                     <EmptyState
                         icon="account-question"

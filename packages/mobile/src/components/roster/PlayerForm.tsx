@@ -55,6 +55,7 @@ export function PlayerForm({ player }: { player?: Schemas['Player'] }): ReactNod
                         autoCapitalize="words"
                         autoComplete="off"
                         autoCorrect={false}
+                        autoFocus={!player}
                     />
                     <FormTextField name="lastInitial" label="Last initial" flex={1} autoCapitalize="characters" maxLength={1} />
                 </FieldRow>
@@ -69,10 +70,10 @@ export function PlayerForm({ player }: { player?: Schemas['Player'] }): ReactNod
                         maxLength={4}
                     />
                 </FieldRow>
-                <FormChoiceField name="primaryPos" label="Main position" options={POSITION_OPTIONS} />
-                <FormChoiceField name="secondaryPos" label="Second position" options={SECONDARY_POSITION_OPTIONS} />
-                <FormChoiceField name="bats" label="Bats" options={BATS_OPTIONS} />
-                <FormChoiceField name="throws" label="Throws" options={THROWS_OPTIONS} />
+                <FormChoiceField name="primaryPos" label="Main position" options={POSITION_OPTIONS} columnCount={5} />
+                <FormChoiceField name="secondaryPos" label="Second position" options={SECONDARY_POSITION_OPTIONS} columnCount={4} />
+                <FormChoiceField name="bats" label="Bats" options={BATS_OPTIONS} columnCount={3} />
+                <FormChoiceField name="throws" label="Throws" options={THROWS_OPTIONS} columnCount={3} />
                 <FormTextField name="notes" label="Notes" hint="Only coaches see notes and birth year." multiline />
                 {player && <ArchivePlayerButton player={player} />}
             </FormScreen>

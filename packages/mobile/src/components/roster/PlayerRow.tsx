@@ -8,6 +8,7 @@ interface PlayerRowProps {
     player: Schemas['Player'];
     /** Defaults to positions, bats and throws. */
     subtitle?: string;
+    status?: ReactNode;
     trailing?: ReactNode;
     onPress?: () => void;
 }

@@ -11,6 +11,7 @@ import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
 import { FloatingButton } from '../common/FloatingButton';
+import { SkeletonRows } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { HeaderButton } from '../common/ScreenHeader';
@@ -24,7 +25,7 @@ function EmptyRoster(): ReactNode {
     if (!useIsStaff()) return <EmptyState title="No players yet" message="The roster shows up here once a coach adds it." />;
     return (
         <EmptyState title="Add your first player" message="Enter players one by one, or bring in the list from your league.">
-            <Button label="Add player" icon="plus" onPress={openNewPlayer} />
+            <Button variant="accent" label="Add player" icon="plus" onPress={openNewPlayer} />
             <Button label="Import from a spreadsheet" variant="outline" onPress={openImport} />
         </EmptyState>
     );
@@ -57,7 +58,7 @@ function PlayerList({ players }: { players: Schemas['Player'][] }): ReactNode {
                 renderRow={(player) => (
                     <PlayerRow
                         player={player}
-                        trailing={renderAvailability(player)}
+                        status={renderAvailability(player)}
                         onPress={() => router.push(`/player/${player.id}`)}
                     />
                 )}
@@ -78,7 +79,9 @@ export function RosterScreen(): ReactNode {
             subtitle={activeCount ? formatCount(activeCount, 'player') : team.name}
             headerRight={isStaff && <HeaderButton icon="file-upload-outline" label="Import players" onPress={openImport} />}
         >
-            <QueryBoundary query={playersQuery}>{(players) => <PlayerList players={players} />}</QueryBoundary>
+            <QueryBoundary query={playersQuery} skeleton={<SkeletonRows rowCount={12} />}>
+                {(players) => <PlayerList players={players} />}
+            </QueryBoundary>
         </Screen>
     );
 }

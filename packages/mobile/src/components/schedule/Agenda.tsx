@@ -84,7 +84,7 @@ export function Agenda({ seasonId, events }: { seasonId: string; events: TeamEve
                         message={type ? 'Pick All to see the rest of the schedule.' : 'New games and practices will show up here.'}
                     />
                 }
-                renderRow={(event) => <EventRow event={event} trailing={renderPill(event)} />}
+                renderRow={(event) => <EventRow event={event} status={renderPill(event)} />}
             />
             {hasFloatingButton && (
                 <FloatingButton label="New event" onPress={() => router.push(`/event/new?type=${type ?? 'game'}`)} />

@@ -14,16 +14,10 @@ import { QueryBoundary } from '../common/QueryBoundary';
 import { SectionHeader } from '../common/SectionHeader';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
+import { ANSWER_GROUPS } from './answerGroups';
 import { RsvpQuestion } from './RsvpQuestions';
 
 type Rsvp = Schemas['Rsvp'];
-
-const ANSWER_GROUPS = [
-    { answer: 'yes', label: 'Going', tone: 'success' },
-    { answer: 'maybe', label: 'Maybe', tone: 'neutral' },
-    { answer: 'no', label: 'Not going', tone: 'danger' },
-    { answer: null, label: 'No reply', tone: 'warning' },
-] as const;
 
 function ReminderButton({ eventId }: { eventId: string }): ReactNode {
     const { mutate, isPending } = useSendRsvpReminders(eventId);

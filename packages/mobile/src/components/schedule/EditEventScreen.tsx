@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useEvent } from '../../state/schedule/useEvents';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
+import { SkeletonForm } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { StaffOnlyScreen } from '../common/StaffOnlyScreen';
@@ -16,7 +17,9 @@ export function EditEventScreen(): ReactNode {
     if (eventQuery.data) return <EventForm event={eventQuery.data} initialValues={createEditEventValues(team, eventQuery.data)} />;
     return (
         <Screen title="Edit event" hasBackButton>
-            <QueryBoundary query={eventQuery}>{() => null}</QueryBoundary>
+            <QueryBoundary query={eventQuery} skeleton={<SkeletonForm fieldCount={6} />}>
+                {() => null}
+            </QueryBoundary>
         </Screen>
     );
 }

@@ -2,7 +2,7 @@ import type { Schemas } from '@homestand/shared/api/types';
 import { isGameType } from '@homestand/shared/format/eventTitle';
 import { router } from 'expo-router';
 import { useFormikContext } from 'formik';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useSaveEvent } from '../../state/schedule/useEventMutations';
 import { useSeasons } from '../../state/seasons/useSeasons';
 import { useTeam } from '../../state/teams/TeamContext';
@@ -41,7 +41,7 @@ function TypeFields(): ReactNode {
     return (
         <>
             <FormTextField name="opponent" label="Opponent" autoCapitalize="words" autoComplete="off" autoCorrect={false} />
-            <FormChoiceField name="homeAway" label="Home or away" options={HOME_AWAY_OPTIONS} />
+            <FormChoiceField name="homeAway" label="Home or away" options={HOME_AWAY_OPTIONS} isSingleRow />
         </>
     );
 }
@@ -72,10 +72,7 @@ function SeasonField(): ReactNode {
     );
 }
 
-export function EventForm(props: { initialValues: EventFormValues; event?: Schemas['TeamEvent'] }): ReactNode {
-    const { event } = props;
-    // Formik compares with the latest `initialValues` to find unsaved changes, so they must not follow the clock or a refetch.
-    const [initialValues] = useState(props.initialValues);
+export function EventForm({ initialValues, event }: { initialValues: EventFormValues; event?: Schemas['TeamEvent'] }): ReactNode {
     const team = useTeam();
     const saveEvent = useSaveEvent(event?.id);
     return (
@@ -92,7 +89,7 @@ export function EventForm(props: { initialValues: EventFormValues; event?: Schem
         >
             <FormScreen title={event ? 'Edit event' : 'New event'} subtitle={team.name} submitLabel="Save event">
                 {event?.seriesId && <FormChoiceField name="scope" label="Change" options={SERIES_SCOPE_OPTIONS} />}
-                <FormChoiceField name="type" label="Type" options={EVENT_TYPE_OPTIONS} />
+                <FormChoiceField name="type" label="Type" options={EVENT_TYPE_OPTIONS} isSingleRow />
                 <TypeFields />
                 <EventTimeFields event={event} />
                 <LocationField />

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@homestand/shared/api/client';
 import type { Schemas } from '@homestand/shared/api/types';
 import { formatDate, formatInstant } from '@homestand/shared/format/dateTime';
 import { EVENT_TYPE_NAMES, formatEventTitle, isGameType } from '@homestand/shared/format/eventTitle';
@@ -65,13 +66,7 @@ function EventDetails({ event }: { event: TeamEvent }): ReactNode {
                     leading={<DateBadge instant={event.start} timeZone={timeZone} caption="month" />}
                     title={`${formatInstant(event.start, timeZone, { weekday: 'long' })}, ${formatTimeRange(event, timeZone)}`}
                     subtitle={[formatArrival(event, timeZone), kind].filter(Boolean).join('\n')}
-                    trailing={
-                        !isCancelled && (
-                            <View>
-                                <EventStatusPill event={event} game={game} />
-                            </View>
-                        )
-                    }
+                    status={!isCancelled && <EventStatusPill event={event} game={game} />}
                 />
                 {isUpcoming && (
                     <View style={styles.questions}>
@@ -100,7 +95,7 @@ export function EventScreen(): ReactNode {
     const team = useTeam();
     const isStaff = useIsStaff();
     const eventQuery = useEvent(id);
-    const event = eventQuery.data;
+    const event = hasErrorCode(eventQuery.error, 'NOT_FOUND') ? undefined : eventQuery.data;
     return (
         <Screen
             title={event ? formatEventTitle(event) : 'Event'}

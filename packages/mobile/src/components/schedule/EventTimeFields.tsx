@@ -116,7 +116,13 @@ export function EventTimeFields({ event }: { event?: Schemas['TeamEvent'] }): Re
                 <Notice tone="neutral" message="Times are in the team’s time zone, not your phone’s." />
             )}
             <OverlapNotice ranges={ranges} event={event} />
-            <FormChoiceField name="arrivalMinutes" label="Arrive early" options={ARRIVAL_OPTIONS} hint={arrival ?? undefined} />
+            <FormChoiceField
+                name="arrivalMinutes"
+                label="Arrive early"
+                options={ARRIVAL_OPTIONS}
+                isSingleRow
+                hint={arrival ?? undefined}
+            />
             {!event && <RepeatFields ranges={ranges} />}
         </>
     );

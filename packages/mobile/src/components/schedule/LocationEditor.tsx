@@ -26,6 +26,7 @@ export function LocationEditor({ location, onChange }: LocationEditorProps): Rea
     const onError = useErrorToast({ TOO_MANY_LOCATIONS: 'Your list of saved fields is full. Forget one first.' });
     const saveLocation = useSaveLocation();
     const positionRequest = usePositionRequest('precise');
+    const [hadAddress] = useState(Boolean(location.address));
     const [typedTown, setTypedTown] = useState('');
     const townResults = usePlaceSearch(typedTown).data;
     const town = townResults?.find(({ kind }) => kind === 'town' || kind === 'zip')?.location;
@@ -45,7 +46,9 @@ export function LocationEditor({ location, onChange }: LocationEditorProps): Rea
     }, [positionRequest.data]);
 
     function changeAddress(address: string): void {
-        onChange({ ...location, address });
+        // Directions prefer an exact pin, so one that came with the previous address would lead to the wrong field.
+        const isPinOutdated = hasExactPin(location) && hadAddress && !positionRequest.data;
+        onChange({ ...location, address, ...(isPinOutdated && { placeId: null, isApproximate: true }) });
         setTypedTown(extractTown(address));
     }
 

@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useErrorToast, useToast } from '../../hooks/useToast';
 import { useDeviceServices } from '../../services/device/context';
+import { useEvents } from '../../state/schedule/useEvents';
 import { useDeleteSavedLocation, usePlaceSearch, useSaveLocation } from '../../state/schedule/usePlaces';
 import { usePositionRequest } from '../../state/schedule/usePositionRequest';
 import { RowCard } from '../common/Card';
@@ -16,6 +17,7 @@ import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 import { TextInput } from '../forms/TextInput';
 import { PositionNotice } from './PositionNotice';
+import { listRecentLocations } from './recentLocations';
 
 const MAXIMUM_RESULT_COUNT = 15;
 const PLACE_ICONS: Record<Schemas['Place']['kind'], IconName> = {
@@ -57,6 +59,7 @@ export function LocationSearch({ onPick }: { onPick: (location: Schemas['Locatio
     const requestPosition = positionRequest.mutate;
     const typedName = text.trim();
     const search = usePlaceSearch(typedName, positionRequest.data);
+    const recentLocations = listRecentLocations(useEvents().data ?? [], typedName, search.data ?? []);
 
     useEffect(() => {
         void hasLocationPermission().then((isGranted) => isGranted && requestPosition());
@@ -77,6 +80,16 @@ export function LocationSearch({ onPick }: { onPick: (location: Schemas['Locatio
             />
             {search.isError && <Notice message="Search isn’t working right now. You can still add the field by name." />}
             <RowCard>
+                {recentLocations.map((location) => (
+                    <ListRow
+                        key={location.name}
+                        icon="history"
+                        title={location.name}
+                        subtitle={location.address}
+                        trailing={null}
+                        onPress={() => onPick(location)}
+                    />
+                ))}
                 {search.data?.slice(0, MAXIMUM_RESULT_COUNT).map((place) => (
                     <View key={place.id} style={styles.row}>
                         <View style={styles.fill}>
@@ -94,7 +107,7 @@ export function LocationSearch({ onPick }: { onPick: (location: Schemas['Locatio
                 <ListRow
                     icon="map-marker-plus-outline"
                     title={typedName ? `Add “${typedName}”` : 'Add a field'}
-                    subtitle="Enter its address, or pin where you are"
+                    subtitle="Type its address or pin it"
                     onPress={() => onPick({ name: typedName })}
                 />
             </RowCard>

@@ -2,6 +2,7 @@ import type { Schemas } from '@homestand/shared/api/types';
 import { spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useErrorToast } from '../../hooks/useToast';
 import { useOwnAttendees, useSaveRsvp, type OwnAttendee } from '../../state/schedule/useRsvps';
 import { Chip } from '../common/Chip';
@@ -25,10 +26,11 @@ interface RsvpQuestionProps {
 export function RsvpQuestion({ eventId, playerId, question, answer, onSaved }: RsvpQuestionProps): ReactNode {
     const { mutate, isPending, variables } = useSaveRsvp(eventId);
     const onError = useErrorToast({ EVENT_CANCELLED: 'This event was just cancelled.' });
+    const isLargeText = useIsLargeText();
     const shownAnswer = isPending ? variables.answer : answer;
     return (
         <View style={styles.row}>
-            <Text variant="label" style={styles.question}>
+            <Text variant="label" style={isLargeText ? styles.stackedQuestion : styles.question}>
                 {question}
             </Text>
             <View role="radiogroup" aria-label={question} style={styles.answers}>
@@ -36,7 +38,7 @@ export function RsvpQuestion({ eventId, playerId, question, answer, onSaved }: R
                     <Chip
                         key={value}
                         label={label}
-                        icon={value === shownAnswer ? 'check' : undefined}
+
                         isSelected={value === shownAnswer}
                         onPress={() => mutate({ playerId, answer: value }, { onSuccess: onSaved, onError })}
                     />
@@ -46,10 +48,11 @@ export function RsvpQuestion({ eventId, playerId, question, answer, onSaved }: R
     );
 }
 
-/** One question for each of the user's children, or one for the user if they have none. */
-export function RsvpQuestions({ event }: { event: Schemas['TeamEvent'] }): ReactNode {
+/** One question for each of the user's children, or, unless `isChildrenOnly`, one for a user who has none. */
+export function RsvpQuestions({ event, isChildrenOnly }: { event: Schemas['TeamEvent']; isChildrenOnly?: boolean }): ReactNode {
     const listOwnAttendees = useOwnAttendees(event.seasonId);
-    return listOwnAttendees(event.id).map(({ player, answer }) => (
+    const attendees = listOwnAttendees(event.id).filter(({ player }) => player || !isChildrenOnly);
+    return attendees.map(({ player, answer }) => (
         <RsvpQuestion
             key={`${event.id}:${player?.id}`}
             eventId={event.id}
@@ -62,6 +65,7 @@ export function RsvpQuestions({ event }: { event: Schemas['TeamEvent'] }): React
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-    question: { flexGrow: 1, flexShrink: 1 },
+    question: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+    stackedQuestion: { width: '100%', marginTop: spacing.sm },
     answers: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 6 },
 });

@@ -4,6 +4,7 @@ import { useEvents } from '../../state/schedule/useEvents';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { Skeleton, SkeletonRows } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { HeaderButton } from '../common/ScreenHeader';
@@ -22,7 +23,7 @@ function EmptySchedule({ isCurrentSeason }: { isCurrentSeason: boolean }): React
         return <EmptyState title="Nothing scheduled yet" message="Games and practices show up here once a coach adds them." />;
     return (
         <EmptyState title="Plan your first event" message="Add a game or a weekly practice, or bring in your league’s schedule.">
-            <Button label="New event" icon="plus" onPress={() => router.push('/event/new')} />
+            <Button variant="accent" label="New event" icon="plus" onPress={() => router.push('/event/new')} />
             <Button label="Import a schedule" variant="outline" onPress={openImport} />
         </EmptyState>
     );
@@ -46,7 +47,18 @@ export function ScheduleScreen(): ReactNode {
                 </>
             }
         >
-            <QueryBoundary query={eventsQuery}>
+            <QueryBoundary
+                query={eventsQuery}
+                skeleton={
+                    <>
+                        <Skeleton height={38} />
+                        <Skeleton width="25%" height={12} />
+                        <SkeletonRows rowCount={3} />
+                        <Skeleton width="25%" height={12} />
+                        <SkeletonRows rowCount={3} />
+                    </>
+                }
+            >
                 {(events) =>
                     events.length > 0 ? (
                         <Agenda key={season.id} seasonId={season.id} events={events} />

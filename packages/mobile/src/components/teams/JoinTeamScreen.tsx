@@ -3,6 +3,7 @@ import { joinTeamSchema } from '@homestand/shared/schemas/team';
 import type { ReactNode } from 'react';
 import { useApi } from '../../state/session/SessionProvider';
 import { useOpenTeam } from '../../state/teams/useTeams';
+import { CODE_INPUT_STYLE } from '../auth/codeInputStyle';
 import { Form } from '../forms/Form';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
@@ -25,6 +26,7 @@ export function JoinTeamScreen(): ReactNode {
                     hint="Six letters and numbers, from your coach."
                     autoCapitalize="characters"
                     autoCorrect={false}
+                    style={CODE_INPUT_STYLE}
                     autoFocus
                     isLast
                 />

@@ -14,6 +14,7 @@ export function TeamFields(): ReactNode {
                 label="Age group"
                 hint="Sets the usual game rules and pitch limits."
                 options={AGE_GROUP_OPTIONS}
+                columnCount={6}
             />
         </>
     );

@@ -1,18 +1,18 @@
-import { ROLE_NAMES } from '@homestand/shared/roster/roles';
+import type { Schemas } from '@homestand/shared/api/types';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSession } from '../../state/session/SessionProvider';
-import { useOpenTeam, useTeams } from '../../state/teams/useTeams';
+import { TeamContext } from '../../state/teams/TeamContext';
+import { useRequestedTeamSwitch } from '../../state/teams/teamSwitch';
+import { useTeams } from '../../state/teams/useTeams';
 import { Button } from '../common/Button';
-import { RowCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
-import { JerseyBadge } from '../common/JerseyBadge';
-import { ListRow } from '../common/ListRow';
-import { Pill } from '../common/Pill';
+import { SkeletonRows } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { HeaderButton } from '../common/ScreenHeader';
 import { ScrollContent } from '../common/ScrollContent';
+import { TeamCard } from './TeamCard';
 
 function TeamActions({ hasTeams = false }: { hasTeams?: boolean }): ReactNode {
     return (
@@ -28,9 +28,30 @@ function TeamActions({ hasTeams = false }: { hasTeams?: boolean }): ReactNode {
     );
 }
 
+function TeamList({ teams }: { teams: Schemas['Team'][] }): ReactNode {
+    const selectedTeamId = useSession().teamId;
+    if (teams.length === 0) {
+        return (
+            <EmptyState title="Get on the field" message="Coaches create the team. Parents join with the code from their coach.">
+                <TeamActions />
+            </EmptyState>
+        );
+    }
+    return (
+        <>
+            {teams.map((team) => (
+                <TeamContext key={team.id} value={team}>
+                    <TeamCard isCurrent={teams.length > 1 && team.id === selectedTeamId} />
+                </TeamContext>
+            ))}
+            <TeamActions hasTeams />
+        </>
+    );
+}
+
 export function TeamPickerScreen(): ReactNode {
-    const { user, teamId } = useSession();
-    const openTeam = useOpenTeam();
+    const { user } = useSession();
+    useRequestedTeamSwitch();
     return (
         <Screen
             title="Your teams"
@@ -38,37 +59,10 @@ export function TeamPickerScreen(): ReactNode {
             hasBackButton={router.canGoBack()}
             headerRight={<HeaderButton icon="account-circle-outline" label="Account" onPress={() => router.push('/account')} />}
         >
-            <QueryBoundary query={useTeams()}>
+            <QueryBoundary query={useTeams()} skeleton={<SkeletonRows rowCount={2} />}>
                 {(teams) => (
                     <ScrollContent>
-                        {teams.length === 0 ? (
-                            <EmptyState
-                                title="Get on the field"
-                                message="Coaching? Create your team. A parent? Join with the code from your coach."
-                            >
-                                <TeamActions />
-                            </EmptyState>
-                        ) : (
-                            <>
-                                <RowCard>
-                                    {teams.map((team) => (
-                                        <ListRow
-                                            key={team.id}
-                                            leading={<JerseyBadge jersey={team.ageGroup} />}
-                                            title={team.name}
-                                            subtitle={`${team.seasonName} · ${ROLE_NAMES[team.role]}`}
-                                            trailing={
-                                                teams.length > 1 && team.id === teamId ? (
-                                                    <Pill tone="success" icon="check" label="Current" />
-                                                ) : undefined
-                                            }
-                                            onPress={() => openTeam(team)}
-                                        />
-                                    ))}
-                                </RowCard>
-                                <TeamActions hasTeams />
-                            </>
-                        )}
+                        <TeamList teams={teams} />
                     </ScrollContent>
                 )}
             </QueryBoundary>

@@ -1,10 +1,9 @@
-import type { Schemas } from '@homestand/shared/api/types';
 import { teamSettingsSchema } from '@homestand/shared/schemas/team';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToast } from '../../hooks/useToast';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
-import { useTeamMutation } from '../../state/teams/teamQuery';
+import { useSaveTeamSettings } from '../../state/teams/useTeams';
 import { Button } from '../common/Button';
 import type { Option } from '../common/Chip';
 import { navigateBack } from '../common/ScreenHeader';
@@ -36,9 +35,7 @@ function listTimeZoneOptions(teamTimeZone: string): Option<string>[] {
 export function TeamSettingsScreen(): ReactNode {
     const { name, ageGroup, timeZone, role } = useTeam();
     const showToast = useToast();
-    const { mutateAsync: saveSettings } = useTeamMutation((api, teamId, body: Schemas['TeamSettings']) =>
-        api.PUT('/teams/{teamId}', { params: { path: { teamId } }, body })
-    );
+    const { mutateAsync: saveSettings } = useSaveTeamSettings();
     if (!useIsStaff()) return <StaffOnlyScreen title="Team settings" />;
     return (
         <Form

@@ -38,7 +38,7 @@ function useNotificationTaps(): void {
     const openNotification = useEffectEvent(useOpenNotification());
     const hasTeamList = useTeams().data !== undefined;
     useEffect(() => {
-        if (hasTeamList) return notifier.subscribeToTaps((target) => void openNotification(target));
+        if (hasTeamList) return notifier.subscribeToTaps((target) => openNotification(target));
     }, [hasTeamList, notifier]);
 }
 

@@ -14,13 +14,13 @@ export function useEvents(requestedSeasonId?: string): UseQueryResult<TeamEvent[
     );
 }
 
-/** Starts from the cached schedule, so that an event opens offline even if it was never opened before. */
+/** Prefers the schedule's copy, so that offline an event opens as the agenda shows it, whether or not it was opened before. */
 export function useEvent(eventId: string): UseQueryResult<TeamEvent> {
     const events = useEvents();
     const listedEvent = events.data?.find(({ id }) => id === eventId);
     return useTeamQuery(
         ['event', eventId],
         (api, teamId) => api.GET('/teams/{teamId}/events/{eventId}', { params: { path: { teamId, eventId } } }),
-        { initialData: listedEvent, initialDataUpdatedAt: 0 }
+        { initialData: listedEvent, initialDataUpdatedAt: 0, select: (fetchedEvent) => listedEvent ?? fetchedEvent }
     );
 }

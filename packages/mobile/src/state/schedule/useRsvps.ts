@@ -34,9 +34,12 @@ export function useOwnAttendees(seasonId: string): (eventId: string) => OwnAtten
         }));
 }
 
+/** The scope sends quick successive answers in order, so that the last tap is the one stored. */
 export function useSaveRsvp(eventId: string): UseMutationResult<unknown, Error, Schemas['RsvpInput']> {
-    return useTeamMutation((api, teamId, body: Schemas['RsvpInput']) =>
-        api.PUT('/teams/{teamId}/events/{eventId}/rsvps', { params: { path: { teamId, eventId } }, body })
+    return useTeamMutation(
+        (api, teamId, body: Schemas['RsvpInput']) =>
+            api.PUT('/teams/{teamId}/events/{eventId}/rsvps', { params: { path: { teamId, eventId } }, body }),
+        { scope: { id: `rsvp:${eventId}` } }
     );
 }
 

@@ -39,7 +39,7 @@ function createTokenControls(
 }
 
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
-    const { apiUrl, secureStorage, notifier } = useDeviceServices();
+    const { apiUrl, secureStorage, notifier, clearCachedFiles } = useDeviceServices();
     const [session, setSessionState] = useState<StoredSession | null>();
 
     useEffect(() => {
@@ -59,10 +59,11 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
         await Promise.all([
             clearQueryCache(),
             clearCachedGames(),
+            clearCachedFiles(),
             removeSession(secureStorage),
             clearDeviceNotifications(notifier),
         ]);
-    }, [secureStorage, notifier]);
+    }, [secureStorage, notifier, clearCachedFiles]);
 
     const token = session?.token;
     const tokenControls = useMemo(() => createTokenControls(apiUrl, token, removeData), [apiUrl, token, removeData]);

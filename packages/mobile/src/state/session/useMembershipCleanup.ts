@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useToast } from '../../hooks/useToast';
+import { useDeviceServices } from '../../services/device/context';
 import { clearCachedGames } from '../game/playSession';
 import { INBOX_KEY } from '../notifications/useInbox';
 import { getTeamQueryKey } from '../teams/teamQuery';
@@ -12,6 +13,7 @@ export function useMembershipCleanup(): void {
     const previousTeams = useRef(teams);
     const queryClient = useQueryClient();
     const showToast = useToast();
+    const { clearCachedFiles } = useDeviceServices();
 
     useEffect(() => {
         if (!teams) return;
@@ -21,6 +23,7 @@ export function useMembershipCleanup(): void {
             if (!team) {
                 queryClient.removeQueries({ queryKey });
                 void clearCachedGames();
+                void clearCachedFiles();
                 void queryClient.resetQueries({ queryKey: INBOX_KEY });
                 showToast(`${name} is no longer one of your teams.`);
             } else if (team.role !== role) {
@@ -28,5 +31,5 @@ export function useMembershipCleanup(): void {
             }
         }
         previousTeams.current = teams;
-    }, [teams, queryClient, showToast]);
+    }, [teams, queryClient, showToast, clearCachedFiles]);
 }

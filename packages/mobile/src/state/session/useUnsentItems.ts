@@ -1,4 +1,5 @@
 import { formatCount } from '@homestand/shared/format/count';
+import { formatList } from '@homestand/shared/format/list';
 import { selectUnsentEntryCount } from '../game/gameSlice';
 import { useUnsentLineupCount } from '../lineups/lineupDrafts';
 import { useAppSelector } from '../store';
@@ -11,8 +12,5 @@ export function useUnsentItems(): string {
         [useUnsentLineupCount(), 'lineup'],
         [useAppSelector(selectUnsentUploadCount), 'upload'],
     ];
-    return queues
-        .filter(([count]) => count > 0)
-        .map((queue) => formatCount(...queue))
-        .join(' and ');
+    return formatList(queues.filter(([count]) => count > 0).map((queue) => formatCount(...queue)));
 }

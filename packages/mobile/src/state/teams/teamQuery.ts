@@ -5,6 +5,7 @@ import {
     useQueryClient,
     type QueryClient,
     type QueryKey,
+    type UseMutationOptions,
     type UseMutationResult,
     type UseQueryOptions,
     type UseQueryResult,
@@ -37,11 +38,15 @@ export function useTeamQuery<Data>(
 }
 
 /** Changes the selected team's data. It resolves once the queries on screen show the change. */
-export function useTeamMutation<Data, Input = void>(request: TeamRequest<Data, Input>): UseMutationResult<Data, Error, Input> {
+export function useTeamMutation<Data, Input = void>(
+    request: TeamRequest<Data, Input>,
+    options: Pick<UseMutationOptions, 'scope'> = {}
+): UseMutationResult<Data, Error, Input> {
     const api = useApi();
     const teamId = useTeam().id;
     const queryClient = useQueryClient();
     return useMutation({
+        ...options,
         mutationFn: (input: Input) => readData(request(api, teamId, input)),
         onSuccess: () => invalidateTeam(queryClient, teamId),
     });

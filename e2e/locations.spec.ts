@@ -1,0 +1,65 @@
+import { createCoach, createEvent } from './support/accounts';
+import { expect, getButton, getField, getText, openApp, test } from './support/app';
+import { saveEvent } from './support/schedule';
+
+const PIN = { latitude: 30.2669, longitude: -97.7729 };
+const PINNED_LOCATION = { name: 'Zilker Park', address: '2100 Barton Springs Rd', lat: PIN.latitude, lng: PIN.longitude };
+
+test.describe.configure({ mode: 'parallel' });
+
+/** Taps Directions and returns the destination that the maps app is given. */
+async function readDestination(page) {
+    await page.evaluate(() => {
+        window.open = (url) => void (window.openedUrl = url);
+    });
+    await getButton(page, 'Directions').click();
+    return new URL(await page.evaluate(() => window.openedUrl)).searchParams.get('daddr');
+}
+
+test('a field is pinned with the coach’s position and saved for next time', async ({ createPage }) => {
+    const page = await createPage({ permissions: ['geolocation'], geolocation: PIN });
+    await openApp(page, await createCoach(), '/event/new?type=practice');
+    await getButton(page, 'Choose a location').click();
+    await getButton(page, /Add a field/).click();
+    await getField(page, 'Field name').fill('Back diamond');
+    await getButton(page, 'Use my location').click();
+    await page.getByRole('img', { name: 'Map of Back diamond' }).waitFor();
+    await getButton(page, 'Save field').click();
+    await getText(page, 'Back diamond is saved for next time.').waitFor();
+
+    await page.reload();
+    await getButton(page, 'Choose a location').click();
+    await getButton(page, /^Back diamond/).click();
+    await expect(page.getByTestId(`map:${PIN.latitude},${PIN.longitude}`)).toBeVisible();
+});
+
+test('a typed address gets an approximate pin, and directions use the address', async ({ page }) => {
+    const address = '3300 Palm Valley Blvd, Round Rock, TX 78665';
+    await openApp(page, await createCoach(), '/event/new?type=practice');
+    await getButton(page, 'Choose a location').click();
+    await getButton(page, /Add a field/).click();
+    await getField(page, 'Field name').fill('Old Settlers Park');
+    await getField(page, 'Address').fill(address);
+    await getText(page, /^The pin marks the town/).waitFor({ timeout: 60_000 });
+    await saveEvent(page);
+    expect(await readDestination(page)).toBe(address);
+});
+
+test('a changed address replaces the exact pin of the previous one in directions', async ({ page }) => {
+    const coach = await createCoach();
+    const event = await createEvent(coach, { location: PINNED_LOCATION });
+    await openApp(page, coach, `/event/${event.id}`);
+    await getButton(page, 'Edit event').click();
+    await getField(page, 'Address').fill('400 Riverside Dr');
+    await saveEvent(page);
+    expect(await readDestination(page)).toBe('400 Riverside Dr');
+});
+
+test('another event’s location is offered without saving it first', async ({ page }) => {
+    const coach = await createCoach();
+    await createEvent(coach, { location: PINNED_LOCATION });
+    await openApp(page, coach, '/event/new?type=practice');
+    await getButton(page, 'Choose a location').click();
+    await getButton(page, /^Zilker Park/).click();
+    await expect(getField(page, 'Address')).toHaveValue(PINNED_LOCATION.address);
+});

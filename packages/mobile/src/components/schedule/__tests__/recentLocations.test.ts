@@ -1,0 +1,19 @@
+import { listRecentLocations } from '../recentLocations';
+
+const EVENTS = ['Riverside Park', 'Lincoln School', null, 'Riverside Park'].map((name) => ({ location: name && { name } }));
+
+function listNames(text, places = []) {
+    return listRecentLocations(EVENTS, text, places).map(({ name }) => name);
+}
+
+test('lists each location once, latest first', () => {
+    expect(listNames('')).toEqual(['Riverside Park', 'Lincoln School']);
+});
+
+test('matches the typed text in any case', () => {
+    expect(listNames('LINC')).toEqual(['Lincoln School']);
+});
+
+test('leaves out a saved field', () => {
+    expect(listNames('', [{ kind: 'saved', location: { name: 'Riverside Park' } }])).toEqual(['Lincoln School']);
+});

@@ -1,0 +1,40 @@
+import { formatDateTime } from '@homestand/shared/format/dateTime';
+import { formatEventTitle } from '@homestand/shared/format/eventTitle';
+import { ROLE_NAMES } from '@homestand/shared/roster/roles';
+import type { ReactNode } from 'react';
+import { useNow } from '../../hooks/useNow';
+import { useEvents } from '../../state/schedule/useEvents';
+import { useTeam } from '../../state/teams/TeamContext';
+import { useOpenTeam } from '../../state/teams/useTeams';
+import { RowCard } from '../common/Card';
+import { DateBadge } from '../common/DateBadge';
+import { JerseyBadge } from '../common/JerseyBadge';
+import { ListRow } from '../common/ListRow';
+import { Pill } from '../common/Pill';
+
+/** The team of the surrounding `TeamContext` with its next event, so that a parent sees all their teams' plans at once. */
+export function TeamCard({ isCurrent }: { isCurrent: boolean }): ReactNode {
+    const team = useTeam();
+    const openTeam = useOpenTeam();
+    const nowMs = useNow();
+    const nextEvent = useEvents().data?.find(({ status, end }) => status === 'scheduled' && Date.parse(end) > nowMs);
+    return (
+        <RowCard>
+            <ListRow
+                leading={<JerseyBadge jersey={team.ageGroup} />}
+                title={team.name}
+                subtitle={`${team.seasonName} · ${ROLE_NAMES[team.role]}`}
+                status={isCurrent ? <Pill tone="success" icon="check" label="Current" /> : undefined}
+                onPress={() => openTeam(team)}
+            />
+            {nextEvent && (
+                <ListRow
+                    leading={<DateBadge instant={nextEvent.start} timeZone={team.timeZone} />}
+                    title={formatEventTitle(nextEvent)}
+                    subtitle={formatDateTime(nextEvent.start, team.timeZone)}
+                    onPress={() => openTeam(team, `/event/${nextEvent.id}`)}
+                />
+            )}
+        </RowCard>
+    );
+}
