@@ -73,7 +73,7 @@ test('the coach answers for a player and reminds the rest', async ({ page }) => 
     await getButton(page, '1 Maya R.').click();
     await chooseOption(page, 'Is Maya R. going?', 'Maybe');
     await expect(page.getByRole('group', { name: 'Maybe' })).toContainText('Maya R.');
-    await getButton(page, 'Remind those who haven’t replied').click();
+    await getButton(page, 'Ask for missing replies').click();
     await expect(getText(page, 'Reminder sent to 1 person.')).toBeVisible();
 });
 

@@ -19,7 +19,7 @@ function PendingRequestsNotice({ members }: MembersProps): ReactNode {
     return (
         <Notice
             icon="account-child"
-            message={`${subject} asked for a player link.`}
+            message={`${subject} asked to be linked.`}
             action={{ label: 'Review', onPress: () => router.push(`/members/${member.id}`) }}
         />
     );

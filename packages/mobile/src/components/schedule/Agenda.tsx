@@ -12,7 +12,7 @@ import { useOwnAttendees } from '../../state/schedule/useRsvps';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';
-import { ChipGroup } from '../common/Chip';
+import { ChipGroup, type Option } from '../common/Chip';
 import { EmptyState } from '../common/EmptyState';
 import { FloatingButton } from '../common/FloatingButton';
 import { EventRow } from './EventRow';
@@ -22,10 +22,12 @@ import { RsvpPill } from './RsvpPill';
 type TeamEvent = Schemas['TeamEvent'];
 
 const TYPE_FILTER_LABELS = { game: 'Games', practice: 'Practices', scrimmage: 'Scrimmages', other: 'Other' };
-const TYPE_FILTER_OPTIONS = [
-    { value: null, label: 'All' },
-    ...EVENT_TYPES.map((value) => ({ value, label: TYPE_FILTER_LABELS[value] })),
-];
+
+/** Offers the types that `events` have, and `selectedType` even after its last event is gone. */
+function listFilterOptions(events: TeamEvent[], selectedType: EventType | null): Option<EventType | null>[] {
+    const types = EVENT_TYPES.filter((type) => type === selectedType || events.some((event) => event.type === type));
+    return [{ value: null, label: 'All' }, ...types.map((value) => ({ value, label: TYPE_FILTER_LABELS[value] }))];
+}
 
 /** The current season opens on today, with earlier events one tap away. Any other season shows everything. */
 export function Agenda({ seasonId, events }: { seasonId: string; events: TeamEvent[] }): ReactNode {
@@ -66,7 +68,13 @@ export function Agenda({ seasonId, events }: { seasonId: string; events: TeamEve
                 hasFloatingButton={hasFloatingButton}
                 ListHeaderComponent={
                     <View style={[styles.header, earlierCount === 0 && styles.spaced]}>
-                        <ChipGroup label="Event type" options={TYPE_FILTER_OPTIONS} value={type} isScrollable onChange={setType} />
+                        <ChipGroup
+                            label="Event type"
+                            options={listFilterOptions(events, type)}
+                            value={type}
+                            isScrollable
+                            onChange={setType}
+                        />
                         {earlierCount > 0 && (
                             <Button
                                 variant="text"

@@ -33,7 +33,7 @@ function ReminderButton({ eventId }: { eventId: string }): ReactNode {
         <Button
             variant="outline"
             icon="bell-ring-outline"
-            label="Remind those who haven’t replied"
+            label="Ask for missing replies"
             isLoading={isPending}
             onPress={() => mutate(undefined, { onSuccess: reportReminders, onError })}
         />

@@ -1,16 +1,20 @@
 import { formatDateTime } from '@homestand/shared/format/dateTime';
 import { formatEventTitle } from '@homestand/shared/format/eventTitle';
 import { ROLE_NAMES } from '@homestand/shared/roster/roles';
+import { spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useEvents } from '../../state/schedule/useEvents';
 import { useTeam } from '../../state/teams/TeamContext';
 import { useOpenTeam } from '../../state/teams/useTeams';
 import { RowCard } from '../common/Card';
-import { DateBadge } from '../common/DateBadge';
+import { Icon } from '../common/Icon';
 import { JerseyBadge } from '../common/JerseyBadge';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 
 /** The team of the surrounding `TeamContext` with its next event, so that a parent sees all their teams' plans at once. */
 export function TeamCard({ isCurrent }: { isCurrent: boolean }): ReactNode {
@@ -28,13 +32,18 @@ export function TeamCard({ isCurrent }: { isCurrent: boolean }): ReactNode {
                 onPress={() => openTeam(team)}
             />
             {nextEvent && (
-                <ListRow
-                    leading={<DateBadge instant={nextEvent.start} timeZone={team.timeZone} />}
-                    title={formatEventTitle(nextEvent)}
-                    subtitle={formatDateTime(nextEvent.start, team.timeZone)}
-                    onPress={() => openTeam(team, `/event/${nextEvent.id}`)}
-                />
+                <Touchable style={styles.event} onPress={() => openTeam(team, `/event/${nextEvent.id}`)}>
+                    <Icon name="calendar-clock" size={18} />
+                    <Text variant="caption" style={styles.eventText}>
+                        {formatEventTitle(nextEvent)} · {formatDateTime(nextEvent.start, team.timeZone)}
+                    </Text>
+                </Touchable>
             )}
         </RowCard>
     );
 }
+
+const styles = StyleSheet.create({
+    event: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+    eventText: { flex: 1 },
+});
