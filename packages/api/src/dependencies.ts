@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config/env';
 import type { Database } from './database/connection';
 import type { Clock } from './gateways/clock';
+import type { ImportParser } from './gateways/importParser';
 import type { Mailer } from './gateways/mailer';
 import type { MediaStorage } from './gateways/mediaStorage';
 import type { PushGateway } from './gateways/pushGateway';
@@ -15,6 +16,7 @@ export interface Dependencies {
     /** The pool under `database`, for the prepared statements that run with every pitch. Kysely has none. */
     pool: Pool;
     clock: Clock;
+    importParser: ImportParser;
     logger: Logger;
     mailer: Mailer;
     mediaStorage: MediaStorage;

@@ -21,7 +21,7 @@ const REQUEST_TIMEOUT_MS = 2 * 60 * 60_000;
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 const IDLE_SWEEP_INTERVAL_MS = 100;
 
-interface ServerOptions extends Pick<Dependencies, 'config' | 'clock' | 'logger' | 'mailer'> {
+interface ServerOptions extends Pick<Dependencies, 'config' | 'clock' | 'importParser' | 'logger' | 'mailer'> {
     /** Runs before the server accepts requests. */
     beforeListen?: (dependencies: Dependencies) => Promise<void>;
 }

@@ -65,6 +65,17 @@ test.each([
     ['a series of 5,001', buildSeries('FREQ=DAILY;COUNT=5001'), 413, 'IMPORT_TOO_MANY_ROWS'],
     ['a series until the year 9999', buildSeries('FREQ=DAILY;UNTIL=99990101T000000Z'), 413, 'IMPORT_TOO_MANY_ROWS'],
     ['a series of seconds', buildSeries('FREQ=SECONDLY;UNTIL=20280101T000000Z'), 413, 'IMPORT_TOO_MANY_ROWS'],
+    ['a series that matches no date', buildSeries('FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30;COUNT=5'), 422, 'IMPORT_UNREADABLE_REPEAT'],
+    [
+        'a series that repeats long texts past 4 MB',
+        buildCalendar([
+            'DTSTART:20270309T173000Z',
+            'RRULE:FREQ=DAILY;COUNT=700',
+            ...['SUMMARY', 'LOCATION', 'DESCRIPTION'].map((name) => `${name}:${'x'.repeat(2000)}`),
+        ]),
+        413,
+        'IMPORT_TOO_LARGE',
+    ],
     ['a truncated calendar', buildSeries('FREQ=DAILY;COUNT=2').slice(0, -2), 422, 'IMPORT_UNREADABLE'],
     ['a calendar entry without a start', buildCalendar(['SUMMARY:Practice']), 422, 'IMPORT_UNDATED_EVENT'],
     ['a damaged workbook', buildWorkbook('').subarray(0, 60), 422, 'IMPORT_UNREADABLE'],

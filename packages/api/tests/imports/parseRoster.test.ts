@@ -49,6 +49,17 @@ test('explains a jersey number that is out of range', async () => {
     });
 });
 
+test('reads a jersey number in full-width digits', async () => {
+    expect((await parseCell('Jersey', '１２')).jersey).toBe(12);
+});
+
+test.each([
+    ['Position', 'P/C/SS', 'A player has two positions, so SS didn’t fit.'],
+    ['Non-player', 'maybe', '“maybe” isn’t yes or no. Check that this is a player.'],
+])('reports what it leaves out of the %s %s', async (header, cell, expectedWarning) => {
+    expect((await parseCell(header, cell)).warnings).toEqual([expectedWarning]);
+});
+
 test('reports each skipped row with its reason', async () => {
     const { skipped } = await parseLines(
         'Name,Role,Team',

@@ -22,14 +22,18 @@ test.each([
     'Saturday April 17th 2027',
     '17-Apr-2027',
     '46494',
+    '４/１７/２０２７',
     '4/17/2027 0:00',
 ])('reads the date %s', async (date) => {
     expect(await parseRow({ Date: date, Time: '5:30 PM' })).toMatchObject({ start: START, warnings: [] });
 });
 
-test.each(['17:30', '5:30pm', '5:30 p.m.', '05:30:00 PM', '5.30p', '1730', '6:30 PM EDT'])('reads the time %s', async (time) => {
-    expect(await parseRow({ Date: '4/17/2027', Time: time })).toMatchObject({ start: START, warnings: [] });
-});
+test.each(['17:30', '5:30pm', '5:30 p.m.', '05:30:00 PM', '5.30p', '１７：３０', '1730', '6:30 PM EDT'])(
+    'reads the time %s',
+    async (time) => {
+        expect(await parseRow({ Date: '4/17/2027', Time: time })).toMatchObject({ start: START, warnings: [] });
+    }
+);
 
 test.each([
     '4/17/2027 5:30 PM',
@@ -52,9 +56,12 @@ test.each([{ Time: '5:30-7:00 PM' }, { End: '7:00' }, { Duration: '1h 30m' }, { 
     }
 );
 
-test.each(['30', '5:00 PM'])('reads the arrival time %s', async (arrival) => {
-    expect((await parseRow({ Date: '4/17/2027', Time: '5:30 PM', Arrival: arrival })).arrivalMinutes).toBe(30);
-});
+test.each(['30', '３０', '0:30', '30 minutes early', '0.5 hours', '5:00 PM', '５：００ ＰＭ'])(
+    'reads the arrival time %s',
+    async (arrival) => {
+        expect((await parseRow({ Date: '4/17/2027', Time: '5:30 PM', Arrival: arrival })).arrivalMinutes).toBe(30);
+    }
+);
 
 test.each([
     [{ Date: '17/04/2027' }, null, '“17/04/2027” isn’t a date with the month first, like 4/17/2027.'],
@@ -63,12 +70,43 @@ test.each([
     [{ Time: 'TBD' }, null, 'The file gives no time.'],
     [{ Date: '4/17/2027 0:00', Time: '' }, null, 'The file gives no time.'],
     [{ End: '4:00 PM' }, START, '“4:00 PM” gives no end after the start. Check the end time.'],
+    [{ End: '7:00 PM', Duration: 'long' }, START, '“long” gives no end after the start. Check the end time.'],
+    [{ 'End Date': 'Sunday', End: '7:00 PM' }, START, '“Sunday” isn’t an end date like 4/17/2027.'],
+    [{ 'End Date': '4/19/2027' }, START, 'The end date “4/19/2027” has no time. Check the end.'],
+    [{ Arrival: 'early' }, START, 'The arrival time “early” was left out.'],
+    [{ Arrival: '٣٠' }, START, 'The arrival time “٣٠” was left out.'],
+    [{ 'Home or Away': 'neutral' }, START, '“neutral” isn’t home or away.'],
+    [{ Lat: '40.7', Lng: '' }, START, 'The map pin “40.7, ” was left out.'],
+    [{ 'Competition Type': 'cup' }, START, '“cup” isn’t league, tournament or friendly, so league was assumed.'],
+    [{ Type: 'Tryout' }, START, '“Tryout” isn’t a known type, so “Other” was assumed.'],
+    [{ Status: 'Forfeit' }, START, 'Its status is “Forfeit”. Check that it’s still on.'],
+    [{ Cancelled: 'maybe' }, START, 'Its cancelled column says “maybe”. Check that it’s still on.'],
+    [
+        { Location: 'Riverside Park\tPeoria' },
+        START,
+        'This row has more cells than the header. Check that each value is in its place.',
+    ],
 ])('names the row and the cause for %j', async (cells, start, warning) => {
     expect(await parseRow({ Date: '4/17/2027', Time: '5:30 PM', ...cells })).toMatchObject({
         rowNumber: 2,
         start,
         warnings: [warning],
     });
+});
+
+test.each([{ Arrival: '0' }, { Arrival: 'N/A' }, { Status: 'Scheduled' }, { Cancelled: 'No' }, { 'End Date': '4/17/2027 0:00' }])(
+    'has no warning for %j',
+    async (cells) => {
+        expect((await parseRow({ Date: '4/17/2027', Time: '5:30 PM', ...cells })).warnings).toEqual([]);
+    }
+);
+
+test.each(['x', 'Cancelled'])('skips a row whose cancelled column says %s', async (text) => {
+    expect(await parseRow({ Date: '4/17/2027', Time: '5:30 PM', Cancelled: text })).toBeUndefined();
+});
+
+test('reads coordinates with decimal commas', async () => {
+    expect(await parseRow({ Date: '4/17/2027', Lat: '40,74', Lng: '-89,61' })).toMatchObject({ lat: 40.74, lng: -89.61 });
 });
 
 test('reads a Sports Connect schedule', async () => {

@@ -9,6 +9,7 @@ import { FakeClock } from '../../dev/fakes/FakeClock';
 import { FakePushGateway } from '../../dev/fakes/FakePushGateway';
 import { InProcessEmitter } from '../../dev/fakes/InProcessEmitter';
 import { RecordingMailer } from '../../dev/fakes/RecordingMailer';
+import { createSourceImportParser } from '../../dev/sourceImportParser';
 import { createApp } from '../../src/app';
 import { parseConfig } from '../../src/config/env';
 import { createDatabase, createPool } from '../../src/database/connection';
@@ -17,6 +18,7 @@ import { createDiskMediaStorage } from '../../src/gateways/mediaStorage';
 import { createWorkerOptions } from '../../src/jobs/worker';
 import { createLogger } from '../../src/logger';
 import { startServer } from '../../src/startServer';
+import { IMPORT_TIMEOUT_MS } from './imports';
 
 /** Registers hooks that give the test file its own database and media directory. `start` returns the context's fields. */
 function setUpContext(env, start) {
@@ -32,7 +34,9 @@ function setUpContext(env, start) {
             STREAMING_MODE: 'off',
             ...env,
         });
-        const options = { config, clock: new FakeClock(), logger: createLogger(config.LOG_LEVEL), mailer: new RecordingMailer() };
+        const logger = createLogger(config.LOG_LEVEL);
+        const importParser = createSourceImportParser(logger, IMPORT_TIMEOUT_MS);
+        const options = { config, logger, importParser, clock: new FakeClock(), mailer: new RecordingMailer() };
         const { dependencies, port, ...controls } = await start(options);
         Object.assign(context, dependencies, controls, { dependencies, url: `http://127.0.0.1:${port}` });
     });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createRequiredTextSchema } from './text';
 
-const competitionKindSchema = z.enum(['league', 'tournament', 'friendly']);
+export const competitionKindSchema = z.enum(['league', 'tournament', 'friendly']);
 
 export const competitionInputSchema = z
     .object({

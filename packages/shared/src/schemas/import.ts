@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { EVENT_TYPES } from '../format/eventTitle';
 import { ROSTER_POSITIONS } from '../roster/positions';
+import { competitionKindSchema } from './competition';
 import { eventInputSchema } from './event';
 import { playerInputSchema } from './player';
 import { createTextSchema } from './text';
@@ -59,7 +60,7 @@ const scheduleRowSchema = z
         lat: z.number().nullable(),
         lng: z.number().nullable(),
         competitionName: z.string().nullable(),
-        competitionKind: z.enum(['league', 'tournament', 'friendly']),
+        competitionKind: competitionKindSchema,
         notes: z.string(),
     })
     .meta({ id: 'ScheduleImportRow' });
@@ -78,7 +79,7 @@ export const rosterImportSchema = z
 export const importedEventSchema = eventInputSchema
     .safeExtend({
         competitionName: createTextSchema(60).nullable().default(null),
-        competitionKind: scheduleRowSchema.shape.competitionKind.default('league'),
+        competitionKind: competitionKindSchema.default('league'),
     })
     .meta({ id: 'ImportedEvent' });
 export type ImportedEvent = z.output<typeof importedEventSchema>;

@@ -66,7 +66,7 @@ export function createMessageLimiters(dependencies: Dependencies): RequestHandle
     return [createRateLimiter(dependencies, { name: 'messageAccount', limit: 20, windowMs: HOUR_MS, getKey: getUserId })];
 }
 
-/** Reading an import file occupies the event loop. */
+/** Reading an import file occupies one of the few parser threads. */
 export function createPreviewLimiter(dependencies: Dependencies): RequestHandler {
     return createRateLimiter(dependencies, { name: 'importPreview', limit: 30, windowMs: QUARTER_HOUR_MS, getKey: getUserId });
 }

@@ -1,4 +1,4 @@
-import { normalizeKey } from './files/readTable';
+import { normalizeKey } from './cellText';
 
 function listWords(name: string): string[] {
     return name
@@ -19,6 +19,6 @@ export function findOwnNames(teamName: string, names: readonly string[]): Set<st
     const exactNames = names.filter((name) => normalizeKey(name) === normalizeKey(teamName));
     if (exactNames.length > 0) return new Set(exactNames);
     const ourWords = listWords(teamName);
-    const bestRating = Math.max(1, ...names.map((name) => computeMatchScore(ourWords, name)));
-    return new Set(names.filter((name) => computeMatchScore(ourWords, name) === bestRating));
+    const bestScore = Math.max(1, ...names.map((name) => computeMatchScore(ourWords, name)));
+    return new Set(names.filter((name) => computeMatchScore(ourWords, name) === bestScore));
 }

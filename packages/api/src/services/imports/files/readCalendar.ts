@@ -2,14 +2,12 @@ import { runInNewContext } from 'node:vm';
 import { DateTime, Info } from 'luxon';
 import ical, { type EventInstance, type ParameterValue, type VEvent } from 'node-ical';
 import { ApiError } from '../../../errors';
+import { cleanText } from '../cellText';
 import { assertRowCount, convertParserError } from '../importErrors';
-import { mapInBatches } from '../mapInBatches';
 import { decodeText } from './decodeText';
-import { cleanText } from './readTable';
 
 /** Stops rules that search for a long time and match nothing, such as every February 30. */
-const RULE_TIMEOUT_MS = 3000;
-const CALENDAR_TIMEOUT_MS = 15_000;
+const RULE_TIMEOUT_MS = 2000;
 const SIGNATURE_BYTE_COUNT = 256;
 const EXPANSION_RANGE = { from: new Date('1970-01-01'), to: new Date('2200-01-01') };
 const DAY_MS = 86_400_000;
@@ -58,11 +56,16 @@ function estimateOccurrenceCount({ rrule, start, summary }: VEvent, rowNumber: n
     return count ?? Math.max(1, periodCount * (freq === 'WEEKLY' ? (byDay?.length ?? 1) : 1));
 }
 
-/** `vm` serves only as a timeout on synchronous code. It throws if `deadline` has passed. */
-function expandEvent(event: VEvent, deadline: number): EventInstance[] {
+function expandEvent(event: VEvent, rowNumber: number): EventInstance[] {
     const expand = (): EventInstance[] => ical.expandRecurringEvent(event, EXPANSION_RANGE);
-    const timeout = Math.min(RULE_TIMEOUT_MS, deadline - Date.now());
-    return event.rrule ? runInNewContext('expand()', { expand }, { timeout }) : expand();
+    if (!event.rrule) return expand();
+    try {
+        // `vm` serves only as a timeout on synchronous code.
+        return runInNewContext('expand()', { expand }, { timeout: RULE_TIMEOUT_MS });
+    } catch {
+        const message = `RRULE of rowNumber=${rowNumber} was not expanded within RULE_TIMEOUT_MS=${RULE_TIMEOUT_MS}`;
+        throw new ApiError(422, 'IMPORT_UNREADABLE_REPEAT', message, { rowNumber, title: readText(event.summary) });
+    }
 }
 
 function createOccurrence(instance: EventInstance, rowNumber: number, timeZone: string): CalendarOccurrence {
@@ -86,28 +89,27 @@ function createOccurrence(instance: EventInstance, rowNumber: number, timeZone: 
     };
 }
 
-async function parseEvents(text: string, timeZone: string): Promise<VEvent[]> {
+function parseEvents(text: string, timeZone: string): VEvent[] {
     assertRowCount(text.match(/^BEGIN:VEVENT/gim)?.length ?? 0);
     // Lines are unfolded before they are trimmed, because a fold can follow a space that belongs to the value.
     const unfoldedText = text.replace(/\n[ \t]/g, '');
     const lines = unfoldedText.split('\n').map((line) => line.trim());
     if (!lines.includes('END:VCALENDAR')) throw new Error('END:VCALENDAR is missing');
     // A time without a zone means the team's, where node-ical would assume the server's.
-    const calendar = await ical.async.parseICS(lines.join('\n').replace(FLOATING_TIME_PATTERN, `$1;TZID=${timeZone}:`));
+    const calendar = ical.sync.parseICS(lines.join('\n').replace(FLOATING_TIME_PATTERN, `$1;TZID=${timeZone}:`));
     return Object.values(calendar).filter((component) => component?.type === 'VEVENT');
 }
 
 /** Returns each occurrence of each event, with times in `timeZone`. */
-export async function readCalendar(text: string, timeZone: string): Promise<CalendarOccurrence[]> {
+export function readCalendar(text: string, timeZone: string): CalendarOccurrence[] {
     try {
-        const events = await parseEvents(text, timeZone);
+        const events = parseEvents(text, timeZone);
         assertRowCount(events.reduce((sum, event, index) => sum + estimateOccurrenceCount(event, index + 1), 0));
-        const deadline = Date.now() + CALENDAR_TIMEOUT_MS;
         const occurrences: CalendarOccurrence[] = [];
         for (const [index, event] of events.entries()) {
-            const instances = expandEvent(event, deadline);
+            const instances = expandEvent(event, index + 1);
             assertRowCount(occurrences.length + instances.length);
-            occurrences.push(...(await mapInBatches(instances, (instance) => createOccurrence(instance, index + 1, timeZone))));
+            occurrences.push(...instances.map((instance) => createOccurrence(instance, index + 1, timeZone)));
         }
         return occurrences;
     } catch (error) {

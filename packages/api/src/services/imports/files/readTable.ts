@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { ApiError } from '../../../errors';
+import { cleanText, normalizeKey, normalizeValue } from '../cellText';
 import { assertRowCount, createTooManyRowsError } from '../importErrors';
 import { decodeText } from './decodeText';
 import { readWorkbook } from './readWorkbook';
@@ -11,8 +12,6 @@ const MAXIMUM_HEADER_INDEX = 30;
 /** Includes empty lines. */
 const MAXIMUM_LINE_COUNT = 50_000;
 const MAXIMUM_COLUMN_COUNT = 300;
-/** Longer than any field allows, and short enough to bound the patterns that read a cell. */
-const MAXIMUM_CELL_LENGTH = 2100;
 /** The apostrophe that an export puts before a cell that could run as a formula. */
 const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@])/;
 
@@ -20,7 +19,7 @@ export interface TableLayout<Field extends string> {
     name: string;
     /** Each field's headers as `normalizeKey` returns them. An earlier header has priority. */
     headers: Record<Field, readonly string[]>;
-    /** Fields in which line breaks and runs of spaces stay. */
+    /** Fields that are kept as written, with their line breaks. */
     freeTextFields: readonly NoInfer<Field>[];
     /** A header row has at least one of these. */
     keyFields: readonly NoInfer<Field>[];
@@ -32,26 +31,8 @@ interface Header<Field> {
     columns: Map<Field, number>;
 }
 
-/** A field whose column is missing is empty. */
-export type TableRow<Field extends string> = Record<Field, string> & { rowNumber: number };
-
-/** Reduces a header or a keyword to lowercase letters, digits and `#`: "Jersey No." becomes "jerseyno". */
-export function normalizeKey(text: string): string {
-    return text
-        .normalize('NFKD')
-        .toLowerCase()
-        .replace(/[^\p{L}\p{N}#]/gu, '');
-}
-
-/** Removes invisible characters, turns each kind of space into a plain one, and trims. Line breaks stay. */
-export function cleanText(text: string, maxLength: number = MAXIMUM_CELL_LENGTH): string {
-    return text
-        .slice(0, maxLength)
-        .normalize()
-        .replace(/[\u200B\u2060\uFEFF\p{Surrogate}]|(?![\n\t])\p{Cc}/gu, '')
-        .replace(/[^\S\n]/g, ' ')
-        .trim();
-}
+/** A field whose column is missing is empty. `warnings` are in the user's words. */
+export type TableRow<Field extends string> = Record<Field, string> & { rowNumber: number; warnings: readonly string[] };
 
 function findColumns<Field extends string>(cells: string[], { headers }: TableLayout<Field>): Map<Field, number> {
     const keys = cells.slice(0, MAXIMUM_COLUMN_COUNT).map((cell) =>
@@ -109,9 +90,11 @@ function readSheetRows<Field extends string>(sheet: string[][], layout: TableLay
         const values = (Object.keys(layout.headers) as Field[]).map((field) => {
             const cell = cells[header.columns.get(field) ?? -1] ?? '';
             const text = cleanText(cell).replace(FORMULA_ESCAPE_PATTERN, '');
-            return [field, layout.freeTextFields.includes(field) ? text : text.replace(/\s+/g, ' ')];
+            return [field, layout.freeTextFields.includes(field) ? text : normalizeValue(text)];
         });
-        return { ...Object.fromEntries(values), rowNumber };
+        const hasExtraCells = cells.slice(header.cellCount).some((cell) => cell.trim() !== '');
+        const warnings = hasExtraCells ? ['This row has more cells than the header. Check that each value is in its place.'] : [];
+        return { ...Object.fromEntries(values), rowNumber, warnings };
     });
 }
 

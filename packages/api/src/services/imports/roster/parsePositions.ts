@@ -1,5 +1,5 @@
 import { POSITION_NAMES, ROSTER_POSITIONS, type RosterPosition } from '@homestand/shared/roster/positions';
-import { normalizeKey } from '../files/readTable';
+import { normalizeKey } from '../cellText';
 
 /** Spellings besides the abbreviation and the full name. The digits are scorekeeping numbers. */
 const OTHER_SPELLINGS: Record<RosterPosition, string[]> = {

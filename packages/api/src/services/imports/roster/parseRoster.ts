@@ -1,7 +1,8 @@
+import { formatList } from '@homestand/shared/format/list';
 import type { RosterPreview, RosterRow, SkippedRow } from '@homestand/shared/schemas/import';
 import { playerInputSchema } from '@homestand/shared/schemas/player';
-import { normalizeKey, readTable, type TableRow } from '../files/readTable';
-import { mapInBatches } from '../mapInBatches';
+import { isBlank, normalizeKey, parseFlag, readCell } from '../cellText';
+import { readTable, type TableRow } from '../files/readTable';
 import { parseDate } from '../parseDate';
 import { findOwnNames } from '../teamNames';
 import { getInitial, normalizeNameCase, splitFullName, type NameParts } from './parsePlayerName';
@@ -35,7 +36,6 @@ const HEADERS = {
 };
 type Cells = TableRow<keyof typeof HEADERS>;
 
-const EMPTY_VALUE_PATTERN = /^([-–—?]*|n\/?a|tbd|tba|none|null)$/i;
 const SUMMARY_PATTERN = /^((team |grand |sub)?totals?|team|glossary)\b:?( \d+)?$/i;
 const ADULT_PATTERN = /coach|manager|parent|staff|volunteer|scorekeeper|team mom/i;
 const SIDES_BY_PATTERN = [
@@ -78,27 +78,23 @@ function findSkipReason(cells: Cells, ownTeamNames: Set<string>): string | null 
     const { firstName, surname, fullName, jersey, isNonPlayer, role, position, teamName } = cells;
     if ([jersey, fullName, firstName, surname].some((text) => SUMMARY_PATTERN.test(text))) return 'Totals or notes, not a player.';
     if (!/\p{L}/u.test(firstName + fullName)) return 'No first name.';
-    if (/^(y|yes|true|1|x)$/i.test(isNonPlayer) || ADULT_PATTERN.test(role + position)) return 'Listed as a coach or other adult.';
+    if (parseFlag(isNonPlayer) || ADULT_PATTERN.test(role + position)) return 'Listed as a coach or other adult.';
     return teamName && ownTeamNames.size > 0 && !ownTeamNames.has(teamName) ? 'On another team.' : null;
 }
 
 function parseRow(cells: Cells): RosterRow {
-    const warnings: string[] = [];
-    function parseCell<Value>(text: string, parse: (text: string) => Value | null, warning: string): Value | null {
-        if (EMPTY_VALUE_PATTERN.test(text)) return null;
-        const value = parse(text);
-        if (value === null) warnings.push(warning);
-        return value;
-    }
+    const warnings = [...cells.warnings];
+    readCell(cells.isNonPlayer, parseFlag, `“${cells.isNonPlayer}” isn’t yes or no. Check that this is a player.`, warnings);
 
     const name = readName(cells);
     // A file with a last-initial column is an export, whose names are already as the coach wrote them.
     const firstName = cells.lastInitial ? name.firstName : normalizeNameCase(name.firstName);
     if (name.isAmbiguous) warnings.push(`Check that “${firstName}” is only the first name.`);
 
-    const positionCells = [cells.position, cells.secondPosition].filter((text) => !EMPTY_VALUE_PATTERN.test(text));
+    const positionCells = [cells.position, cells.secondPosition].filter((text) => !isBlank(text));
     const { positions, unknownNames } = parsePositions(positionCells.join());
     warnings.push(...unknownNames.map((text) => `“${text}” isn’t a single position, so it was left out.`));
+    if (positions.length > 2) warnings.push(`A player has two positions, so ${formatList(positions.slice(2))} didn’t fit.`);
 
     const [combinedBats = '', combinedThrows = ''] = cells.batsThrows.split(/ ?[/-] ?|(?<=^[LRS])(?=[LR]$)/i);
     const batsText = cells.bats || combinedBats;
@@ -107,12 +103,12 @@ function parseRow(cells: Cells): RosterRow {
         rowNumber: cells.rowNumber,
         firstName,
         lastInitial: getInitial(name.surname),
-        jersey: parseCell(cells.jersey, parseJersey, `“${cells.jersey}” isn’t a jersey number from 0 to 99.`),
+        jersey: readCell(cells.jersey, parseJersey, `“${cells.jersey}” isn’t a jersey number from 0 to 99.`, warnings),
         primaryPos: positions[0] ?? null,
         secondaryPos: positions[1] ?? null,
-        bats: parseCell(batsText, parseBattingSide, `Bats “${batsText}” isn’t left, right or switch.`),
-        throws: parseCell(throwsText, parseThrowingSide, `Throws “${throwsText}” isn’t left or right.`),
-        birthYear: parseCell(cells.birthDate, parseBirthYear, 'The birth date couldn’t be read.'),
+        bats: readCell(batsText, parseBattingSide, `Bats “${batsText}” isn’t left, right or switch.`, warnings),
+        throws: readCell(throwsText, parseThrowingSide, `Throws “${throwsText}” isn’t left or right.`, warnings),
+        birthYear: readCell(cells.birthDate, parseBirthYear, 'The birth date couldn’t be read.', warnings),
         notes: cells.notes,
         warnings,
         isDuplicate: false,
@@ -143,5 +139,5 @@ export async function parseRoster(file: Buffer, teamName: string): Promise<Roste
             playerRows.push(cells);
         }
     }
-    return { rows: await mapInBatches(playerRows, parseRow), skipped };
+    return { rows: playerRows.map(parseRow), skipped };
 }

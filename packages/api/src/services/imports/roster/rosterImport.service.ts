@@ -10,7 +10,6 @@ import type { MemberActor } from '../../actors';
 import { notifyTeam } from '../../notifications/notifyTeam';
 import { assertPlayerCount, listPlayers, lockRoster } from '../../roster/player.service';
 import { getTeam } from '../../teams/team.service';
-import { parseRoster } from './parseRoster';
 
 type Identity = Pick<RosterRow, 'firstName' | 'lastInitial' | 'birthYear'>;
 
@@ -40,7 +39,7 @@ function markDuplicates(rows: RosterRow[], activePlayers: Player[]): RosterRow[]
 
 export async function previewRoster(dependencies: Dependencies, actor: MemberActor, file: Buffer): Promise<RosterPreview> {
     const team = await getTeam(dependencies, actor.userId, actor.teamId);
-    const { rows, skipped } = await parseRoster(file, team.name);
+    const { rows, skipped } = await dependencies.importParser.parseRoster({ file, teamName: team.name });
     const activePlayers = (await listPlayers(dependencies, actor)).filter(({ archived }) => !archived);
     return { rows: markDuplicates(rows, activePlayers), skipped };
 }

@@ -1,5 +1,6 @@
 import { isGameType, type EventType } from '@homestand/shared/format/eventTitle';
 import type { ScheduleRow } from '@homestand/shared/schemas/import';
+import { isBlank } from '../cellText';
 import { findOwnNames } from '../teamNames';
 
 const MAXIMUM_TEAM_NAME_COUNT = 40;
@@ -9,6 +10,8 @@ const TYPE_PATTERNS: [EventType, RegExp][] = [
     ['other', /\b(other|party|pictures?|photos?|meeting|fundraiser|banquet|ceremony|ceremonies|parade|dinner|picnic|clinic)\b/i],
     ['game', /\b(game|match|doubleheader|playoffs?)\b/i],
 ];
+/** These leave the type to the title and the opponent. */
+const GENERIC_TYPE_PATTERN = /^((team )?event|league|regular season)$/i;
 const SUMMARY_PREFIX_PATTERN = /^([^:]*\p{L}[^:]*): |^(game|scrimmage)(?: ?[-–] | (?=vs|at |@))/iu;
 const VERSUS_PATTERN = /^(?:(.*?) )?(?:vs\.?|v\.?|versus) (.+)$/i;
 const AT_PATTERN = /^(?:(.*?) )?(@ ?|at )(.+)$/i;
@@ -37,6 +40,10 @@ interface Matchup {
 
 function findType(text: string): EventType | undefined {
     return TYPE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+export function isUnknownType(text: string): boolean {
+    return !isBlank(text) && !findType(text) && !GENERIC_TYPE_PATTERN.test(text);
 }
 
 function parseTitleMatchup(title: string): Matchup | null {

@@ -1,6 +1,7 @@
 import { eventInputSchema } from '@homestand/shared/schemas/event';
 import type { ScheduleRow } from '@homestand/shared/schemas/import';
-import { DateTime } from 'luxon';
+import { DateTime, type DateTimeMaybeValid } from 'luxon';
+import { readCell } from '../cellText';
 import { parseDate, parseYearlessDate } from '../parseDate';
 
 /** Without AM or PM, an hour from 1 to this one is taken as PM. */
@@ -22,7 +23,7 @@ const RANGE_SEPARATOR_PATTERN = / ?(?:[-–—]|\bto\b) ?/i;
 const MIDNIGHT_PATTERN = /^(0?0:00(:00)?|12:00(:00)? AM)$/i;
 const UNKNOWN_TIME_PATTERN = /^(tb[ad]|all day|)$/i;
 
-export interface TimeCells {
+interface TimeCells {
     date: string;
     time: string;
     endDate: string;
@@ -31,7 +32,7 @@ export interface TimeCells {
 }
 
 /** `end` is null if the file gives neither an end nor a duration. */
-export interface EventTime extends Pick<ScheduleRow, 'date' | 'warnings'> {
+export interface EventTime extends Pick<ScheduleRow, 'date'> {
     start: DateTime | null;
     end: DateTime | null;
 }
@@ -78,7 +79,7 @@ function parseMinutes(text: string): number | null {
     return match ? Math.round(Number(hours) * 60 + Number(minutes)) : null;
 }
 
-function combineDateAndClock({ year, month, day }: DateTime, { hour, minute, zone }: Clock, timeZone: string): DateTime {
+function combineDateAndClock({ year, month, day }: DateTime, { hour, minute, zone }: Clock, timeZone: string): DateTimeMaybeValid {
     return DateTime.fromObject({ year, month, day, hour, minute }, { zone: zone ?? timeZone }).setZone(timeZone);
 }
 
@@ -109,9 +110,33 @@ function resolveEnd(start: DateTime, endDate: DateTime, clock: Clock, timeZone: 
     return candidates.find((candidate) => candidate > start) ?? null;
 }
 
+/** `zone` applies to an end time that names none. An end time has priority over a duration. */
+function readEnd(
+    start: DateTime<true>,
+    zone: Clock['zone'],
+    { endDate, endTime, duration }: Omit<TimeCells, 'date' | 'time'>,
+    warnings: string[]
+): DateTime | null {
+    const parseEndDate = (text: string): DateTime | null => parseDate(text) ?? parseYearlessDate(text, start);
+    const date = readCell(endDate, parseEndDate, `“${endDate}” isn’t an end date like 4/17/2027.`, warnings) ?? start;
+    const parseEndTime = (text: string): DateTime | null => {
+        const clock = parseClock(text);
+        return clock && resolveEnd(start, date, { ...clock, zone: clock.zone ?? zone }, start.zoneName);
+    };
+    const parseDuration = (text: string): DateTime | null => {
+        const minutes = parseMinutes(text);
+        return minutes ? start.plus({ minutes }) : null;
+    };
+    const formatWarning = (text: string): string => `“${text}” gives no end after the start. Check the end time.`;
+    const clockEnd = readCell(endTime, parseEndTime, formatWarning(endTime), warnings);
+    const durationEnd = readCell(duration, parseDuration, formatWarning(duration), warnings);
+    const end = clockEnd ?? durationEnd;
+    if (!end && date.toISODate() !== start.toISODate()) warnings.push(`The end date “${endDate}” has no time. Check the end.`);
+    return end;
+}
+
 /** `today` is in the team's time zone, which applies to each time that names no zone. */
-export function parseEventTime(cells: TimeCells, today: DateTime<true>): EventTime {
-    const warnings: string[] = [];
+export function parseEventTime(cells: TimeCells, today: DateTime<true>, warnings: string[]): EventTime {
     const [dateCellDate, dateCellTime] = splitDateTime(cells.date);
     const [timeCellDate, timeCellTime] = splitDateTime(cells.time);
     const timeText = timeCellTime || (dateCellDate && dateCellTime.replace(MIDNIGHT_PATTERN, ''));
@@ -119,31 +144,27 @@ export function parseEventTime(cells: TimeCells, today: DateTime<true>): EventTi
     const [startText = '', rangeEndText = ''] = isOffset ? [timeText] : timeText.split(RANGE_SEPARATOR_PATTERN);
     const [endCellDate, endCellTime] = splitDateTime(cells.endTime);
     const [endDateCellDate, endDateCellTime] = splitDateTime(cells.endDate);
-    const endText = endCellTime || (endDateCellDate && endDateCellTime) || rangeEndText;
+    const endText = endCellTime || (endDateCellDate && endDateCellTime.replace(MIDNIGHT_PATTERN, '')) || rangeEndText;
 
     const date = readDate(dateCellDate || cells.date || timeCellDate, today, warnings);
     const endClock = parseClock(endText);
     const startClock = resolveStartClock(startText, endClock, warnings);
     const start = date && startClock && combineDateAndClock(date, startClock, today.zoneName);
-    if (!start?.isValid) return { date: date?.toISODate() ?? null, start: null, end: null, warnings };
+    if (!start?.isValid) return { date: date?.toISODate() ?? null, start: null, end: null };
 
-    const endDate = parseDate(endDateCellDate || endCellDate) ?? date ?? start;
-    const minutes = parseMinutes(cells.duration);
-    const durationEnd = minutes ? start.plus({ minutes }) : null;
-    const end = endClock
-        ? resolveEnd(start, endDate, { ...endClock, zone: endClock.zone ?? startClock?.zone }, today.zoneName)
-        : durationEnd;
-    const lengthText = endText || cells.duration;
-    if (!end && !UNKNOWN_TIME_PATTERN.test(lengthText))
-        warnings.push(`“${lengthText}” gives no end after the start. Check the end time.`);
-    return { date: start.toISODate(), start, end, warnings };
+    const endCells = { endDate: endDateCellDate || cells.endDate || endCellDate, endTime: endText, duration: cells.duration };
+    const end = readEnd(start, startClock?.zone, endCells, warnings);
+    return { date: start.toISODate(), start, end };
 }
 
-/** Reads minutes before the start ("30") or a time of day ("9:30 AM"). */
+/** Reads minutes before the start ("30", "0:30", "1 hour early") or a time of day ("9:30 AM"). Zero is no early arrival. */
 export function parseArrivalMinutes(text: string, start: DateTime | null): number | null {
-    const clock = /:|[ap]\.?m/i.test(text) ? parseClock(text) : null;
+    const lengthText = text.replace(/ (early|before|prior)\b.*/i, '');
+    const clock = /^(?!0?0:)\d+:|[ap]\.?m/i.test(text) ? parseClock(text) : null;
     const clockMinutes =
         start && clock && ((start.hour - clock.hour + 24) * 60 + start.minute - clock.minute) % MINUTES_PER_HALF_DAY;
-    const minutes = clock ? clockMinutes : Number(text.replace(/ ?min.*/i, '').replace(',', '.'));
-    return eventInputSchema.shape.arrivalMinutes.safeParse(minutes).data ?? null;
+    // `parseMinutes` would take a small bare number for hours.
+    const lengthMinutes = /^\d+([.,]\d+)?$/.test(lengthText) ? Number(lengthText.replace(',', '.')) : parseMinutes(lengthText);
+    const minutes = clock ? clockMinutes : lengthMinutes;
+    return minutes === 0 ? 0 : (eventInputSchema.shape.arrivalMinutes.safeParse(minutes).data ?? null);
 }

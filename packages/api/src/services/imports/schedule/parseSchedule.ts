@@ -1,15 +1,21 @@
-import type { EventType } from '@homestand/shared/format/eventTitle';
+import { EVENT_TYPE_NAMES, type EventType } from '@homestand/shared/format/eventTitle';
 import type { SchedulePreview, ScheduleRow, SkippedRow } from '@homestand/shared/schemas/import';
 import type { DateTime } from 'luxon';
-import { cleanText } from '../files/readTable';
-import { classifyEvents, type Classification } from './classifyEvents';
+import { cleanText } from '../cellText';
+import { classifyEvents, isUnknownType, type Classification } from './classifyEvents';
 import { readScheduleEntries, type ScheduleEntry } from './scheduleEntries';
 
 const MAXIMUM_NOTES_LENGTH = 2000;
 const DEFAULT_DURATION_MINUTES: Record<EventType, number> = { game: 120, scrimmage: 120, practice: 90, other: 60 };
 
-function createRow({ rowNumber, time, details }: ScheduleEntry, classification: Classification): ScheduleRow {
-    const { date, start, warnings } = time;
+function createRow(entry: ScheduleEntry, classification: Classification): ScheduleRow {
+    const { rowNumber, description, time, details } = entry;
+    const { date, start } = time;
+    const warnings = [...entry.warnings];
+    if (isUnknownType(description.type)) {
+        warnings.push(`“${description.type}” isn’t a known type, so “${EVENT_TYPE_NAMES[classification.type]}” was assumed.`);
+    }
+    if (details.notes.length > MAXIMUM_NOTES_LENGTH) warnings.push('Its long notes were shortened.');
     const end = time.end ?? start?.plus({ minutes: DEFAULT_DURATION_MINUTES[classification.type] });
     return {
         rowNumber,
@@ -20,7 +26,7 @@ function createRow({ rowNumber, time, details }: ScheduleEntry, classification: 
         ...details,
         locationName: details.locationName ?? classification.locationName,
         notes: cleanText(details.notes, MAXIMUM_NOTES_LENGTH),
-        warnings: details.notes.length > MAXIMUM_NOTES_LENGTH ? [...warnings, 'Its long notes were shortened.'] : warnings,
+        warnings,
         isDuplicate: false,
     };
 }

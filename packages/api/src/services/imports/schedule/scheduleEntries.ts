@@ -1,10 +1,11 @@
 // Converts both kinds of schedule file to one form.
+import { competitionKindSchema } from '@homestand/shared/schemas/competition';
 import type { ScheduleRow } from '@homestand/shared/schemas/import';
 import type { DateTime } from 'luxon';
+import { isBlank, normalizeKey, parseFlag, readCell } from '../cellText';
 import { decodeText } from '../files/decodeText';
 import { isCalendarFile, readCalendar, type CalendarOccurrence } from '../files/readCalendar';
-import { normalizeKey, readTable, type TableRow } from '../files/readTable';
-import { mapInBatches } from '../mapInBatches';
+import { readTable, type TableRow } from '../files/readTable';
 import type { EventDescription } from './classifyEvents';
 import { parseArrivalMinutes, parseEventTime, type EventTime } from './parseEventTime';
 
@@ -38,6 +39,7 @@ type Cells = TableRow<keyof typeof HEADERS>;
 
 /** Matches "Cancelled" and "CANCELED - Hawks vs Otters", but not a title that only starts with such a word. */
 const CANCELLED_PATTERN = /^\W*(cancell?ed|postponed|rained out|rainout)(?! ?[a-z])/i;
+const ACTIVE_STATUS_PATTERN = /^(scheduled|confirmed|active|published|upcoming|final|played|completed?)$/i;
 const HOME_PATTERN = /^(h|home|vs|1|y|yes|true)$/;
 const AWAY_PATTERN = /^(a|away|v|visitors?|at|0|n|no|false)$/;
 
@@ -52,11 +54,19 @@ export interface ScheduleEntry {
     description: EventDescription;
     time: EventTime;
     details: EventDetails;
+    warnings: string[];
 }
 
-function parseCoordinates(lat: unknown, lng: unknown): Pick<ScheduleRow, 'lat' | 'lng'> {
-    const isValid = lat !== '' && lng !== '' && Math.abs(Number(lat)) <= 90 && Math.abs(Number(lng)) <= 180;
-    return isValid ? { lat: Number(lat), lng: Number(lng) } : { lat: null, lng: null };
+function readCoordinates(latText: string, lngText: string, warnings: string[]): Pick<ScheduleRow, 'lat' | 'lng'> {
+    const parseDegrees = (text: string): number => Number(text.replace(',', '.').replace('−', '-') || Number.NaN);
+    const [lat, lng] = [parseDegrees(latText), parseDegrees(lngText)];
+    if (Math.abs(lat) <= 90 && Math.abs(lng) <= 180) return { lat, lng };
+    if (!isBlank(latText) || !isBlank(lngText)) warnings.push(`The map pin “${latText}, ${lngText}” was left out.`);
+    return { lat: null, lng: null };
+}
+
+function parseCompetitionKind(text: string): ScheduleRow['competitionKind'] | null {
+    return competitionKindSchema.safeParse(normalizeKey(text)).data ?? null;
 }
 
 function parseHomeAway(text: string): ScheduleRow['homeAway'] {
@@ -65,42 +75,51 @@ function parseHomeAway(text: string): ScheduleRow['homeAway'] {
     return AWAY_PATTERN.test(key) ? 'away' : null;
 }
 
-function describeRow({ type, title, opponent, firstTeam, secondTeam, homeTeam, awayTeam, ...cells }: Cells): EventDescription {
-    const homeAway = parseHomeAway(cells.homeAway);
+function describeRow(cells: Cells, warnings: string[]): EventDescription {
+    const { type, title, opponent, firstTeam, secondTeam, homeTeam, awayTeam } = cells;
+    const homeAway = readCell(cells.homeAway, parseHomeAway, `“${cells.homeAway}” isn’t home or away.`, warnings);
     if (!firstTeam || !secondTeam) return { type, title, opponent: opponent || secondTeam, homeAway, homeTeam, awayTeam };
     const [home, away] = homeAway === 'away' ? [secondTeam, firstTeam] : [firstTeam, secondTeam];
     return { type, title, opponent, homeAway, homeTeam: home, awayTeam: away };
 }
 
 function findSkipReason(cells: Cells): string | null {
-    const isMarkedCancelled = /^(y|yes|true|1)$/i.test(cells.isCancelled);
-    if (isMarkedCancelled || [cells.status, cells.title].some((text) => CANCELLED_PATTERN.test(text))) return 'Cancelled.';
+    const { isCancelled, status, title } = cells;
+    if (parseFlag(isCancelled) || [isCancelled, status, title].some((text) => CANCELLED_PATTERN.test(text))) return 'Cancelled.';
     if ([cells.opponent, cells.homeTeam, cells.awayTeam].some((name) => /^bye$/i.test(name))) return 'A bye, with no game.';
     return /\d[\s\S]*\d/.test(cells.date + cells.time) || cells.opponent || cells.awayTeam ? null : 'No date, so not an event.';
 }
 
-function convertTableRow(cells: Cells, today: DateTime<true>): ScheduleEntry {
-    const { rowNumber, location, field, address, competition } = cells;
+function readDetails(cells: Cells, start: DateTime | null, warnings: string[]): EventDetails {
+    const { location, field, address, arrival, competition, competitionKind } = cells;
     const fieldNote = location && field && (/^\w{1,2}$/.test(field) ? `Field ${field}` : field);
-    const time = parseEventTime(cells, today);
-    const arrivalMinutes = parseArrivalMinutes(cells.arrival, time.start);
-    const isArrivalLost = arrivalMinutes === null && /[1-9]/.test(cells.arrival);
-    const arrivalWarnings = isArrivalLost ? [`The arrival time “${cells.arrival}” was left out.`] : [];
-    const competitionKind = (['tournament', 'friendly'] as const).find((kind) => kind === normalizeKey(cells.competitionKind));
+    const parseArrival = (text: string): number | null => parseArrivalMinutes(text, start);
+    const kindWarning = `“${competitionKind}” isn’t league, tournament or friendly, so league was assumed.`;
+    return {
+        locationName: location || field || address || null,
+        locationAddress: address,
+        ...readCoordinates(cells.lat, cells.lng, warnings),
+        arrivalMinutes: readCell(arrival, parseArrival, `The arrival time “${arrival}” was left out.`, warnings) || null,
+        competitionName: competition || null,
+        competitionKind: readCell(competitionKind, parseCompetitionKind, kindWarning, warnings) ?? 'league',
+        notes: [fieldNote, cells.notes].filter(Boolean).join('\n'),
+    };
+}
+
+function convertTableRow(cells: Cells, today: DateTime<true>): ScheduleEntry {
+    const { rowNumber, status, isCancelled } = cells;
+    const warnings = [...cells.warnings];
+    const time = parseEventTime(cells, today, warnings);
+    if (!isBlank(status) && !ACTIVE_STATUS_PATTERN.test(status))
+        warnings.push(`Its status is “${status}”. Check that it’s still on.`);
+    readCell(isCancelled, parseFlag, `Its cancelled column says “${isCancelled}”. Check that it’s still on.`, warnings);
     return {
         rowNumber,
         skipReason: findSkipReason(cells),
-        description: describeRow(cells),
-        time: { ...time, warnings: [...time.warnings, ...arrivalWarnings] },
-        details: {
-            locationName: location || field || address || null,
-            locationAddress: address,
-            ...parseCoordinates(cells.lat, cells.lng),
-            arrivalMinutes,
-            competitionName: competition || null,
-            competitionKind: competitionKind ?? 'league',
-            notes: [fieldNote, cells.notes].filter(Boolean).join('\n'),
-        },
+        description: describeRow(cells, warnings),
+        time,
+        details: readDetails(cells, time.start, warnings),
+        warnings,
     };
 }
 
@@ -110,33 +129,35 @@ function convertOccurrence(occurrence: CalendarOccurrence): ScheduleEntry {
     const warnings = [
         isAllDay ? 'It’s an all-day entry.' : '',
         occurrence.hasUnknownTimeZone ? 'Its time zone isn’t known, so the team’s was assumed.' : '',
+        end >= start ? '' : 'It gives no end after the start. Check the end time.',
         occurrence.hasExtraDates ? 'It lists extra dates, which you’ll need to add yourself.' : '',
     ].filter(Boolean);
     return {
         rowNumber,
         skipReason: occurrence.isCancelled || CANCELLED_PATTERN.test(summary) ? 'Cancelled.' : null,
         description: { type: '', title: summary.replace(/\s+/g, ' '), opponent: '', homeAway: null, homeTeam: '', awayTeam: '' },
-        time: { date: start.toISODate(), start: isAllDay ? null : start, end: !isAllDay && end > start ? end : null, warnings },
+        time: { date: start.toISODate(), start: isAllDay ? null : start, end: !isAllDay && end > start ? end : null },
         details: {
             locationName: locationName || null,
             locationAddress: addressParts.join(', '),
-            ...parseCoordinates(geo?.lat, geo?.lon),
+            ...readCoordinates(String(geo?.lat ?? ''), String(geo?.lon ?? ''), warnings),
             arrivalMinutes: null,
             competitionName: null,
             competitionKind: 'league',
             notes: occurrence.description,
         },
+        warnings,
     };
 }
 
 /** `today` is in the team's time zone. */
 export async function readScheduleEntries(file: Buffer, today: DateTime<true>): Promise<ScheduleEntry[]> {
-    if (isCalendarFile(file)) return (await readCalendar(decodeText(file), today.zoneName)).map(convertOccurrence);
+    if (isCalendarFile(file)) return readCalendar(decodeText(file), today.zoneName).map(convertOccurrence);
     const table = await readTable(file, {
         name: 'schedule',
         headers: HEADERS,
         keyFields: ['date', 'time'],
         freeTextFields: ['notes'],
     });
-    return mapInBatches(table, (cells) => convertTableRow(cells, today));
+    return table.map((cells) => convertTableRow(cells, today));
 }

@@ -11,8 +11,7 @@ import { scheduleReminders } from '../../schedule/eventNotifications';
 import { insertEvents, selectEvents } from '../../schedule/eventStore';
 import { lockSchedule } from '../../schedule/scheduleLock';
 import { getTeam } from '../../teams/team.service';
-import { normalizeKey } from '../files/readTable';
-import { parseSchedule } from './parseSchedule';
+import { normalizeKey } from '../cellText';
 
 type EventIdentity = Pick<TeamEvent, 'type' | 'title' | 'opponent'>;
 
@@ -42,9 +41,8 @@ export async function previewSchedule(
     teamName?: string
 ): Promise<SchedulePreview> {
     const { name, timeZone } = await getTeam(dependencies, userId, teamId);
-    const today = DateTime.fromJSDate(dependencies.clock.now(), { zone: timeZone });
-    if (!today.isValid) throw new Error(`timeZone=${timeZone} of teamId=${teamId} is invalid`);
-    const preview = await parseSchedule(file, teamName || name, today);
+    const now = dependencies.clock.now();
+    const preview = await dependencies.importParser.parseSchedule({ file, teamName: teamName || name, now, timeZone });
     const events = await selectEvents(dependencies.database, teamId, {});
     return { ...preview, rows: markDuplicates(preview.rows, events, timeZone) };
 }

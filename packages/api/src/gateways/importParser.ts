@@ -1,0 +1,72 @@
+import type { RosterPreview, SchedulePreview } from '@homestand/shared/schemas/import';
+import type { Logger } from 'pino';
+import { Piscina } from 'piscina';
+import { ApiError } from '../errors';
+
+const MAXIMUM_THREAD_COUNT = 2;
+/** A thread outlasts the coach's next try, and then returns its memory. */
+const THREAD_IDLE_TIMEOUT_MS = 5 * 60_000;
+/** Includes the wait for a thread. The app gives up on a request after 20 seconds. */
+const PARSE_TIMEOUT_MS = 10_000;
+
+export interface RosterTask {
+    file: Uint8Array;
+    teamName: string;
+}
+
+export interface ScheduleTask extends RosterTask {
+    now: Date;
+    timeZone: string;
+}
+
+export type ParseOutcome<Preview> = { preview: Preview } | { refusal: Pick<ApiError, 'status' | 'code' | 'message' | 'details'> };
+
+export interface ImportParser {
+    parseRoster(task: RosterTask): Promise<RosterPreview>;
+    parseSchedule(task: ScheduleTask): Promise<SchedulePreview>;
+}
+
+interface ImportParserOptions {
+    logger: Logger;
+    /** The path of `importWorker`, and the Node.js options that load it. */
+    workerPath: string;
+    execArgv?: string[];
+    timeoutMs?: number;
+}
+
+/** Parses in worker threads, so that no file delays other requests. Threads start on demand and never keep the process alive. */
+export function createImportParser({
+    logger,
+    workerPath,
+    execArgv,
+    timeoutMs = PARSE_TIMEOUT_MS,
+}: ImportParserOptions): ImportParser {
+    const threadPool = new Piscina({
+        execArgv,
+        minThreads: 0,
+        maxThreads: MAXIMUM_THREAD_COUNT,
+        idleTimeout: THREAD_IDLE_TIMEOUT_MS,
+    });
+    // Without this listener, an error in an idle thread would stop the process.
+    threadPool.on('error', (error) => logger.error({ err: error }, 'import thread failed'));
+
+    async function runTask<Preview>(name: string, task: RosterTask | ScheduleTask): Promise<Preview> {
+        // Aborting terminates the task's thread.
+        const signal = AbortSignal.timeout(timeoutMs);
+        const outcome: ParseOutcome<Preview> = await threadPool
+            .run(task, { filename: workerPath, name, signal })
+            .catch((error: unknown) => {
+                throw signal.aborted
+                    ? new ApiError(422, 'IMPORT_TIMEOUT', `file was not parsed within timeoutMs=${timeoutMs}`)
+                    : error;
+            });
+        if ('preview' in outcome) return outcome.preview;
+        const { status, code, message, details } = outcome.refusal;
+        throw new ApiError(status, code, message, details);
+    }
+
+    return {
+        parseRoster: (task) => runTask('runRosterTask', task),
+        parseSchedule: (task) => runTask('runScheduleTask', task),
+    };
+}
