@@ -1,4 +1,4 @@
-import { listReminders, type DeviceRegistration, type PushGateway, type PushMessage } from '../../src/gateways/pushGateway';
+import type { Delivery, DeviceRegistration, PushGateway, PushMessage, Reminder } from '../../src/gateways/pushGateway';
 
 export class FakePushGateway implements PushGateway {
     readonly registrations: DeviceRegistration[] = [];
@@ -9,12 +9,20 @@ export class FakePushGateway implements PushGateway {
         this.registrations.push(token);
     }
 
-    async send(userId: string | string[], payload: PushMessage): Promise<void> {
-        for (const recipientId of [userId].flat()) this.messages.push({ ...payload, userId: recipientId });
+    send(userId: string, payload: PushMessage): Promise<void> {
+        return this.sendBatch([{ userId, payload }]);
     }
 
-    async schedule(...parameters: Parameters<PushGateway['schedule']>): Promise<void> {
-        for (const { eventId, at } of listReminders(...parameters)) {
+    async sendBatch(deliveries: Delivery[]): Promise<void> {
+        for (const { userId, payload } of deliveries) this.messages.push({ ...payload, userId });
+    }
+
+    schedule(eventId: string, at: Date | null): Promise<void> {
+        return this.scheduleBatch([{ eventId, at }]);
+    }
+
+    async scheduleBatch(reminders: Reminder[]): Promise<void> {
+        for (const { eventId, at } of reminders) {
             if (at) this.reminderTimes.set(eventId, at);
             else this.reminderTimes.delete(eventId);
         }

@@ -11,19 +11,22 @@ export interface PushMessage extends NotificationPayload {
     isUrgent?: boolean;
 }
 
+export interface Delivery {
+    userId: string;
+    payload: PushMessage;
+}
+
 export interface Reminder {
     eventId: string;
     at: Date | null;
 }
 
+/** Each `…Batch` method does for a list what its namesake does for one item, in a fixed number of queries. */
 export interface PushGateway {
     register(token: DeviceRegistration): Promise<void>;
-    /** Several ids send the same message to each user, at the cost of one. */
-    send(userId: string | string[], payload: PushMessage): Promise<void>;
-    /** Sets, moves or (with null) removes the event's reminder. A list does so for each event, at the cost of one. */
-    schedule(eventId: string | Reminder[], at?: Date | null): Promise<void>;
-}
-
-export function listReminders(eventId: string | Reminder[], at: Date | null = null): Reminder[] {
-    return typeof eventId === 'string' ? [{ eventId, at }] : eventId;
+    send(userId: string, payload: PushMessage): Promise<void>;
+    sendBatch(deliveries: Delivery[]): Promise<void>;
+    /** Sets, moves or (with null) removes the event's reminder. */
+    schedule(eventId: string, at: Date | null): Promise<void>;
+    scheduleBatch(reminders: Reminder[]): Promise<void>;
 }

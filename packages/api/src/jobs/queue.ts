@@ -23,6 +23,7 @@ export async function enqueueJobs<Payload>(
     jobType: JobType<Payload>,
     jobs: (JobOptions & { payload: Payload })[]
 ): Promise<void> {
+    if (jobs.length === 0) return;
     await sql`SELECT 1
         FROM json_to_recordset(${JSON.stringify(jobs)}::json)
             AS job (payload json, "runAt" timestamptz, "jobKey" text, "queueName" text, "maxAttempts" integer),
@@ -40,5 +41,6 @@ export function enqueueJob<Payload>(
 }
 
 export async function removeJobs(database: Database, jobKeys: string[]): Promise<void> {
+    if (jobKeys.length === 0) return;
     await sql`SELECT 1 FROM unnest(${jobKeys}::text[]) AS job_key, graphile_worker.remove_job(job_key)`.execute(database);
 }

@@ -53,6 +53,17 @@ describe('inbox', () => {
         expect(context.realtime.listPayloads(`user:${team.parent.userId}`, 'notification:new')).toHaveLength(1);
     });
 
+    test('a batch gives each user their own message', async () => {
+        const members = [team.coach, team.parent];
+        const message = { teamId: team.id, category: 'team', body: '', path: '/inbox' };
+        await context.dependencies.pushGateway.sendBatch(
+            members.map(({ userId, email }) => ({ userId, payload: { ...message, title: email } }))
+        );
+        expect(await Promise.all(members.map((member) => getInbox(member)))).toMatchObject(
+            members.map(({ email }) => ({ notifications: [{ title: email }] }))
+        );
+    });
+
     test('pages from newest to oldest', async () => {
         for (let index = 0; index < 32; index += 1) await notifyParent({ body: String(index) });
         const lastPage = await getInbox(team.parent, `?cursor=${(await getInbox()).nextCursor}`);

@@ -14,8 +14,8 @@ async function notifyRoles(
         .where('teamId', '=', message.teamId)
         .where('role', 'in', roles)
         .execute();
-    const recipientIds = members.map(({ userId }) => userId).filter((userId) => userId !== authorId);
-    await pushGateway.send(recipientIds, message);
+    const recipients = members.filter(({ userId }) => userId !== authorId);
+    await pushGateway.sendBatch(recipients.map(({ userId }) => ({ userId, payload: message })));
 }
 
 /** Sends `message` to every member of its team except the author of the change. */

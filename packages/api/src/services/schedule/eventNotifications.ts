@@ -42,13 +42,16 @@ function describeLaterEvents(eventCount: number): string | false {
     return eventCount > 1 && `Also applies to ${formatCount(eventCount - 1, 'later date')}`;
 }
 
-/** Sets each event's reminder, or removes it if the event is not scheduled or the reminder's time has passed. */
+/**
+ * Sets each event's reminder, or removes it if the event is not scheduled. A time that has passed also removes it, because
+ * the notification of the save itself is about to go out.
+ */
 export async function scheduleReminders({ pushGateway, clock }: Dependencies, events: TeamEvent[]): Promise<void> {
     const reminders = events.map(({ id, start, status }) => {
         const reminderTime = new Date(Date.parse(start) - REMINDER_LEAD_MS);
         return { eventId: id, at: status === 'scheduled' && reminderTime > clock.now() ? reminderTime : null };
     });
-    await pushGateway.schedule(reminders);
+    await pushGateway.scheduleBatch(reminders);
 }
 
 // Each of the following sends one notification for a save. It describes the first event that has not ended, if there is one.

@@ -1,5 +1,6 @@
 import { formatDateTime } from '@homestand/shared/format/dateTime';
 import { formatEventTitle } from '@homestand/shared/format/eventTitle';
+import { formatList } from '@homestand/shared/format/list';
 import { formatPlayerName } from '@homestand/shared/format/playerName';
 import { isStaffRole } from '@homestand/shared/roster/roles';
 import type { TeamEvent } from '@homestand/shared/schemas/event';
@@ -8,6 +9,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
+import type { Delivery } from '../../gateways/pushGateway';
 import type { MemberActor } from '../actors';
 import { getPlayer } from '../roster/player.service';
 import { getEvent } from './event.service';
@@ -129,15 +131,12 @@ export async function sendRsvpReminders(
 
     const { timeZone } = await claimRsvpReminder(dependencies, teamId, eventId);
     const body = `${formatEventTitle(event)}, ${formatDateTime(event.start, timeZone)}. Your coach is waiting for a reply.`;
-    const userIdsByTitle = new Map<string, string[]>();
-    for (const userId of recipientIds) {
+    const deliveries = recipientIds.map((userId): Delivery => {
         const players = unanswered.filter(({ playerId, responderIds }) => playerId && responderIds.includes(userId));
-        const subject = players.map(({ name }) => name).join(' and ') || 'you';
+        const subject = formatList(players.map(({ name }) => name)) || 'you';
         const title = `${players.length === 1 ? 'Is' : 'Are'} ${subject} going?`;
-        userIdsByTitle.set(title, [...(userIdsByTitle.get(title) ?? []), userId]);
-    }
-    for (const [title, userIds] of userIdsByTitle) {
-        await dependencies.pushGateway.send(userIds, { teamId, category: 'team', title, body, path: `/event/${eventId}` });
-    }
+        return { userId, payload: { teamId, category: 'team', title, body, path: `/event/${eventId}` } };
+    });
+    await dependencies.pushGateway.sendBatch(deliveries);
     return { recipientCount: recipientIds.length };
 }
