@@ -1,12 +1,12 @@
 import { HANDSHAKE_REFUSED_MESSAGE } from '@homestand/shared/realtime/events';
 import type { Dependencies } from '../dependencies';
 import type { Room } from '../gateways/realtimeEmitter';
-import { authenticateToken } from '../services/accounts/session.service';
+import { authenticateToken, recordSessionUse } from '../services/accounts/session.service';
 import { listTeams } from '../services/teams/team.service';
 import { findSpectator } from '../services/watch/spectator.service';
 import type { SocketIdentity, SocketServer } from './types';
 
-async function findIdentity(
+async function authenticateHandshake(
     dependencies: Dependencies,
     { token, watchToken }: Record<string, unknown>
 ): Promise<SocketIdentity | null> {
@@ -16,6 +16,7 @@ async function findIdentity(
     }
     const authentication = typeof token === 'string' ? await authenticateToken(dependencies, token, null) : null;
     if (!authentication) return null;
+    await recordSessionUse(dependencies, authentication.user.sessionId);
     const teams = await listTeams(dependencies, authentication.user.userId);
     return { kind: 'user', user: authentication.user, teamIds: teams.map(({ id }) => id) };
 }
@@ -30,7 +31,7 @@ function listInitialRooms(identity: SocketIdentity): Room[] {
 export function authenticateSockets(dependencies: Dependencies, socketServer: SocketServer): void {
     socketServer.use(async (socket, next) => {
         try {
-            const identity = await findIdentity(dependencies, socket.handshake.auth);
+            const identity = await authenticateHandshake(dependencies, socket.handshake.auth);
             if (!identity) return next(new Error(HANDSHAKE_REFUSED_MESSAGE));
             socket.data = identity;
             next();

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { followGame } from '@homestand/shared/realtime/followGame';
 import { startServer } from '../../src/startServer';
 import { createTestEvent, createTestTeam } from '../support/factories';
@@ -6,6 +5,7 @@ import { createTestGame, forkSampleEvents, SAMPLE_EVENTS } from '../support/scor
 import { connectTestSocket } from '../support/sockets';
 import { setUpTestServer } from '../support/testApp';
 import { waitUntil } from '../support/waitUntil';
+import { createTestLink } from '../support/watchLinks';
 
 const context = setUpTestServer();
 const stopFunctions = [];
@@ -13,10 +13,7 @@ const stopFunctions = [];
 afterEach(() => stopFunctions.splice(0).forEach((stop) => stop()));
 
 async function createSpectatorCredentials({ team, gameId }) {
-    const token = randomBytes(16).toString('base64url');
-    const expiresAt = new Date(context.clock.now().getTime() + 3_600_000).toISOString();
-    await context.database.insertInto('watchLinks').values({ teamId: team.id, gameId, token, expiresAt }).execute();
-    return { watchToken: token };
+    return { watchToken: (await createTestLink(team, { gameId })).token };
 }
 
 /** Resolves once the viewer has joined. Its fields hold what it last received. */

@@ -1,5 +1,5 @@
 import { HANDSHAKE_REFUSED_MESSAGE } from '@homestand/shared/realtime/events';
-import { createTestPlayer, createTestTeam } from '../support/factories';
+import { createTestPlayer, createTestTeam, createTestUser } from '../support/factories';
 import { connectTestSocket, openTestSocket, waitForSocketEvent } from '../support/sockets';
 import { setUpTestServer } from '../support/testApp';
 
@@ -18,6 +18,14 @@ test('tells members when the team’s data changes', async () => {
     const socket = await connectTestSocket(context, { token: team.parent.token });
     const [payload] = await Promise.all([waitForSocketEvent(socket, 'team:changed'), createTestPlayer(team)]);
     expect(payload).toEqual({ teamId: team.id });
+});
+
+test('connecting records the use of the session', async () => {
+    const { userId, token } = await createTestUser(context);
+    context.clock.advanceTime(86_400_000);
+    await connectTestSocket(context, { token });
+    const sessions = await context.database.selectFrom('sessions').select('lastUsedAt').where('userId', '=', userId).execute();
+    expect(sessions).toEqual([{ lastUsedAt: context.clock.now().toISOString() }]);
 });
 
 test('signing out closes the session’s socket', async () => {

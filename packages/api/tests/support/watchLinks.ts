@@ -1,9 +1,17 @@
 import { createTestClient } from './factories';
 
-/** Returns the link and its `token`. */
-export async function createTestLink(team, input) {
-    const { body: link } = await team.coach.post(`${team.path}/watch-links`, input).expect(201);
+function addToken(link) {
     return { ...link, token: link.url.split('/').pop() };
+}
+
+/** Returns the link and its `token`. */
+export async function createTestLink(team, input, member = team.coach) {
+    return addToken((await member.post(`${team.path}/watch-links`, input).expect(201)).body);
+}
+
+/** Returns the member's link for the game, as the Share button does, and its `token`. */
+export async function shareTestGame(team, gameId, member) {
+    return addToken((await member.put(`${team.path}/games/${gameId}/watch-link`).expect(200)).body);
 }
 
 export function getSpectatorView(context, link) {

@@ -13,13 +13,25 @@ let disconnection;
 
 beforeEach(async () => {
     team = await createTestTeam(context);
-    link = await createTestLink(team, { expiresAt: new Date(context.clock.now().getTime() + HOUR_MS).toISOString() });
+    link = await createTestLink(
+        team,
+        { expiresAt: new Date(context.clock.now().getTime() + HOUR_MS).toISOString() },
+        team.assistant
+    );
     socket = await connectTestSocket(context, { watchToken: link.token });
     disconnection = waitForSocketEvent(socket, 'disconnect');
 });
 
 test('revocation closes an open socket', async () => {
     await team.coach.delete(`${team.path}/watch-links/${link.id}`);
+    expect(await disconnection).toBe('io server disconnect');
+});
+
+test.each([
+    ['removal', (memberPath) => team.coach.delete(memberPath)],
+    ['demotion', (memberPath) => team.coach.put(`${memberPath}/role`, { role: 'parent' })],
+])('the %s of the link’s creator closes an open socket', async (_description, withdrawAccess) => {
+    await withdrawAccess(`${team.path}/members/${team.assistant.userId}`).expect(204);
     expect(await disconnection).toBe('io server disconnect');
 });
 

@@ -1,6 +1,6 @@
 import { createTestEvent, createTestMember, createTestTeam } from '../support/factories';
 import { setUpTestApp } from '../support/testApp';
-import { createTestLink, getSpectatorView } from '../support/watchLinks';
+import { createTestLink, getSpectatorView, shareTestGame } from '../support/watchLinks';
 
 const context = setUpTestApp();
 let team;
@@ -41,10 +41,20 @@ test('a revoked link leaves the list', async () => {
     expect((await team.coach.get(`${team.path}/watch-links`)).body).toEqual([]);
 });
 
-test('a parent who may stream shares the coach’s link for the game', async () => {
-    const link = await createTestLink(team, { gameId: game.id });
+test('sharing a game twice gives the same link', async () => {
+    const link = await shareTestGame(team, game.id, team.assistant);
+    expect(await shareTestGame(team, game.id, team.assistant)).toEqual(link);
+});
+
+test('a parent who may stream gets their own link for the game', async () => {
+    const coachLink = await createTestLink(team, { gameId: game.id });
     const streamer = await createTestMember(context, team.id, { role: 'parent', canStream: true });
-    expect((await streamer.put(`${team.path}/games/${game.id}/watch-link`)).body.url).toBe(link.url);
+    expect((await shareTestGame(team, game.id, streamer)).url).not.toBe(coachLink.url);
+});
+
+test('the list names each link’s creator', async () => {
+    await shareTestGame(team, game.id, team.assistant);
+    expect((await team.coach.get(`${team.path}/watch-links`)).body).toMatchObject([{ creatorName: 'Test assistant' }]);
 });
 
 test('refuses a link to another team’s game', async () => {

@@ -18,6 +18,8 @@ export const watchLinkSchema = z
         gameId: z.uuid().nullable(),
         gameTitle: z.string().nullable(),
         expiresAt: z.string(),
+        creatorId: z.uuid(),
+        creatorName: z.string(),
     })
     .meta({ id: 'WatchLink' });
 export type WatchLink = z.output<typeof watchLinkSchema>;

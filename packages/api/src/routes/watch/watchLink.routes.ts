@@ -23,7 +23,7 @@ export const watchLinkRoutes = [
         body: watchLinkInputSchema,
         status: 201,
         response: watchLinkSchema,
-        handler: ({ dependencies, actor, body }) => createWatchLink(dependencies, actor.teamId, body),
+        handler: ({ dependencies, actor, body }) => createWatchLink(dependencies, actor, body),
     }),
     defineRoute({
         operationId: 'revokeWatchLink',
@@ -35,12 +35,12 @@ export const watchLinkRoutes = [
     }),
     defineRoute({
         operationId: 'getOrCreateGameLink',
-        summary: 'Get a game’s watch link, creating it if it has none',
+        summary: 'Get the caller’s watch link for a game, creating it if there is none',
         method: 'put',
         path: '/teams/{teamId}/games/{gameId}/watch-link',
         access: 'broadcaster',
         response: watchLinkSchema,
-        handler: ({ dependencies, actor, params }) => getOrCreateGameLink(dependencies, actor.teamId, params.gameId),
+        handler: ({ dependencies, actor, params }) => getOrCreateGameLink(dependencies, actor, params.gameId),
     }),
     defineRoute({
         operationId: 'getSpectatorView',

@@ -8,7 +8,7 @@ function createOwnerError(userId: string): ApiError {
     return new ApiError(409, 'TEAM_OWNER', `userId=${userId} owns a team; transfer or delete it first`);
 }
 
-/** Memberships, sessions, device tokens and notifications are deleted by cascade. */
+/** Memberships, watch links, sessions, device tokens and notifications are deleted by cascade. */
 export async function deleteAccount(dependencies: Dependencies, userId: string, shouldDeleteUploads: boolean): Promise<void> {
     const { database, realtime } = dependencies;
     const teams = await listTeams(dependencies, userId);

@@ -4,6 +4,7 @@ import type { MemberActor, UserActor } from '../actors';
 import { generateToken, hashToken } from '../tokens';
 
 const SESSION_TOKEN_BYTES = 32;
+const SESSION_IDLE_TIMEOUT_MS = 180 * 86_400_000;
 
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(database: Database, userId: string): Promise<string> {
@@ -18,6 +19,17 @@ export async function createSession(database: Database, userId: string): Promise
 export async function revokeSession({ database, realtime }: Dependencies, sessionId: string): Promise<void> {
     await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
     realtime.disconnectRoom(`session:${sessionId}`);
+}
+
+/** Called when the app's socket connects, so that no request pays for a write. */
+export async function recordSessionUse({ database, clock }: Dependencies, sessionId: string): Promise<void> {
+    await database.updateTable('sessions').set({ lastUsedAt: clock.now().toISOString() }).where('id', '=', sessionId).execute();
+}
+
+export async function deleteIdleSessions({ database, clock, realtime }: Dependencies): Promise<void> {
+    const cutoff = new Date(clock.now().getTime() - SESSION_IDLE_TIMEOUT_MS).toISOString();
+    const sessions = await database.deleteFrom('sessions').where('lastUsedAt', '<', cutoff).returning('id').execute();
+    for (const { id } of sessions) realtime.disconnectRoom(`session:${id}`);
 }
 
 interface Authentication {

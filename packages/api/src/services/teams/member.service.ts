@@ -6,6 +6,7 @@ import type { DB } from '../../database/schema.generated';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
 import type { MemberActor } from '../actors';
+import { revokeUnpermittedLinks } from '../watch/watchLink.service';
 
 /** Lists coaches, then assistants, then parents, each by name. */
 export async function listMembers({ database }: Dependencies, actor: MemberActor): Promise<Member[]> {
@@ -59,6 +60,7 @@ export async function setMemberRole(dependencies: Dependencies, teamId: string, 
     await dependencies.database.transaction().execute(async (transaction) => {
         if (role !== 'coach') await assertNotOwner(transaction, teamId, userId);
         await updateMembership(transaction, teamId, userId, { role });
+        await revokeUnpermittedLinks(transaction, teamId, userId);
     });
     dependencies.realtime.disconnectRoom(`user:${userId}`);
 }
@@ -69,11 +71,17 @@ export async function setMemberCanStream(
     userId: string,
     canStream: boolean
 ): Promise<void> {
-    await updateMembership(dependencies.database, teamId, userId, { canStream });
+    await dependencies.database.transaction().execute(async (transaction) => {
+        await updateMembership(transaction, teamId, userId, { canStream });
+        await revokeUnpermittedLinks(transaction, teamId, userId);
+    });
     dependencies.realtime.disconnectRoom(`user:${userId}`);
 }
 
-/** Only a coach removes other staff, because removing and inviting them again would change their role. */
+/**
+ * The member's watch links, calendar feed, answers and notifications are deleted by cascade. Only a coach removes other
+ * staff, because removing and inviting them again would change their role.
+ */
 export async function removeMember(dependencies: Dependencies, actor: MemberActor, userId: string): Promise<void> {
     const { teamId } = actor;
     await dependencies.database.transaction().execute(async (transaction) => {

@@ -1,7 +1,10 @@
 import { formatEventTitle, isGameType } from '@homestand/shared/format/eventTitle';
+import { canBroadcast, isStaffRole } from '@homestand/shared/roster/roles';
 import type { WatchLink, WatchLinkInput } from '@homestand/shared/schemas/watchLink';
+import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
+import type { MemberActor } from '../actors';
 import { getEvent } from '../schedule/event.service';
 import { generateToken } from '../tokens';
 import { isLinkValid, LINK_EXPIRY, LINK_GRACE_PERIOD_MS } from './linkExpiry';
@@ -10,20 +13,21 @@ const WATCH_TOKEN_BYTES = 16;
 const MAXIMUM_ACTIVE_LINK_COUNT = 200;
 const MAXIMUM_LIFETIME_DAYS = 366;
 
-/** Lists the links that work now, newest first. */
+/** Lists the team's links that work now, newest first. */
 export async function listWatchLinks({ database, clock, config }: Dependencies, teamId: string): Promise<WatchLink[]> {
     const rows = await database
         .selectFrom('watchLinks')
         .leftJoin('events as game', 'game.id', 'watchLinks.gameId')
+        .innerJoin('users', 'users.id', 'watchLinks.creatorId')
         .select(['watchLinks.id', 'gameId', 'token', LINK_EXPIRY.as('expiresAt'), 'game.opponent', 'game.homeAway'])
+        .select(['creatorId', 'users.displayName as creatorName'])
         .where('watchLinks.teamId', '=', teamId)
         .where(isLinkValid(clock.now()))
         .orderBy('watchLinks.createdAt', 'desc')
         .execute();
-    return rows.map(({ id, gameId, token, expiresAt, opponent, homeAway }) => ({
-        id,
+    return rows.map(({ gameId, token, opponent, homeAway, ...link }) => ({
+        ...link,
         gameId,
-        expiresAt,
         url: `${config.PUBLIC_URL}/watch/${token}`,
         gameTitle: gameId && formatEventTitle({ type: 'game', title: '', opponent, homeAway }),
     }));
@@ -48,25 +52,55 @@ async function resolveExpiry({ database, clock }: Dependencies, teamId: string, 
     return isPastGracePeriod ? new Date(nowMs + LINK_GRACE_PERIOD_MS).toISOString() : null;
 }
 
-export async function createWatchLink(dependencies: Dependencies, teamId: string, input: WatchLinkInput): Promise<WatchLink> {
+/**
+ * Revokes the member's links that they could no longer create. Call it in the transaction that changes their membership.
+ * The spectator and stream monitors then cut off the viewers.
+ */
+export async function revokeUnpermittedLinks(transaction: Database, teamId: string, userId: string): Promise<void> {
+    // The lock orders a new link and a concurrent change of the membership, so that one of them sees the other.
+    const membership = await transaction
+        .selectFrom('memberships')
+        .select(['role', 'canStream'])
+        .where((expression) => expression.and({ teamId, userId }))
+        .forShare()
+        .executeTakeFirstOrThrow(() => createNotFoundError('userId', userId));
+    if (isStaffRole(membership.role)) return;
+    const query = transaction
+        .updateTable('watchLinks')
+        .set({ revoked: true })
+        .where((expression) => expression.and({ teamId, creatorId: userId }));
+    await (canBroadcast(membership) ? query.where('gameId', 'is', null) : query).execute();
+}
+
+export async function createWatchLink(
+    dependencies: Dependencies,
+    { teamId, userId }: MemberActor,
+    input: WatchLinkInput
+): Promise<WatchLink> {
     const expiresAt = await resolveExpiry(dependencies, teamId, input);
     if ((await listWatchLinks(dependencies, teamId)).length >= MAXIMUM_ACTIVE_LINK_COUNT) {
         throw new ApiError(409, 'TOO_MANY_LINKS', `teamId=${teamId} has ${MAXIMUM_ACTIVE_LINK_COUNT} active watch links`);
     }
-    const { id } = await dependencies.database
-        .insertInto('watchLinks')
-        .values({ teamId, gameId: input.gameId, expiresAt, token: generateToken(WATCH_TOKEN_BYTES) })
-        .returning('id')
-        .executeTakeFirstOrThrow();
+    const { id } = await dependencies.database.transaction().execute(async (transaction) => {
+        const row = await transaction
+            .insertInto('watchLinks')
+            .values({ teamId, creatorId: userId, gameId: input.gameId, expiresAt, token: generateToken(WATCH_TOKEN_BYTES) })
+            .returning('id')
+            .executeTakeFirstOrThrow();
+        // The member may have lost the permission since the request was authorized.
+        await revokeUnpermittedLinks(transaction, teamId, userId);
+        return row;
+    });
     const link = (await listWatchLinks(dependencies, teamId)).find((candidate) => candidate.id === id);
     if (!link) throw createNotFoundError('watchLinkId', id);
     return link;
 }
 
-/** Sharing a game twice gives the same link, so that one revocation ends it. */
-export async function getOrCreateGameLink(dependencies: Dependencies, teamId: string, gameId: string): Promise<WatchLink> {
-    const link = (await listWatchLinks(dependencies, teamId)).find((candidate) => candidate.gameId === gameId);
-    return link ?? createWatchLink(dependencies, teamId, { gameId, expiresAt: null });
+/** Each member has their own link for a game, so that ending one member's links cuts off nobody else's viewers. */
+export async function getOrCreateGameLink(dependencies: Dependencies, actor: MemberActor, gameId: string): Promise<WatchLink> {
+    const links = await listWatchLinks(dependencies, actor.teamId);
+    const link = links.find((candidate) => candidate.gameId === gameId && candidate.creatorId === actor.userId);
+    return link ?? createWatchLink(dependencies, actor, { gameId, expiresAt: null });
 }
 
 export async function revokeWatchLink({ database, realtime }: Dependencies, teamId: string, watchLinkId: string): Promise<void> {
