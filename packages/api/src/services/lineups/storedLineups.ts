@@ -84,7 +84,3 @@ export async function removePlayersFromUpcomingLineups(
         FROM jsonb_to_recordset(${JSON.stringify(changes)}) AS changes (id uuid, lineup jsonb)
         WHERE event_id = changes.id`.execute(transaction);
 }
-
-export function removePlayerFromUpcomingLineups(transaction: Database, teamId: string, playerId: string, now: Date): Promise<void> {
-    return removePlayersFromUpcomingLineups(transaction, teamId, [playerId], now);
-}

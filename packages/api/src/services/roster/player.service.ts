@@ -5,7 +5,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
 import type { MemberActor } from '../actors';
-import { removePlayerFromUpcomingLineups } from '../lineups/storedLineups';
+import { removePlayersFromUpcomingLineups } from '../lineups/storedLineups';
 
 const MAXIMUM_PLAYER_COUNT = 1000;
 
@@ -82,7 +82,7 @@ export function updatePlayer(
         const player = { ...(await getPlayer(transaction, teamId, playerId)), ...changes };
         if (!player.archived) await assertJerseyAvailable(transaction, teamId, player.jersey, playerId);
         await transaction.updateTable('players').set(changes).where('id', '=', playerId).execute();
-        if (player.archived) await removePlayerFromUpcomingLineups(transaction, teamId, playerId, clock.now());
+        if (player.archived) await removePlayersFromUpcomingLineups(transaction, teamId, [playerId], clock.now());
         return player;
     });
 }
