@@ -1,9 +1,11 @@
 import { callApi, createCoach, createEvent, createParent } from './support/accounts';
-import { expect, getButton, getText, openApp, test } from './support/app';
+import { chooseOption, expect, getButton, getText, openApp, test } from './support/app';
 import { createScoredGame } from './support/games';
 import { getScoreboard } from './support/scoring';
 import { createNetworkSwitch } from './support/sync';
 import { createGameLink } from './support/watchLinks';
+
+const DAY_MS = 86_400_000;
 
 test.describe.configure({ mode: 'parallel' });
 
@@ -13,18 +15,38 @@ async function createLiveGame() {
     return { coach, event, link: await createGameLink(coach, event.id) };
 }
 
+async function copyLink(page) {
+    await getButton(page, 'Copy').click();
+    await getText(page, 'Link copied.').waitFor();
+    return page.evaluate(() => navigator.clipboard.readText());
+}
+
 test('a team link made in the app shows the next game', async ({ page, createPage }) => {
     const coach = await createCoach();
     await createEvent(coach, { opponent: 'Comets' });
     await openApp(page, coach, '/watch-links');
     await getButton(page, 'Create a link').click();
     await getButton(page, 'Create link').click();
-    await getButton(page, 'Copy').click();
-    await getText(page, 'Link copied.').waitFor();
 
     const spectator = await createPage();
-    await spectator.goto(await page.evaluate(() => navigator.clipboard.readText()));
+    await spectator.goto(await copyLink(page));
     await expect(getText(spectator, 'vs Comets')).toBeVisible();
+});
+
+test('a game link made in the app shows the chosen game', async ({ page, createPage }) => {
+    const coach = await createCoach();
+    await createEvent(coach, { opponent: 'Comets' });
+    await createEvent(coach, { opponent: 'Foxes', start: new Date(Date.now() + DAY_MS).toISOString() });
+    await openApp(page, coach, '/watch-links');
+    await getButton(page, 'Create a link').click();
+    await chooseOption(page, 'What can they watch?', 'One game');
+    await chooseOption(page, 'Game', /^vs Foxes/);
+    await getButton(page, 'Create link').click();
+
+    const spectator = await createPage();
+    await spectator.goto(await copyLink(page));
+    await expect(getText(spectator, 'vs Foxes')).toBeVisible();
+    await expect(getText(spectator, 'Stream offline')).toBeVisible();
 });
 
 test('revoking a link turns an open page into “Link expired”', async ({ page, createPage }) => {

@@ -2,6 +2,7 @@ import { drawTeam, drawTrophy } from '../../packages/api/dev/seed/mediaPictures'
 import { callApi, createCoach, getDemoAccount } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { getButton, getField, openApp, openTab } from '../support/app';
+import { createLargeTeamCoach } from '../support/largeTeam';
 import { createMedia, pickFiles, UPLOAD_URL } from '../support/media';
 import { openAsDemo } from '../support/screenStates';
 
@@ -47,9 +48,9 @@ function markItemsUnready(page) {
     });
 }
 
-/** A team with a 30-character name, an album with the longest title, and a photo with a long caption that tags every player. */
+/** A large team, an album with the longest title, and a photo with a long caption that tags every player. */
 async function createStressMedia() {
-    const coach = await createCoach({ name: 'Westside Thundering Wolverines', playerCount: 12 });
+    const coach = await createLargeTeamCoach();
     const album = await callApi(coach, 'POST', `${coach.teamPath}/albums`, { title: 'Memorial Day Weekend Invitational Finals' });
     await callApi(coach, 'POST', `${coach.teamPath}/albums`, { title: 'Party' });
     const playerIds = coach.players.map(({ id }) => id).join(',');

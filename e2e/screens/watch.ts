@@ -1,12 +1,14 @@
+import { drawField } from '../../packages/api/dev/seed/mediaPictures';
 import { createSampleSetup } from '../../packages/shared/dev/sampleSetup';
 import { callApi, createCoach, createEvent, getDemoAccount } from '../support/accounts';
 import { API_URL } from '../support/addresses';
-import { getText, openApp, openTab } from '../support/app';
+import { chooseOption, getText, openApp, openTab } from '../support/app';
 import { createScoredGame } from '../support/games';
-import { DESKTOP_VIEWPORT, PHONE_VIEWPORTS } from '../support/viewports';
+import { createLargeTeamCoach, LONG_OPPONENT_NAME } from '../support/largeTeam';
 import { getScoreboard } from '../support/scoring';
 import { openAsDemo, TEAM_DATA_URL } from '../support/screenStates';
 import { createNetworkSwitch } from '../support/sync';
+import { DESKTOP_VIEWPORT, PHONE_VIEWPORTS } from '../support/viewports';
 import { createGameLink } from '../support/watchLinks';
 
 const viewports = [...PHONE_VIEWPORTS, DESKTOP_VIEWPORT];
@@ -24,12 +26,11 @@ async function openDemoLink(page) {
 
 /** A live game between teams with long names. */
 async function createStressGame() {
-    const coach = await createCoach({ name: 'Westside Thundering Wolverines', playerCount: 12 });
-    const opponent = 'North Chattanooga River Bandits Blue';
+    const coach = await createLargeTeamCoach();
     const ourTeam = { ...createSampleSetup({}, coach.players).ourTeam, name: coach.team.name };
     const { event } = await createScoredGame(coach, {
-        event: { opponent },
-        setup: { ourTeam, opponent: { name: opponent } },
+        event: { opponent: LONG_OPPONENT_NAME },
+        setup: { ourTeam, opponent: { name: LONG_OPPONENT_NAME } },
         shouldStop: (_state, eventCount) => eventCount >= 120,
     });
     return { coach, link: await createGameLink(coach, event.id) };
@@ -41,7 +42,15 @@ export const screens = [
     { name: 'no-links', open: async (page) => openApp(page, await createCoach(), '/watch-links') },
     { name: 'new-link', open: openAsDemo('coach', '/watch-links/new'), hasOfflineState: true },
     { name: 'links-stress', open: async (page) => openApp(page, (await createStressGame()).coach, '/watch-links') },
-    { name: 'new-link-stress', open: async (page) => openApp(page, (await createStressGame()).coach, '/watch-links/new') },
+    {
+        name: 'new-game-link',
+        async open(page) {
+            const { coach } = await createStressGame();
+            await createEvent(coach);
+            await openApp(page, coach, '/watch-links/new');
+            await chooseOption(page, 'What can they watch?', 'One game');
+        },
+    },
     {
         name: 'page-loading',
         viewports,
@@ -76,6 +85,20 @@ export const screens = [
             const coach = await createCoach({ playerCount: 10 });
             await page.goto((await createGameLink(coach, (await createScoredGame(coach)).event.id)).url);
             await openTab(page, 'Box score');
+        },
+    },
+    {
+        name: 'page-clips',
+        viewports,
+        async open(page) {
+            const clips = ['Maya R. hits a home run', 'Owen T. gets a strikeout'].map((caption, index) => ({
+                mediaId: index,
+                caption,
+            }));
+            await page.route('**/clips', (route) => route.fulfill({ json: clips }));
+            await page.route('**/clips/*', (route) => route.fulfill({ contentType: 'image/svg+xml', body: drawField('day') }));
+            await openDemoLink(page);
+            await openTab(page, 'Clips');
         },
     },
     {

@@ -38,6 +38,7 @@ const Page = styled.div({
 const Header = styled.header({
     display: 'flex',
     alignItems: 'center',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     padding: `${spacing.md}px ${spacing.lg}px`,
     [WIDE_WINDOW]: { paddingInline: 0 },

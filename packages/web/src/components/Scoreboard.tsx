@@ -94,19 +94,29 @@ export function Matchup({ teamName, opponent, isHome }: { teamName: string; oppo
     );
 }
 
+// The panel is also a narrow overlay in full screen, so its own width decides the layout.
+const WIDE_PANEL = '@container (min-width: 520px)';
+
 const ScorePanel = styled.div({
+    containerType: 'inline-size',
     display: 'grid',
     gridTemplateColumns: '100%',
     gap: spacing.xs,
     padding: `${spacing.md}px ${spacing.lg}px`,
     background: palette.scoreboardPanel,
 });
-const Board = styled.div({ display: 'flex', alignItems: 'center', gap: 'clamp(12px, 3vw, 40px)' });
-const Teams = styled.div({ flex: 1, minWidth: 0 });
-const Team = styled.div({ display: 'flex', alignItems: 'center', gap: 6 });
+const Board = styled.div({ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md, [WIDE_PANEL]: { gap: 32 } });
+const Teams = styled.div({ flex: '1 1 6rem', minWidth: 0, [WIDE_PANEL]: { maxWidth: 'fit-content', marginRight: 'auto' } });
+const Team = styled.div({ display: 'flex', alignItems: 'center', gap: 6, [WIDE_PANEL]: { minWidth: 200 } });
 const TeamName = styled.span({ ...displayText, ...truncatedText, fontSize: '1.5rem', textTransform: 'uppercase' });
 const BattingDot = styled.span({ flexShrink: 0, width: 7, height: 7, borderRadius: '50%', background: palette.amber });
-const Runs = styled.span({ ...displayText, marginLeft: 'auto', fontSize: '2.125rem', lineHeight: 1 });
+const Runs = styled.span({
+    ...displayText,
+    marginLeft: 'auto',
+    fontSize: '2.125rem',
+    lineHeight: 1,
+    [WIDE_PANEL]: { paddingLeft: spacing.xl },
+});
 const Inning = styled.span({ ...displayText, display: 'flex', alignItems: 'center', color: palette.amber, fontSize: '1.875rem' });
 const FinalLabel = styled(Inning)({ paddingLeft: spacing.xl });
 const LightRow = styled.div({
@@ -114,6 +124,6 @@ const LightRow = styled.div({
     display: 'flex',
     alignItems: 'center',
     gap: spacing.xs,
-    span: { width: 11 },
+    span: { width: '0.7rem' },
     i: { width: 11, height: 11, borderRadius: '50%' },
 });

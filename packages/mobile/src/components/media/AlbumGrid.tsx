@@ -22,6 +22,8 @@ import { Thumbnail } from './Thumbnail';
 import { GridCell, gridRowStyle, TileGrid } from './TileGrid';
 
 const COVER_CANDIDATE_COUNT = 3;
+/** A tile is half a phone wide, so larger text would break within a word. */
+const TILE_FONT_SCALE = 1.4;
 const SKELETON_ROW_COUNT = 3;
 
 interface AlbumTileProps {
@@ -37,10 +39,10 @@ function AlbumTile({ path, title, subtitle, coverUrl }: AlbumTileProps): ReactNo
             <Thumbnail icon="image-album" style={styles.cover}>
                 {coverUrl && <MediaImage url={coverUrl} />}
             </Thumbnail>
-            <Text variant="bodyStrong" numberOfLines={2}>
+            <Text variant="bodyStrong" numberOfLines={3} maxFontSizeMultiplier={TILE_FONT_SCALE}>
                 {title}
             </Text>
-            <Text variant="caption" isMuted>
+            <Text variant="caption" isMuted maxFontSizeMultiplier={TILE_FONT_SCALE}>
                 {subtitle}
             </Text>
         </Touchable>

@@ -36,7 +36,7 @@ interface HighlightPageProps {
 function HighlightPage({ media, isCurrent, isMuted, onToggleSound, onDelete }: HighlightPageProps): ReactNode {
     return (
         <>
-            <View style={styles.picture}>
+            <View style={styles.fill}>
                 <VideoPage media={media} isCurrent={isCurrent} isInFeed isMuted={isMuted}>
                     <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onToggleSound} />
                     <Touchable style={styles.soundTarget} onPress={onToggleSound}>
@@ -50,7 +50,9 @@ function HighlightPage({ media, isCurrent, isMuted, onToggleSound, onDelete }: H
                 </VideoPage>
             </View>
             <View style={styles.details}>
-                <MediaCaption media={media} maxLineCount={2} />
+                <View style={styles.fill}>
+                    <MediaCaption media={media} isTruncated />
+                </View>
                 {isCurrent && <MediaActions media={media} onDelete={onDelete} />}
             </View>
         </>
@@ -128,7 +130,7 @@ const styles = StyleSheet.create({
         paddingBottom: spacing.md,
     },
     frame: { flex: 1, overflow: 'hidden', borderRadius: radius.card, backgroundColor: palette.black },
-    picture: { flex: 1 },
+    fill: { flex: 1 },
     soundTarget: { position: 'absolute', right: spacing.md, bottom: spacing.sm, justifyContent: 'center' },
     soundPill: {
         flexDirection: 'row',

@@ -7,22 +7,31 @@ import { usePlayers } from '../../state/roster/usePlayers';
 import { useTeam } from '../../state/teams/TeamContext';
 import { Text } from '../common/Text';
 
-export function MediaCaption({ media, maxLineCount }: { media: Schemas['Media']; maxLineCount?: number }): ReactNode {
+/** The caption shares the screen with the picture. */
+const CAPTION_FONT_SCALE = 1.5;
+
+/** Non-breaking spaces keep each tag on one line. */
+function formatTag(player: Schemas['Player']): string {
+    return `#${player.jersey} ${formatPlayerName(player)}`.replaceAll(' ', '\u00a0');
+}
+
+export function MediaCaption({ media, isTruncated }: { media: Schemas['Media']; isTruncated?: boolean }): ReactNode {
     const { timeZone } = useTeam();
     const taggedPlayers = usePlayers().data?.filter(({ id }) => media.playerIds.includes(id)) ?? [];
+    const detailProps = {
+        variant: 'caption',
+        numberOfLines: isTruncated ? 1 : undefined,
+        maxFontSizeMultiplier: CAPTION_FONT_SCALE,
+    } as const;
     return (
         <View style={styles.lines}>
             {media.caption ? (
-                <Text variant="bodyStrong" numberOfLines={maxLineCount}>
+                <Text variant="bodyStrong" numberOfLines={isTruncated ? 2 : undefined} maxFontSizeMultiplier={CAPTION_FONT_SCALE}>
                     {media.caption}
                 </Text>
             ) : null}
-            {taggedPlayers.length > 0 && (
-                <Text variant="caption" numberOfLines={maxLineCount}>
-                    {taggedPlayers.map((player) => `#${player.jersey} ${formatPlayerName(player)}`).join(' · ')}
-                </Text>
-            )}
-            <Text variant="caption" isMuted numberOfLines={1}>
+            {taggedPlayers.length > 0 && <Text {...detailProps}>{taggedPlayers.map(formatTag).join(' · ')}</Text>}
+            <Text {...detailProps} isMuted>
                 {[formatDate(media.createdAt, timeZone), media.uploaderName].filter(Boolean).join(' · ')}
             </Text>
         </View>
@@ -30,5 +39,5 @@ export function MediaCaption({ media, maxLineCount }: { media: Schemas['Media'];
 }
 
 const styles = StyleSheet.create({
-    lines: { flex: 1, gap: 2 },
+    lines: { gap: 2 },
 });

@@ -26,7 +26,6 @@ function PlayerTagsField(): ReactNode {
                             key={player.id}
                             role="checkbox"
                             label={`#${player.jersey} ${formatPlayerName(player)}`}
-                            icon={isSelected ? 'check' : undefined}
                             isSelected={isSelected}
                             onPress={() =>
                                 setValue(isSelected ? playerIds.filter((id) => id !== player.id) : [...playerIds, player.id])

@@ -3,8 +3,9 @@ import type { Schemas } from '@homestand/shared/api/types';
 import { palette, spacing } from '@homestand/shared/theme/tokens';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAlbum } from '../../state/media/useAlbums';
 import { useMediaItem, useMediaList } from '../../state/media/useMedia';
 import { darkTheme } from '../../styles/theme';
@@ -22,7 +23,9 @@ import { KIND_NAMES } from './mediaText';
 import { useMediaFilterParams } from './useMediaFilterParams';
 import { ViewerPage } from './ViewerPage';
 
-const DETAILS_HEIGHT = 104;
+/** Fixed, so that a long caption scrolls instead of resizing the pager in the middle of a swipe. */
+const DETAILS_HEIGHT = 108;
+const LARGE_DETAILS_HEIGHT = 160;
 
 type Media = Schemas['Media'];
 
@@ -36,6 +39,7 @@ interface ViewerProps {
 function Viewer({ items, media, onSelect, onEndReached }: ViewerProps): ReactNode {
     const [zoomedId, setZoomedId] = useState<string | null>(null);
     const album = useAlbum(media.albumId).data;
+    const isLargeText = useIsLargeText();
     const index = items.indexOf(media);
     const [previous, next] = [items[index - 1], items[index + 1]];
 
@@ -70,23 +74,28 @@ function Viewer({ items, media, onSelect, onEndReached }: ViewerProps): ReactNod
                     />
                 )}
             />
-            <View style={styles.detailsSpace} />
-            <View style={styles.details}>
-                <MediaCaption media={media} />
-                <IconButton
-                    icon="chevron-left"
-                    label="Previous"
-                    color={palette.white}
-                    disabled={!previous}
-                    onPress={() => selectMedia(previous)}
-                />
-                <IconButton
-                    icon="chevron-right"
-                    label="Next"
-                    color={palette.white}
-                    disabled={!next}
-                    onPress={() => selectMedia(next)}
-                />
+            <View style={[styles.details, { height: isLargeText ? LARGE_DETAILS_HEIGHT : DETAILS_HEIGHT }]}>
+                <ScrollView key={media.id} tabIndex={0} style={styles.caption} contentContainerStyle={styles.captionContent}>
+                    <MediaCaption media={media} />
+                </ScrollView>
+                {items.length > 1 && (
+                    <>
+                        <IconButton
+                            icon="chevron-left"
+                            label="Previous"
+                            color={palette.white}
+                            disabled={!previous}
+                            onPress={() => selectMedia(previous)}
+                        />
+                        <IconButton
+                            icon="chevron-right"
+                            label="Next"
+                            color={palette.white}
+                            disabled={!next}
+                            onPress={() => selectMedia(next)}
+                        />
+                    </>
+                )}
             </View>
         </Screen>
     );
@@ -133,19 +142,7 @@ export function MediaViewerScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    // A long caption overlaps the picture instead of resizing the pager in the middle of a swipe.
-    detailsSpace: { height: DETAILS_HEIGHT },
-    details: {
-        position: 'absolute',
-        left: 0,
-        right: 0,
-        bottom: 0,
-        minHeight: DETAILS_HEIGHT,
-        flexDirection: 'row',
-        alignItems: 'center',
-        paddingVertical: spacing.sm,
-        paddingLeft: spacing.lg,
-        paddingRight: spacing.xs,
-        backgroundColor: palette.scoreboard,
-    },
+    details: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+    caption: { flex: 1, alignSelf: 'stretch' },
+    captionContent: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
 });

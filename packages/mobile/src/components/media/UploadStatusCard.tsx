@@ -25,7 +25,9 @@ export function UploadStatusCard(): ReactNode {
             <Card style={styles.card}>
                 <Icon name={hasFailure ? 'alert-circle' : 'cloud-upload'} color={hasFailure ? colors.dangerText : colors.link} />
                 <View style={styles.summary}>
-                    <Text variant="label">{describeQueue(state)}</Text>
+                    <Text variant="label" maxFontSizeMultiplier={1.4}>
+                        {describeQueue(state)}
+                    </Text>
                     {transfer && (
                         <ProgressBar percent={(completedCount * 100 + transfer.percent) / (completedCount + uploads.length)} />
                     )}

@@ -1,7 +1,9 @@
 import { palette, radius, spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { darkTheme } from '../../styles/theme';
 import { navigateBack } from '../common/ScreenHeader';
 import { BroadcastControl } from './BroadcastControls';
 import { OverlayButton, OverlayIconButton } from './Overlay';
@@ -54,7 +56,7 @@ export function BroadcastLayout({ frame, picture, badges, notice, mainButton, on
                         <OverlayIconButton icon="close" label="Close" onPress={navigateBack} />
                         <View style={[styles.row, styles.badges]}>{badges}</View>
                     </View>
-                    {notice}
+                    <ThemeProvider theme={darkTheme}>{notice}</ThemeProvider>
                     <View style={styles.rotation}>
                         {(!isLandscape || isLandscapeLocked) && (
                             <OverlayButton

@@ -9,6 +9,7 @@ import { EmptyState } from '../common/EmptyState';
 import { LoadingState, Skeleton } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
+import { navigateBack } from '../common/ScreenHeader';
 import { ScrollContent } from '../common/ScrollContent';
 import { PermissionDenied } from '../media/PermissionDenied';
 import { BroadcastCameraScreen } from './BroadcastCameraScreen';
@@ -36,7 +37,11 @@ export function BroadcastScreen(): ReactNode {
     function renderPrerequisite(): ReactNode {
         if (!isAllowed) {
             const message = 'A coach can let you stream games from the Members screen. Until then you can watch in the app.';
-            return <EmptyState icon="video-off-outline" title="Ask a coach first" message={message} />;
+            return (
+                <EmptyState icon="video-off-outline" title="Ask a coach first" message={message}>
+                    <Button variant="outline" label="Go back" onPress={navigateBack} />
+                </EmptyState>
+            );
         }
         if (!hasReadyServer) {
             const message =

@@ -33,7 +33,7 @@ function PreferenceSwitch({ preference }: { preference: ClipPreference }): React
     return (
         <SwitchRow
             title={formatPlayerName(preference)}
-            subtitle={isEnabled ? 'Hits and strikeouts become clips' : 'No new automatic clips'}
+            subtitle={isEnabled ? 'Big plays become clips' : 'No new automatic clips'}
             value={isEnabled}
             onChange={(nextValue) => mutate(nextValue, { onError })}
         />
@@ -47,14 +47,13 @@ function PreferenceList({ preferences }: { preferences: ClipPreference[] }): Rea
     return (
         <ScrollContent>
             <Text isMuted>
-                When a streamed game is scored, every hit and every strikeout by our pitcher becomes a clip. The team sees it in
-                Highlights, and so does anyone with that game’s watch link.
+                In a streamed game, our hits and our pitcher’s strikeouts become clips for the team and anyone with the watch link.
             </Text>
             {linkedPlayers.length === 0 ? (
                 <Notice
                     tone="neutral"
-                    message="Each family decides for its own player. Choose yours to turn clips on or off."
-                    action={{ label: 'Choose', onPress: () => router.push('/members/my-players') }}
+                    message="Each family turns clips on or off for its own player. Is one of them yours?"
+                    action={{ label: 'Choose your player', onPress: () => router.push('/members/my-players') }}
                 />
             ) : (
                 <>

@@ -36,7 +36,7 @@ const REPLAY_SKELETON = (
 
 function ReplayPlayer({ playbackPath }: { playbackPath: string }): ReactNode {
     const uri = `${useDeviceServices().apiUrl}${playbackPath}/replay.m3u8`;
-    const player = useVideoPlayer(uri);
+    const player = useVideoPlayer(uri, (newPlayer) => newPlayer.play());
     const { status } = usePlayerEvent(player, 'statusChange', { status: player.status });
     const isFocused = useIsFocused();
     useEffect(() => {

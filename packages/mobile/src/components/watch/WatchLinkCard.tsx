@@ -49,7 +49,7 @@ export function WatchLinkCard({ link }: { link: Schemas['WatchLink'] }): ReactNo
     return (
         <View style={styles.card}>
             <ListRow
-                icon={link.gameId ? 'baseball-diamond' : 'calendar-star'}
+                icon={link.gameId ? 'baseball' : 'calendar-star'}
                 title={title}
                 subtitle={`Works until ${formatDateTime(link.expiresAt, team.timeZone)}`}
             />
