@@ -31,13 +31,20 @@ test('photos uploaded to a new album reach a parent without a reload', async ({ 
     await expect(cover.last()).toHaveJSProperty('naturalWidth', 128);
 });
 
-test('a tagged photo shows among the player’s media', async ({ page }) => {
+test('Home shows the latest photo', async ({ page }) => {
+    const coach = await createCoach();
+    await createMedia(coach, { caption: 'Team photo' });
+    await openApp(page, coach);
+    await expect(getButton(page, 'Photo: Team photo')).toBeVisible();
+});
+
+test('a tagged photo shows on the player’s page', async ({ page }) => {
     const coach = await createCoach({ playerCount: 2 });
     await openApp(page, coach, '/upload');
     await page.getByRole('checkbox', { name: '#1 Maya R.' }).click();
     await uploadPhoto(page, 'Safe at home');
     await expect.poll(() => listMedia(coach)).toHaveLength(1);
-    await page.goto(`/player/${coach.players[0].id}/media`);
+    await page.goto(`/player/${coach.players[0].id}`);
     await expect(getButton(page, 'Photo: Safe at home')).toBeVisible();
 });
 

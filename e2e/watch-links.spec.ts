@@ -2,6 +2,7 @@ import { callApi, createCoach, createEvent, createParent } from './support/accou
 import { chooseOption, expect, getButton, getText, openApp, test } from './support/app';
 import { createScoredGame } from './support/games';
 import { getScoreboard } from './support/scoring';
+import { createStreamableGame, openCamera, requireVideoPrograms } from './support/streaming';
 import { createNetworkSwitch } from './support/sync';
 import { createGameLink } from './support/watchLinks';
 
@@ -47,6 +48,14 @@ test('a game link made in the app shows the chosen game', async ({ page, createP
     await spectator.goto(await copyLink(page));
     await expect(getText(spectator, 'vs Foxes')).toBeVisible();
     await expect(getText(spectator, 'Stream offline')).toBeVisible();
+});
+
+test('Share on the Go live screen sends the game’s link', async ({ page }) => {
+    requireVideoPrograms();
+    const game = await createStreamableGame();
+    await openCamera(page, game);
+    await getButton(page, 'Share').click();
+    await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain(game.link.url);
 });
 
 test('revoking a link turns an open page into “Link expired”', async ({ page, createPage }) => {

@@ -38,6 +38,7 @@ async function createStressGame() {
 
 export const screens = [
     { name: 'links', open: openAsDemo('coach', '/watch-links'), dataUrl: TEAM_DATA_URL },
+    { name: 'links-assistant', open: openAsDemo('assistant', '/watch-links') },
     { name: 'links-parent', open: openAsDemo('parent', '/watch-links') },
     { name: 'no-links', open: async (page) => openApp(page, await createCoach(), '/watch-links') },
     { name: 'new-link', open: openAsDemo('coach', '/watch-links/new'), hasOfflineState: true },

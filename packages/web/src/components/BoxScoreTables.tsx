@@ -114,6 +114,7 @@ const TableCard = styled.div({
     'th, td': { padding: `${spacing.sm}px 0 ${spacing.sm}px ${spacing.sm}px`, textAlign: 'right' },
     'th:first-of-type': { ...truncatedText, maxWidth: 104, paddingLeft: 0, fontWeight: 600, textAlign: 'left' },
     'table[aria-label="Line score"] td[data-column="R"]': { fontWeight: 600 },
+    'td[data-column$="AVG"]': { paddingLeft: spacing.lg },
     'thead th': { ...overlineText, letterSpacing: 0, verticalAlign: 'bottom' },
     'thead th + th': { width: '9%' },
     'tbody tr': { borderTop: `1px solid ${darkColors.border}` },

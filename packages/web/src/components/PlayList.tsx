@@ -44,7 +44,7 @@ export function PlayList({ log, renderAccessory }: PlayListProps): ReactNode {
 }
 
 const Half = styled.section({
-    h2: overlineText,
+    '& > h2': overlineText,
     ol: { padding: 0, listStyle: 'none' },
     li: { display: 'flex', alignItems: 'flex-start', gap: spacing.md, padding: '10px 0' },
     'li + li': { borderTop: `1px solid ${darkColors.border}` },

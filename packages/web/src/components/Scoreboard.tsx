@@ -27,7 +27,7 @@ function CountLights({ label, count, length, color }: { label: string; count: nu
 
 function Situation({ half, inning, runners, balls, strikes, outs }: ScoreboardSummary): ReactNode {
     return (
-        <>
+        <Board>
             <Inning>
                 <Icon path={half === 'top' ? mdiMenuUp : mdiMenuDown} size={24} />
                 {inning}
@@ -50,7 +50,7 @@ function Situation({ half, inning, runners, balls, strikes, outs }: ScoreboardSu
                 <CountLights label="S" count={strikes} length={2} color={palette.strikeLight} />
                 <CountLights label="O" count={outs} length={2} color={palette.outLight} />
             </div>
-        </>
+        </Board>
     );
 }
 

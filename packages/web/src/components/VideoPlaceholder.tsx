@@ -47,7 +47,8 @@ export function VideoPlaceholder(props: VideoPlaceholderProps): ReactNode {
 }
 
 const Frame = styled.div({
-    display: 'flex',
+    display: 'grid',
+    gridTemplateColumns: '100%',
     aspectRatio: '16 / 9',
     background: `linear-gradient(135deg, ${palette.navy}, ${palette.bannerEnd})`,
 });

@@ -52,7 +52,7 @@ function PreferenceList({ preferences }: { preferences: ClipPreference[] }): Rea
             {linkedPlayers.length === 0 ? (
                 <Notice
                     tone="neutral"
-                    message="Each family turns clips on or off for its own player. Is one of them yours?"
+                    message="Each family turns clips on or off for its own player."
                     action={{ label: 'Choose your player', onPress: () => router.push('/members/my-players') }}
                 />
             ) : (

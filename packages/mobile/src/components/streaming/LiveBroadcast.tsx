@@ -1,9 +1,9 @@
 import { MANUAL_CLIP_DURATION_SEC } from '@homestand/shared/streaming/limits';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useErrorToast, useToast } from '../../hooks/useToast';
+import { useErrorToast } from '../../hooks/useToast';
 import { useDeviceServices } from '../../services/device/context';
 import type { CameraFacing } from '../../services/device/video';
 import { useBroadcast, type BroadcastEndReason } from '../../state/streaming/useBroadcast';
@@ -13,6 +13,7 @@ import { BroadcastBadges } from './BroadcastBadges';
 import { StopButton } from './BroadcastControls';
 import { BroadcastLayout, type BroadcastFrame } from './BroadcastLayout';
 
+const CLIP_NOTICE_DURATION_MS = 4_000;
 const END_QUESTION = {
     title: 'End the stream?',
     message: 'The video stops for everyone watching. You can go live again on the same link.',
@@ -32,10 +33,9 @@ interface LiveBroadcastProps {
 export function LiveBroadcast({ gameId, frame, facing, viewerCount, onEnded }: LiveBroadcastProps): ReactNode {
     const { StreamView } = useDeviceServices();
     const { status, quality, cameraStream } = useBroadcast({ gameId, facing, isMuted: frame.isMuted, onEnded });
-    const createClip = useCreateClip(gameId);
+    const { mutate: createClip, reset: resetClip, isPending: isClipPending, isSuccess: isClipRequested } = useCreateClip(gameId);
     const navigation = useNavigation();
     const confirm = useConfirm();
-    const showToast = useToast();
     const onError = useErrorToast({
         NOTHING_RECORDED: 'There’s no video to clip yet. Try again in a few seconds.',
         TOO_MANY_CLIPS: 'This game has all the clips it can hold.',
@@ -45,9 +45,20 @@ export function LiveBroadcast({ gameId, frame, facing, viewerCount, onEnded }: L
         if (await confirm(END_QUESTION)) navigation.dispatch(data.action);
     });
 
-    function saveClip(): void {
-        const message = `Saving the last ${MANUAL_CLIP_DURATION_SEC} seconds to Highlights.`;
-        createClip.mutate(undefined, { onSuccess: () => showToast(message), onError });
+    useEffect(() => {
+        if (!isClipRequested) return;
+        const timer = setTimeout(resetClip, CLIP_NOTICE_DURATION_MS);
+        return () => clearTimeout(timer);
+    }, [isClipRequested, resetClip]);
+
+    function renderNotice(): ReactNode {
+        if (status === 'reconnecting')
+            return <Notice icon="wifi-off" message="The signal dropped. Keep filming: we’ll try for one minute." />;
+        return (
+            isClipRequested && (
+                <Notice tone="success" message={`Saving the last ${MANUAL_CLIP_DURATION_SEC} seconds to Highlights.`} />
+            )
+        );
     }
 
     return (
@@ -55,13 +66,9 @@ export function LiveBroadcast({ gameId, frame, facing, viewerCount, onEnded }: L
             frame={frame}
             picture={cameraStream && <StreamView stream={cameraStream} isMirrored={facing === 'front'} />}
             badges={<BroadcastBadges status={status} quality={quality} viewerCount={viewerCount} />}
-            notice={
-                status === 'reconnecting' && (
-                    <Notice icon="wifi-off" message="The signal dropped. Keep filming: we’ll try for one minute." />
-                )
-            }
+            notice={renderNotice()}
             mainButton={<StopButton onPress={async () => (await confirm(END_QUESTION)) && onEnded('stopped')} />}
-            onClip={status === 'live' && !createClip.isPending ? saveClip : undefined}
+            onClip={status === 'live' && !isClipPending ? () => createClip(undefined, { onError }) : undefined}
         />
     );
 }

@@ -7,8 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useErrorToast, useToast } from '../../hooks/useToast';
 import { useDeviceServices } from '../../services/device/context';
+import { useSession } from '../../state/session/SessionProvider';
 import { useTeam } from '../../state/teams/TeamContext';
-import { formatShareMessage } from '../../state/watch/useShareWatchLink';
+import { formatShareMessage, type SharedLink } from '../../state/watch/useShareWatchLink';
 import { useRevokeWatchLink } from '../../state/watch/useWatchLinks';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -25,19 +26,32 @@ export function SkeletonWatchLinkCard(): ReactNode {
     );
 }
 
-export function WatchLinkCard({ link }: { link: Schemas['WatchLink'] }): ReactNode {
-    const team = useTeam();
+function ShareButtons({ gameTitle, url }: SharedLink): ReactNode {
+    const teamName = useTeam().name;
     const { shareText } = useDeviceServices();
+    const showToast = useToast();
+    const showError = useErrorToast();
+    const shareLink = (): Promise<void> => shareText(formatShareMessage(teamName, { gameTitle, url })).catch(showError);
+    const copyLink = (): Promise<void> => setStringAsync(url).then(() => showToast('Link copied.'), showError);
+    return (
+        <>
+            <Button label="Share" style={styles.action} onPress={shareLink} />
+            <Button label="Copy" variant="outline" style={styles.action} onPress={copyLink} />
+        </>
+    );
+}
+
+/** Only a link's creator can share it. Any coach or assistant can revoke it. */
+export function WatchLinkCard({ link }: { link: Schemas['WatchLink'] }): ReactNode {
+    const { timeZone } = useTeam();
+    const { user } = useSession();
     const revokeLink = useRevokeWatchLink();
     const confirm = useConfirm();
     const showToast = useToast();
     const showError = useErrorToast();
     const title = link.gameTitle ?? 'Every game';
-
-    async function copyLink(): Promise<void> {
-        await setStringAsync(link.url);
-        showToast('Link copied.');
-    }
+    const expiryText = `Works until ${formatDateTime(link.expiresAt, timeZone)}`;
+    const isSharedByOther = link.creatorId !== user.id;
 
     async function confirmRevocation(): Promise<void> {
         const message = `Anyone watching with the “${title}” link is cut off right away, and it won’t work again.`;
@@ -51,15 +65,10 @@ export function WatchLinkCard({ link }: { link: Schemas['WatchLink'] }): ReactNo
             <ListRow
                 icon={link.gameId ? 'baseball' : 'calendar-star'}
                 title={title}
-                subtitle={`Works until ${formatDateTime(link.expiresAt, team.timeZone)}`}
+                subtitle={isSharedByOther ? `Shared by ${link.creatorName}\n${expiryText}` : expiryText}
             />
             <View style={styles.actions}>
-                <Button
-                    label="Share"
-                    style={styles.action}
-                    onPress={() => shareText(formatShareMessage(team.name, link)).catch(showError)}
-                />
-                <Button label="Copy" variant="outline" style={styles.action} onPress={() => copyLink().catch(showError)} />
+                {link.url && <ShareButtons gameTitle={link.gameTitle} url={link.url} />}
                 <Button
                     label="Revoke"
                     variant="danger"

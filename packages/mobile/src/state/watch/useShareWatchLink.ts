@@ -1,11 +1,15 @@
 import { readData } from '@homestand/shared/api/client';
-import type { Schemas } from '@homestand/shared/api/types';
 import { useErrorToast } from '../../hooks/useToast';
 import { useDeviceServices } from '../../services/device/context';
 import { useApi } from '../session/SessionProvider';
 import { useTeam } from '../teams/TeamContext';
 
-export function formatShareMessage(teamName: string, { gameTitle, url }: Schemas['WatchLink']): string {
+export interface SharedLink {
+    gameTitle: string | null;
+    url: string;
+}
+
+export function formatShareMessage(teamName: string, { gameTitle, url }: SharedLink): string {
     return `Watch ${teamName} ${gameTitle ?? 'games'} live. No app or account needed: ${url}`;
 }
 
