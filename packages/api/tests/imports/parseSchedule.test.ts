@@ -79,6 +79,7 @@ test.each([
     [{ Lat: '40.7', Lng: '' }, START, 'The map pin “40.7, ” was left out.'],
     [{ 'Competition Type': 'cup' }, START, '“cup” isn’t league, tournament or friendly, so league was assumed.'],
     [{ Type: 'Tryout' }, START, '“Tryout” isn’t a known type, so “Other” was assumed.'],
+    [{ Away: 'Otters' }, START, '“Otters” is the only team listed. Check the type and the opponent.'],
     [{ Status: 'Forfeit' }, START, 'Its status is “Forfeit”. Check that it’s still on.'],
     [{ Cancelled: 'maybe' }, START, 'Its cancelled column says “maybe”. Check that it’s still on.'],
     [
@@ -107,6 +108,19 @@ test.each(['x', 'Cancelled'])('skips a row whose cancelled column says %s', asyn
 
 test('reads coordinates with decimal commas', async () => {
     expect(await parseRow({ Date: '4/17/2027', Lat: '40,74', Lng: '-89,61' })).toMatchObject({ lat: 40.74, lng: -89.61 });
+});
+
+test('doubts a readable date in a file that puts the day first', async () => {
+    const { rows } = await parseLines(['Date,Time', '03/04/2027,17:30', '17/04/2027,17:30']);
+    expect(rows.find(({ rowNumber }) => rowNumber === 2).warnings).toEqual([expect.stringContaining('have the day first')]);
+});
+
+test('reads a Home column beside an opponent as the side', async () => {
+    expect((await parseRow({ Date: '4/17/2027', Opponent: 'Otters', Home: 'No' })).homeAway).toBe('away');
+});
+
+test('keeps the type of a practice that two teams share', async () => {
+    expect((await parseRow({ Date: '4/17/2027', Type: 'Practice', Home: 'Hawks', Away: 'Otters' })).type).toBe('practice');
 });
 
 test('reads a Sports Connect schedule', async () => {

@@ -116,6 +116,7 @@ export function classifyEvents(
             const isGame = statedType || knownTeamNames.has(home) || knownTeamNames.has(away);
             return isGame ? null : classifyWithoutMatchup(description);
         }
+        if (!isGameType(findType(description.type) ?? 'game')) return classifyWithoutMatchup(description);
         const isHome = home === '' || (away !== '' && isOurs(home));
         const side = isHome ? 'home' : 'away';
         return {

@@ -40,6 +40,8 @@ type Cells = TableRow<keyof typeof HEADERS>;
 /** Matches "Cancelled" and "CANCELED - Hawks vs Otters", but not a title that only starts with such a word. */
 const CANCELLED_PATTERN = /^\W*(cancell?ed|postponed|rained out|rainout)(?! ?[a-z])/i;
 const ACTIVE_STATUS_PATTERN = /^(scheduled|confirmed|active|published|upcoming|final|played|completed?)$/i;
+const NUMERIC_DATE_PATTERN = /^(?:[a-z]+,? )?(\d{1,2})(?:\/\d|[.-]\d{1,2}[.-]\d)/i;
+const MONTH_COUNT = 12;
 const HOME_PATTERN = /^(h|home|vs|1|y|yes|true)$/;
 const AWAY_PATTERN = /^(a|away|v|visitors?|at|0|n|no|false)$/;
 
@@ -77,7 +79,12 @@ function parseHomeAway(text: string): ScheduleRow['homeAway'] {
 
 function describeRow(cells: Cells, warnings: string[]): EventDescription {
     const { type, title, opponent, firstTeam, secondTeam, homeTeam, awayTeam } = cells;
-    const homeAway = readCell(cells.homeAway, parseHomeAway, `“${cells.homeAway}” isn’t home or away.`, warnings);
+    // Beside an opponent, a column named "Home" says yes or no.
+    const sideText = cells.homeAway || (opponent && !awayTeam ? homeTeam : '');
+    const homeAway = readCell(sideText, parseHomeAway, `“${sideText}” isn’t home or away.`, warnings);
+    if (Boolean(homeTeam) !== Boolean(awayTeam) && !opponent && !type && !title) {
+        warnings.push(`“${homeTeam || awayTeam}” is the only team listed. Check the type and the opponent.`);
+    }
     if (!firstTeam || !secondTeam) return { type, title, opponent: opponent || secondTeam, homeAway, homeTeam, awayTeam };
     const [home, away] = homeAway === 'away' ? [secondTeam, firstTeam] : [firstTeam, secondTeam];
     return { type, title, opponent, homeAway, homeTeam: home, awayTeam: away };
@@ -123,6 +130,16 @@ function convertTableRow(cells: Cells, today: DateTime<true>): ScheduleEntry {
     };
 }
 
+/** One date such as 17/04 shows that the file puts the day first, which makes 03/04 doubtful although it can be read. */
+function flagAmbiguousDates(table: Cells[]): Cells[] {
+    const getFirstNumber = ({ date, time }: Cells): number => Number((date || time).match(NUMERIC_DATE_PATTERN)?.[1]);
+    if (!table.some((cells) => getFirstNumber(cells) > MONTH_COUNT)) return table;
+    const warning = 'Other dates in this file have the day first, but this one was read with the month first. Check it.';
+    return table.map((cells) =>
+        getFirstNumber(cells) <= MONTH_COUNT ? { ...cells, warnings: [...cells.warnings, warning] } : cells
+    );
+}
+
 function convertOccurrence(occurrence: CalendarOccurrence): ScheduleEntry {
     const { rowNumber, summary, start, end, geo, isAllDay } = occurrence;
     const [locationName, ...addressParts] = occurrence.location.split(/ ?\n ?|, (?=\d)/);
@@ -159,5 +176,5 @@ export async function readScheduleEntries(file: Buffer, today: DateTime<true>): 
         keyFields: ['date', 'time'],
         freeTextFields: ['notes'],
     });
-    return table.map((cells) => convertTableRow(cells, today));
+    return flagAmbiguousDates(table).map((cells) => convertTableRow(cells, today));
 }
