@@ -9,7 +9,7 @@ import { createOutsideOuting } from '../../src/services/lineups/outsideOuting.se
 import { getPitchingHistory, savePitchRules } from '../../src/services/lineups/pitching.service';
 import { listPlayingTime } from '../../src/services/lineups/playingTime.service';
 import { getTeamRules } from '../../src/services/rules/teamRules.service';
-import { listEvents } from '../../src/services/schedule/event.service';
+import { listEvents } from '../../src/services/schedule/eventStore';
 import type { DemoTeam } from './team';
 
 /** Fills the next game's defense as the app would. Later games stay empty, so that Fill fairly can be tried. */

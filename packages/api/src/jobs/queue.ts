@@ -17,18 +17,20 @@ interface JobOptions {
     maxAttempts?: number;
 }
 
-/** Enqueues the jobs in one statement. Pass a transaction to commit them with the change that causes them. */
+/** Enqueues the jobs, whose keys must differ, in one statement. Pass a transaction to commit them with the change that causes them. */
 export async function enqueueJobs<Payload>(
     database: Database,
     jobType: JobType<Payload>,
     jobs: (JobOptions & { payload: Payload })[]
 ): Promise<void> {
     if (jobs.length === 0) return;
-    await sql`SELECT 1
+    // The row follows the fields of `job_spec`, of which the last two are the priority and the flags.
+    await sql`SELECT 1 FROM graphile_worker.add_jobs(ARRAY(
+        SELECT (${jobType.name}, payload, "queueName", "runAt", "maxAttempts", "jobKey", NULL, NULL)::graphile_worker.job_spec
         FROM json_to_recordset(${JSON.stringify(jobs)}::json)
-            AS job (payload json, "runAt" timestamptz, "jobKey" text, "queueName" text, "maxAttempts" integer),
-        graphile_worker.add_job(${jobType.name}, job.payload, run_at => job."runAt", job_key => job."jobKey",
-            queue_name => job."queueName", max_attempts => job."maxAttempts")`.execute(database);
+            AS job (payload json, "queueName" text, "runAt" timestamptz, "maxAttempts" smallint, "jobKey" text)))`.execute(
+        database
+    );
 }
 
 export function enqueueJob<Payload>(

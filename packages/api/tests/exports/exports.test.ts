@@ -95,6 +95,13 @@ test('the team file holds the play logs', async () => {
     });
 });
 
+test('the team file is one JSON document across batches of games', async () => {
+    const shouldStop = (_state, eventCount) => eventCount === 2;
+    await Promise.all(Array.from({ length: 21 }, () => createScoredGame(team, { shouldStop })));
+    const { body } = await team.coach.get(`${team.path}/exports/team.json`);
+    expect(body.games.map(({ playEvents }) => playEvents.length)).toEqual(Array(21).fill(2));
+});
+
 test.each(['stats.csv', 'roster.csv', 'schedule.csv', 'team.json'])('a parent cannot download %s', async (fileName) => {
     expect((await team.parent.get(`${team.path}/exports/${fileName}`)).status).toBe(403);
 });

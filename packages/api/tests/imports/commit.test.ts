@@ -57,6 +57,16 @@ test('an archived player returns under the same id', async () => {
     expect((await team.coach.get(`${team.path}/players`)).body).toMatchObject([{ id, jersey: 7, archived: false }]);
 });
 
+test.each([
+    [{}, 'Inhaler in bag'],
+    [{ notes: 'Wears glasses' }, 'Wears glasses'],
+])('a returning player imported with %j has the notes "%s"', async (overrides, expectedNotes) => {
+    const { id } = await createTestPlayer(team, { birthYear: 2017, notes: 'Inhaler in bag' });
+    await team.coach.put(`${team.path}/players/${id}/archived`, { archived: true });
+    await team.coach.post(`${team.path}/imports/roster`, { players: [buildPlayerInput(overrides)] }).expect(200);
+    expect((await team.coach.get(`${team.path}/players`)).body).toMatchObject([{ birthYear: 2017, notes: expectedNotes }]);
+});
+
 test('the preview tells two children of one name apart by jersey', async () => {
     await createTestPlayer(team);
     const rows = await previewRows(team, 'roster', ['Name,Number', 'Maya Ruiz,9', 'Maya Reyes,7']);

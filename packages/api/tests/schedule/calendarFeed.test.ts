@@ -55,6 +55,13 @@ test('an edit keeps the UID and raises the sequence', async () => {
     expect([edited.uid, Number(edited.sequence)]).toEqual([original.uid, Number(original.sequence) + 1]);
 });
 
+test('follows a change of the team’s name', async () => {
+    await createTestEvent(team, { start: START });
+    await readFeedEvents();
+    await team.coach.put(team.path, { name: 'Owls', ageGroup: '10U', timeZone: team.timeZone }).expect(204);
+    expect(await readFeedEvents()).toMatchObject([{ summary: 'Owls vs Otters' }]);
+});
+
 test('a cancelled event stays in the feed as cancelled', async () => {
     const event = await createTestEvent(team, { start: START });
     await team.coach.put(`${team.path}/events/${event.id}/cancellation`, { isCancelled: true });

@@ -101,6 +101,11 @@ test('reuses the competition of the same name', async () => {
     expect((await team.parent.get(`${team.path}/competitions`)).body).toEqual([competition]);
 });
 
+test('racing requests create one competition', async () => {
+    await Promise.all([1, 2, 3].map(() => createCompetition()));
+    expect((await team.parent.get(`${team.path}/competitions`)).body).toHaveLength(1);
+});
+
 test('refuses to turn a scored game into a practice', async () => {
     const { event } = await createScoredGame(team);
     expect((await editEvent(event, { type: 'practice' }).expect(409)).body.code).toBe('GAME_HAS_PLAYS');

@@ -14,27 +14,8 @@ const CHICAGO = { lat: 41.88, lng: -87.63 };
 let team;
 
 function buildGazetteerLine(id, name, { lat, lng }, featureCode = 'PRK') {
-    return [
-        id,
-        name,
-        name,
-        '',
-        lat,
-        lng,
-        'L',
-        featureCode,
-        'US',
-        '',
-        'TX',
-        '',
-        '',
-        '',
-        0,
-        '',
-        0,
-        'America/Chicago',
-        '2020-01-01',
-    ].join('\t');
+    const unusedColumns = Array(10).fill('');
+    return [id, name, name, '', lat, lng, 'L', featureCode, 'US', ...unusedColumns].join('\t');
 }
 
 function importLines(lines) {
@@ -95,6 +76,13 @@ test('finds a saved location despite a typo', async () => {
 
 test.each([[AUSTIN], [CHICAGO]])('puts the park nearest to %j first', async (position) => {
     expect((await searchPlaces('riverside park', position))[0].location).toMatchObject(position);
+});
+
+test('ranks nearby and distant parks in one order, each once', async () => {
+    const latitudes = [0.1, 0.4, 0.6, 2, 3, 4].map((offset) => AUSTIN.lat + offset);
+    await importLines(latitudes.map((lat, index) => buildGazetteerLine(100 - index, 'Pecanvale Park', { ...AUSTIN, lat })));
+    const parks = (await searchPlaces('pecanvale', AUSTIN)).filter(({ kind }) => kind === 'park');
+    expect(parks.map(({ location }) => location.lat)).toEqual(latitudes.slice(0, 5));
 });
 
 test('narrows parks by their nearest town', async () => {

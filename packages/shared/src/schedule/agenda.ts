@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import type { TimeRange } from './recurrence';
 
-export interface AgendaSection<Event> {
+interface AgendaSection<Event> {
     title: string;
     data: Event[];
 }

@@ -1,14 +1,8 @@
 import { cancellationSchema, eventInputSchema, eventSchema, seriesScopeSchema } from '@homestand/shared/schemas/event';
 import { z } from 'zod';
 import { defineRoute } from '../../routing/defineRoute';
-import {
-    createEvent,
-    deleteEvent,
-    getEvent,
-    listEvents,
-    setCancellation,
-    updateEvent,
-} from '../../services/schedule/event.service';
+import { createEvent, deleteEvent, getEvent, setCancellation, updateEvent } from '../../services/schedule/event.service';
+import { listEvents } from '../../services/schedule/eventStore';
 
 const scopeQuerySchema = z.object({ scope: seriesScopeSchema.default('single') });
 

@@ -5,6 +5,7 @@ import { generateToken, hashToken } from '../tokens';
 
 const SESSION_TOKEN_BYTES = 32;
 const SESSION_IDLE_TIMEOUT_MS = 180 * 86_400_000;
+const SESSION_USE_RESOLUTION_MS = 3_600_000;
 
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(database: Database, userId: string): Promise<string> {
@@ -21,9 +22,15 @@ export async function revokeSession({ database, realtime }: Dependencies, sessio
     realtime.disconnectRoom(`session:${sessionId}`);
 }
 
-/** Called when the app's socket connects, so that no request pays for a write. */
+/** Called when the app's socket connects, so that no request pays for a write. Reconnections within an hour write nothing. */
 export async function recordSessionUse({ database, clock }: Dependencies, sessionId: string): Promise<void> {
-    await database.updateTable('sessions').set({ lastUsedAt: clock.now().toISOString() }).where('id', '=', sessionId).execute();
+    const now = clock.now();
+    await database
+        .updateTable('sessions')
+        .set({ lastUsedAt: now.toISOString() })
+        .where('id', '=', sessionId)
+        .where('lastUsedAt', '<', new Date(now.getTime() - SESSION_USE_RESOLUTION_MS).toISOString())
+        .execute();
 }
 
 export async function deleteIdleSessions({ database, clock, realtime }: Dependencies): Promise<void> {

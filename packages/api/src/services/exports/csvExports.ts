@@ -1,5 +1,4 @@
 import { EVENT_TYPE_NAMES } from '@homestand/shared/format/eventTitle';
-import type { TeamEvent } from '@homestand/shared/schemas/event';
 import type { Player } from '@homestand/shared/schemas/player';
 import type { StatsFilter, TeamStats } from '@homestand/shared/schemas/stats';
 import { createCategoryColumns, STAT_CATEGORIES } from '@homestand/shared/stats/statCategories';
@@ -8,7 +7,7 @@ import Papa from 'papaparse';
 import type { Dependencies } from '../../dependencies';
 import type { MemberActor } from '../actors';
 import { listPlayers } from '../roster/player.service';
-import { selectEvents } from '../schedule/eventStore';
+import { listEvents } from '../schedule/eventStore';
 import { getSeason } from '../seasons/season.service';
 import { getTeamStats } from '../stats/stats.service';
 import { getTeam } from '../teams/team.service';
@@ -54,15 +53,16 @@ export async function exportSchedule(
     const { database } = dependencies;
     const { timeZone } = await getTeam(dependencies, userId, teamId);
     if (seasonId) await getSeason(database, teamId, seasonId);
-    const events = (await selectEvents(database, teamId, { seasonId })).filter(({ status }) => status !== 'cancelled');
+    const events = (await listEvents(database, teamId, { seasonId })).filter(({ status }) => status !== 'cancelled');
     const competitions = await database.selectFrom('competitions').select(['id', 'kind']).where('teamId', '=', teamId).execute();
-    const formatLocalTime = (instant: string, format: string): string =>
-        DateTime.fromISO(instant, { zone: timeZone, locale: 'en-US' }).toFormat(format);
-    return formatCsv<TeamEvent>(events, [
-        ['Date', ({ start }) => formatLocalTime(start, 'yyyy-MM-dd')],
-        ['Start Time', ({ start }) => formatLocalTime(start, 'h:mm a')],
-        ['End Date', ({ end }) => formatLocalTime(end, 'yyyy-MM-dd')],
-        ['End Time', ({ end }) => formatLocalTime(end, 'h:mm a')],
+    const convertToLocalTime = (instant: string): DateTime =>
+        DateTime.fromMillis(Date.parse(instant), { zone: timeZone, locale: 'en-US' });
+    const rows = events.map((event) => ({ ...event, start: convertToLocalTime(event.start), end: convertToLocalTime(event.end) }));
+    return formatCsv(rows, [
+        ['Date', ({ start }) => start.toISODate()],
+        ['Start Time', ({ start }) => start.toFormat('h:mm a')],
+        ['End Date', ({ end }) => end.toISODate()],
+        ['End Time', ({ end }) => end.toFormat('h:mm a')],
         ['Arrive Early (Minutes)', ({ arrivalMinutes }) => arrivalMinutes],
         ['Type', ({ type }) => EVENT_TYPE_NAMES[type]],
         ['Title', ({ title }) => title],

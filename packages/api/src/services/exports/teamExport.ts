@@ -1,9 +1,9 @@
-import { groupBy } from '@homestand/shared/stats/groupBy';
+import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies';
 import type { MemberActor } from '../actors';
 import { listPlayers } from '../roster/player.service';
 import { getTeamRules } from '../rules/teamRules.service';
-import { selectEvents } from '../schedule/eventStore';
+import { listEvents } from '../schedule/eventStore';
 import { listSeasons } from '../seasons/season.service';
 import { getTeam } from '../teams/team.service';
 
@@ -28,11 +28,16 @@ async function loadTeamRecords(dependencies: Dependencies, actor: MemberActor): 
         seasons: await listSeasons(database, teamId),
         players: await listPlayers(dependencies, actor),
         competitions: await database.selectFrom('competitions').selectAll().where('teamId', '=', teamId).execute(),
-        events: await selectEvents(database, teamId, {}),
+        events: await listEvents(database, teamId, {}),
         rsvps: await database.selectFrom('rsvps').selectAll().where('teamId', '=', teamId).execute(),
         lineups: await database.selectFrom('lineups').select(['eventId', 'lineup']).where('teamId', '=', teamId).execute(),
         outsideOutings: await database.selectFrom('outsideOutings').selectAll().where('teamId', '=', teamId).execute(),
     };
+}
+
+/** Returns `record` as JSON with one more property, an array that the caller fills and closes with `]}`. */
+function openJsonArray(record: object, propertyName: string): string {
+    return `${JSON.stringify(record).slice(0, -1)},"${propertyName}":[`;
 }
 
 /** Yields one JSON document in chunks, so that memory holds only `GAME_BATCH_SIZE` play logs at a time. */
@@ -45,15 +50,19 @@ export async function* generateTeamJson(dependencies: Dependencies, actor: Membe
         .where('teamId', '=', actor.teamId)
         .execute();
 
-    yield `${JSON.stringify(records).slice(0, -1)},"games":[`;
+    yield openJsonArray(records, 'games');
     for (let offset = 0; offset < games.length; offset += GAME_BATCH_SIZE) {
         const batch = games.slice(offset, offset + GAME_BATCH_SIZE);
         const gameIds = batch.map(({ gameId }) => gameId);
-        const rows = await database.selectFrom('playEvents').selectAll().where('gameId', 'in', gameIds).orderBy('seq').execute();
-        const rowsByGameId = groupBy(rows, ({ gameId }) => gameId);
-        const texts = batch.map((game) =>
-            JSON.stringify({ ...game, playEvents: rowsByGameId.get(game.gameId)?.map(({ event }) => event) ?? [] })
-        );
+        // The logs stay text, because parsing and serializing them again would take most of the time.
+        const logs = await database
+            .selectFrom('playEvents')
+            .select(['gameId', sql<string>`string_agg(event::text, ',' ORDER BY seq)`.as('eventsText')])
+            .where('gameId', 'in', gameIds)
+            .groupBy('gameId')
+            .execute();
+        const textsByGameId = new Map(logs.map(({ gameId, eventsText }) => [gameId, eventsText]));
+        const texts = batch.map((game) => `${openJsonArray(game, 'playEvents')}${textsByGameId.get(game.gameId) ?? ''}]}`);
         yield (offset > 0 ? ',' : '') + texts.join();
     }
     yield ']}';

@@ -11,19 +11,41 @@ const GROUP_RESULT_COUNT = 5;
 const MINIMUM_WORD_LENGTH = 2;
 const MAXIMUM_WORD_COUNT = 8;
 const SAVED_LOCATION_SIMILARITY = 0.4;
-const INDEX_GROUPS: PlaceKind[][] = [
-    ['park', 'school'],
-    ['town', 'zip'],
-];
+/** About 55 km. */
+const NEARBY_RADIUS_DEGREES = 0.5;
+const VENUE_KINDS: PlaceKind[] = ['park', 'school'];
+const TOWN_KINDS: PlaceKind[] = ['town', 'zip'];
 
 interface Position {
     lat: number;
     lng: number;
 }
 
+interface PlaceQuery {
+    kinds: PlaceKind[];
+    terms: string[][];
+    order: RawBuilder<unknown>;
+    /** Keeps only the places that match by name within `NEARBY_RADIUS_DEGREES` of it. */
+    nearPosition?: Position;
+}
+
+/** The length of a degree of longitude, in degrees of latitude. */
+function getLongitudeScale(lat: number): number {
+    return Math.cos((lat * Math.PI) / 180);
+}
+
 /** The square of an equirectangular distance, which orders nearby places as the true distance does. */
 function createDistanceOrder({ lat, lng }: Position): RawBuilder<number> {
-    return sql`(lat - ${lat}) ^ 2 + ((lng - ${lng}) * ${Math.cos((lat * Math.PI) / 180)}) ^ 2`;
+    return sql`(lat - ${lat}) ^ 2 + ((lng - ${lng}) * ${getLongitudeScale(lat)}) ^ 2`;
+}
+
+/** A circle, inside a bounding box that the index can search. */
+function createNearbyFilter(position: Position): RawBuilder<boolean> {
+    const { lat, lng } = position;
+    const lngRadius = NEARBY_RADIUS_DEGREES / getLongitudeScale(lat);
+    return sql`lat BETWEEN ${lat - NEARBY_RADIUS_DEGREES} AND ${lat + NEARBY_RADIUS_DEGREES}
+        AND lng BETWEEN ${lng - lngRadius} AND ${lng + lngRadius}
+        AND ${createDistanceOrder(position)} <= ${NEARBY_RADIUS_DEGREES ** 2}`;
 }
 
 async function searchSavedLocations(database: Database, teamId: string, text: string, position?: Position): Promise<Place[]> {
@@ -36,25 +58,32 @@ async function searchSavedLocations(database: Database, teamId: string, text: st
 }
 
 /** Each term holds a typed word, which matches as a prefix, and then its corrections, which match whole. */
-async function findPlaces(database: Database, kinds: PlaceKind[], terms: string[][], order: RawBuilder<unknown>): Promise<Place[]> {
+async function findPlaces(database: Database, { kinds, terms, order, nearPosition }: PlaceQuery): Promise<Place[]> {
     const textQuery = terms.map(([word, ...corrections]) => `(${[`${word}:*`, ...corrections].join(' | ')})`).join(' & ');
-    const namePatterns = terms[0]?.map((word) => `%${word}%`);
-    const rows = await database
+    const isNameMatch = sql<boolean>`lower(name) LIKE ANY(${terms[0]?.map((word) => `%${word}%`)})`;
+    let query = database
         .selectFrom('places')
         .select(['id', 'kind', 'name', 'address', 'lat', 'lng'])
         .where('kind', 'in', kinds)
-        .where(sql<boolean>`words @@ ${textQuery}::tsquery`)
-        // A place that matches by name comes before one that matches only through its town or state.
-        .orderBy(sql`lower(name) LIKE ANY(${namePatterns})`, 'desc')
-        .orderBy(order)
-        .orderBy('id')
-        .limit(GROUP_RESULT_COUNT)
-        .execute();
+        .where(sql<boolean>`words @@ ${textQuery}::tsquery`);
+    if (nearPosition) query = query.where(isNameMatch).where(createNearbyFilter(nearPosition));
+    // A place that matches by name comes before one that matches only through its town or state.
+    const rows = await query.orderBy(isNameMatch, 'desc').orderBy(order).orderBy('id').limit(GROUP_RESULT_COUNT).execute();
     return rows.map(({ id, kind, ...location }) => ({
         id,
         kind,
-        location: { ...location, placeId: id, isApproximate: kind === 'town' || kind === 'zip' },
+        location: { ...location, placeId: id, isApproximate: TOWN_KINDS.includes(kind) },
     }));
+}
+
+/** Runs `queries` in order until their distinct results fill a group. */
+async function fillGroup(database: Database, queries: PlaceQuery[]): Promise<Place[]> {
+    const placesById = new Map<string, Place>();
+    for (const query of queries) {
+        if (placesById.size >= GROUP_RESULT_COUNT) break;
+        for (const place of await findPlaces(database, query)) placesById.set(place.id, place);
+    }
+    return [...placesById.values()].slice(0, GROUP_RESULT_COUNT);
 }
 
 /** In each group, places that match every word as typed come before those that match after correction. */
@@ -68,15 +97,14 @@ async function searchIndex(database: Database, text: string, position?: Position
     const typedTerms = words.map((word) => [word]);
     const correctedTerms = await Promise.all(words.map(async (word) => [word, ...(await listCorrections(database, word))]));
     const order = position ? createDistanceOrder(position) : sql`lower(name) <> lower(${text}), zip_count DESC, length(name)`;
-    const groups = await Promise.all(
-        INDEX_GROUPS.map(async (kinds) => {
-            const typedMatches = await findPlaces(database, kinds, typedTerms, order);
-            if (typedMatches.length === GROUP_RESULT_COUNT) return typedMatches;
-            const correctedMatches = await findPlaces(database, kinds, correctedTerms, order);
-            const additionalMatches = correctedMatches.filter(({ id }) => !typedMatches.some((match) => match.id === id));
-            return [...typedMatches, ...additionalMatches].slice(0, GROUP_RESULT_COUNT);
-        })
-    );
+    const listQueries = (kinds: PlaceKind[]): PlaceQuery[] =>
+        [typedTerms, correctedTerms].map((terms) => ({ kinds, terms, order }));
+    // Its results lead the typed query's too, and for a common word such as "park" they spare ranking the whole country.
+    const nearbyQueries = position ? [{ kinds: VENUE_KINDS, terms: typedTerms, order, nearPosition: position }] : [];
+    const groups = await Promise.all([
+        fillGroup(database, [...nearbyQueries, ...listQueries(VENUE_KINDS)]),
+        fillGroup(database, listQueries(TOWN_KINDS)),
+    ]);
     return groups.flat();
 }
 

@@ -6,6 +6,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
 import type { MemberActor } from '../actors';
 import { removePlayersFromUpcomingLineups } from '../lineups/storedLineups';
+import { lockTeam } from '../teams/lockTeam';
 
 const MAXIMUM_PLAYER_COUNT = 1000;
 
@@ -24,10 +25,7 @@ export function getPlayer(database: Database, teamId: string, playerId: string):
         .executeTakeFirstOrThrow(() => createNotFoundError('playerId', playerId));
 }
 
-/** Serializes a team's roster changes until `transaction` ends, so that racing saves see each other's jerseys. */
-export async function lockRoster(transaction: Database, teamId: string): Promise<void> {
-    await transaction.selectFrom('teams').select('id').where('id', '=', teamId).forNoKeyUpdate().execute();
-}
+export { lockTeam as lockRoster };
 
 async function assertJerseyAvailable(transaction: Database, teamId: string, jersey: number, playerId?: string): Promise<void> {
     const holder = await transaction
@@ -59,7 +57,7 @@ export async function assertPlayerCount(transaction: Database, teamId: string): 
 
 export function createPlayer({ database }: Dependencies, teamId: string, input: PlayerInput): Promise<Player> {
     return database.transaction().execute(async (transaction) => {
-        await lockRoster(transaction, teamId);
+        await lockTeam(transaction, teamId);
         await assertJerseyAvailable(transaction, teamId, input.jersey);
         const player = await transaction
             .insertInto('players')
@@ -78,7 +76,7 @@ export function updatePlayer(
     changes: PlayerInput | { archived: boolean }
 ): Promise<Player> {
     return database.transaction().execute(async (transaction) => {
-        await lockRoster(transaction, teamId);
+        await lockTeam(transaction, teamId);
         const player = { ...(await getPlayer(transaction, teamId, playerId)), ...changes };
         if (!player.archived) await assertJerseyAvailable(transaction, teamId, player.jersey, playerId);
         await transaction.updateTable('players').set(changes).where('id', '=', playerId).execute();

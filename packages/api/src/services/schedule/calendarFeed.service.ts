@@ -4,17 +4,26 @@ import { formatLocation, hasExactPin } from '@homestand/shared/schedule/location
 import type { Location } from '@homestand/shared/schemas/location';
 import ical, { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { Selectable } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { Events } from '../../database/schema.generated';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import type { MemberActor } from '../actors';
-import { generateToken } from '../tokens';
+import { generateToken, hashToken } from '../tokens';
 
 const TOKEN_BYTE_COUNT = 24;
 const REFRESH_INTERVAL_SECONDS = 3600;
 const HISTORY_MS = 365 * 86_400_000;
 const MAXIMUM_FEED_EVENT_COUNT = 2000;
+const MAXIMUM_CACHED_CHARACTER_COUNT = 10_000_000;
 
+/** ical-generator is slow, and a team's subscribers all get the same text. Keyed by its content, an entry is never stale. */
+const feedsByContentHash = new LRUCache<string, string>({
+    maxSize: MAXIMUM_CACHED_CHARACTER_COUNT,
+    sizeCalculation: (text) => text.length,
+});
+
+type FeedTeam = { name: string; timeZone: string };
 type FeedEvent = Omit<Selectable<Events>, 'location'> & { location: Location | null };
 
 /** `url` is null while the member has no feed. */
@@ -42,7 +51,7 @@ export async function revokeCalendarFeed({ database }: Dependencies, { teamId, u
     await database.deleteFrom('calendarFeeds').where('teamId', '=', teamId).where('userId', '=', userId).execute();
 }
 
-function convertToCalendarEvent(event: FeedEvent, team: { name: string; timeZone: string }): ICalEventData {
+function convertToCalendarEvent(event: FeedEvent, team: FeedTeam): ICalEventData {
     const { location } = event;
     const isCancelled = event.status === 'cancelled';
     const separator = isGameType(event.type) && !event.title ? ' ' : ': ';
@@ -65,6 +74,16 @@ function convertToCalendarEvent(event: FeedEvent, team: { name: string; timeZone
     };
 }
 
+function formatCalendar(team: FeedTeam, events: FeedEvent[]): string {
+    return ical({
+        // ical-generator does not escape the calendar's name, in which a line break would start a property.
+        name: team.name.replace(/\s+/g, ' '),
+        prodId: { company: 'Homestand', product: 'Schedule' },
+        ttl: REFRESH_INTERVAL_SECONDS,
+        events: events.map((event) => convertToCalendarEvent(event, team)),
+    }).toString();
+}
+
 /** Renders the team's events from a year ago onward as iCalendar text, with times in UTC. */
 export async function renderCalendarFeed({ database, clock }: Dependencies, feedToken: string): Promise<string> {
     const team = await database
@@ -79,14 +98,12 @@ export async function renderCalendarFeed({ database, clock }: Dependencies, feed
         .where('teamId', '=', team.id)
         .where('start', '>', new Date(clock.now().getTime() - HISTORY_MS).toISOString())
         .orderBy('start', 'desc')
+        .orderBy('id')
         .limit(MAXIMUM_FEED_EVENT_COUNT)
         .$narrowType<{ location: Location | null }>()
         .execute();
-    return ical({
-        // ical-generator does not escape the calendar's name, in which a line break would start a property.
-        name: team.name.replace(/\s+/g, ' '),
-        prodId: { company: 'Homestand', product: 'Schedule' },
-        ttl: REFRESH_INTERVAL_SECONDS,
-        events: events.map((event) => convertToCalendarEvent(event, team)),
-    }).toString();
+    const contentHash = hashToken(JSON.stringify([team, events]));
+    const text = feedsByContentHash.get(contentHash) ?? formatCalendar(team, events);
+    feedsByContentHash.set(contentHash, text);
+    return text;
 }

@@ -5,10 +5,10 @@ import type { CancellationInput, EventInput, SeriesScope, TeamEvent } from '@hom
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
+import { lockTeam } from '../teams/lockTeam';
 import { notifyCancellationChange, notifyCreation, notifyEdits, scheduleReminders } from './eventNotifications';
-import { insertEvents, normalizeEventFields, rewriteEvents, selectEvents, type EventFilter } from './eventStore';
+import { insertEvents, listEvents, normalizeEventFields, rewriteEvents } from './eventStore';
 import { assertNoPlays, UNCANCELLED_STATUS } from './playedGames';
-import { lockSchedule } from './scheduleLock';
 import { applySeriesEdit } from './seriesEdit';
 
 interface Author {
@@ -16,12 +16,8 @@ interface Author {
     userId: string;
 }
 
-export function listEvents(database: Database, teamId: string, filter: EventFilter = {}): Promise<TeamEvent[]> {
-    return selectEvents(database, teamId, filter);
-}
-
 export async function getEvent(database: Database, teamId: string, eventId: string): Promise<TeamEvent> {
-    const [event] = await selectEvents(database, teamId, { ids: [eventId] });
+    const [event] = await listEvents(database, teamId, { ids: [eventId] });
     if (!event) throw createNotFoundError('eventId', eventId);
     return event;
 }
@@ -29,14 +25,14 @@ export async function getEvent(database: Database, teamId: string, eventId: stri
 /** The later events of the series that `scope` covers. A game that is live or final is never covered. */
 async function listLaterEvents(database: Database, teamId: string, event: TeamEvent, scope: SeriesScope): Promise<TeamEvent[]> {
     if (scope === 'single' || !event.seriesId) return [];
-    const series = await selectEvents(database, teamId, { seriesId: event.seriesId });
+    const series = await listEvents(database, teamId, { seriesId: event.seriesId });
     return series.filter(({ start, status }) => start > event.start && (status === 'scheduled' || status === 'cancelled'));
 }
 
 /** Creates an event, or a weekly series if `input.repeatUntil` is set. Returns the first event. */
 export async function createEvent(dependencies: Dependencies, author: Author, input: EventInput): Promise<TeamEvent> {
     const { timeZone, events } = await dependencies.database.transaction().execute(async (transaction) => {
-        const { timeZone } = await lockSchedule(transaction, author.teamId);
+        const { timeZone } = await lockTeam(transaction, author.teamId);
         const inputs = listOccurrences(input, input.repeatUntil, timeZone).map((range) => ({ ...input, ...range }));
         const seriesId = inputs.length > 1 ? randomUUID() : null;
         return { timeZone, events: await insertEvents(transaction, author.teamId, inputs, seriesId) };
@@ -55,7 +51,7 @@ export async function updateEvent(
 ): Promise<TeamEvent> {
     const { teamId } = author;
     const { timeZone, previousEvents, events } = await dependencies.database.transaction().execute(async (transaction) => {
-        const { timeZone } = await lockSchedule(transaction, teamId);
+        const { timeZone } = await lockTeam(transaction, teamId);
         const event = await getEvent(transaction, teamId, eventId);
         const laterEvents = await listLaterEvents(transaction, teamId, event, scope);
         const fields = normalizeEventFields(input, event.seasonId);
@@ -87,7 +83,7 @@ export async function setCancellation(
 ): Promise<TeamEvent> {
     const { teamId } = author;
     const { timeZone, events } = await dependencies.database.transaction().execute(async (transaction) => {
-        const { timeZone } = await lockSchedule(transaction, teamId);
+        const { timeZone } = await lockTeam(transaction, teamId);
         const event = await getEvent(transaction, teamId, eventId);
         const ids = [event, ...(await listLaterEvents(transaction, teamId, event, scope))]
             .filter(({ status }) => (status === 'cancelled') !== isCancelled)
@@ -103,7 +99,7 @@ export async function setCancellation(
             }))
             .where('id', 'in', ids)
             .execute();
-        return { timeZone, events: await selectEvents(transaction, teamId, { ids }) };
+        return { timeZone, events: await listEvents(transaction, teamId, { ids }) };
     });
     await scheduleReminders(dependencies, events);
     await notifyCancellationChange(dependencies, { ...author, timeZone }, events);
@@ -113,7 +109,7 @@ export async function setCancellation(
 /** Only cancelled events are deleted, so members have been told and no reminder is pending. */
 export function deleteEvent({ database }: Dependencies, teamId: string, eventId: string, scope: SeriesScope): Promise<void> {
     return database.transaction().execute(async (transaction) => {
-        await lockSchedule(transaction, teamId);
+        await lockTeam(transaction, teamId);
         const event = await getEvent(transaction, teamId, eventId);
         if (event.status !== 'cancelled') {
             throw new ApiError(409, 'EVENT_NOT_CANCELLED', `eventId=${eventId} has status=${event.status}`);

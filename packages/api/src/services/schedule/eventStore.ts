@@ -11,13 +11,13 @@ const MAXIMUM_SEASON_EVENT_COUNT = 2000;
 /** The columns that a coach edits. */
 export type EventFields = Omit<TeamEvent, 'id' | 'seriesId' | 'competitionName' | 'status' | 'cancellationReason'>;
 
-export interface EventFilter {
+interface EventFilter {
     ids?: string[];
     seasonId?: string;
     seriesId?: string;
 }
 
-export function selectEvents(database: Database, teamId: string, { ids, seasonId, seriesId }: EventFilter): Promise<TeamEvent[]> {
+export function listEvents(database: Database, teamId: string, { ids, seasonId, seriesId }: EventFilter): Promise<TeamEvent[]> {
     let query = database
         .selectFrom('events')
         .leftJoin('competitions', 'competitions.id', 'events.competitionId')
@@ -98,7 +98,7 @@ export async function insertEvents(
         .returning('id')
         .execute();
     await assertSeasonSizes(transaction, teamId);
-    return selectEvents(transaction, teamId, { ids: rows.map(({ id }) => id) });
+    return listEvents(transaction, teamId, { ids: rows.map(({ id }) => id) });
 }
 
 /** Rewrites existing events in one statement, as an upsert in which every row conflicts. */
@@ -130,5 +130,5 @@ export async function rewriteEvents(
         )
         .execute();
     await assertSeasonSizes(transaction, teamId);
-    return selectEvents(transaction, teamId, { ids: events.map(({ id }) => id) });
+    return listEvents(transaction, teamId, { ids: events.map(({ id }) => id) });
 }

@@ -12,8 +12,8 @@ import { ApiError } from '../../errors';
 import type { Delivery } from '../../gateways/pushGateway';
 import type { MemberActor } from '../actors';
 import { getPlayer } from '../roster/player.service';
+import { lockTeam } from '../teams/lockTeam';
 import { getEvent } from './event.service';
-import { lockSchedule } from './scheduleLock';
 import { resolveSeasonId } from './season';
 
 const RSVP_REMINDER_INTERVAL_MS = 10 * 60_000;
@@ -103,7 +103,7 @@ export async function saveRsvp({ database }: Dependencies, actor: MemberActor, e
 function claimRsvpReminder({ database, clock }: Dependencies, teamId: string, eventId: string): Promise<{ timeZone: string }> {
     const cutoff = new Date(clock.now().getTime() - RSVP_REMINDER_INTERVAL_MS).toISOString();
     return database.transaction().execute(async (transaction) => {
-        const team = await lockSchedule(transaction, teamId);
+        const team = await lockTeam(transaction, teamId);
         await transaction
             .updateTable('events')
             .set({ rsvpRemindedAt: clock.now().toISOString() })

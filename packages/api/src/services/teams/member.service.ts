@@ -7,6 +7,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
 import type { MemberActor } from '../actors';
 import { revokeUnpermittedLinks } from '../watch/watchLink.service';
+import { lockTeam } from './lockTeam';
 
 /** Lists coaches, then assistants, then parents, each by name. */
 export async function listMembers({ database }: Dependencies, actor: MemberActor): Promise<Member[]> {
@@ -38,20 +39,9 @@ export async function updateMembership(
         .executeTakeFirstOrThrow(() => createNotFoundError('userId', userId));
 }
 
-/** Returns the owner's id, which cannot change until `transaction` ends. */
-async function lockOwnership(transaction: Database, teamId: string): Promise<string> {
-    const { ownerId } = await transaction
-        .selectFrom('teams')
-        .select('ownerId')
-        .where('id', '=', teamId)
-        .forNoKeyUpdate()
-        .executeTakeFirstOrThrow(() => createNotFoundError('teamId', teamId));
-    return ownerId;
-}
-
 /** The owner stays a coach, so that no team is left without one. */
 async function assertNotOwner(transaction: Database, teamId: string, userId: string): Promise<void> {
-    if ((await lockOwnership(transaction, teamId)) === userId) {
+    if ((await lockTeam(transaction, teamId)).ownerId === userId) {
         throw new ApiError(409, 'TEAM_OWNER', `userId=${userId} owns teamId=${teamId}; transfer it first`);
     }
 }
@@ -102,7 +92,7 @@ export async function removeMember(dependencies: Dependencies, actor: MemberActo
 export async function transferOwnership(dependencies: Dependencies, actor: MemberActor, userId: string): Promise<void> {
     const { teamId } = actor;
     await dependencies.database.transaction().execute(async (transaction) => {
-        if ((await lockOwnership(transaction, teamId)) !== actor.userId) {
+        if ((await lockTeam(transaction, teamId)).ownerId !== actor.userId) {
             throw new ApiError(403, 'FORBIDDEN', `userId=${actor.userId} does not own teamId=${teamId}`);
         }
         await updateMembership(transaction, teamId, userId, { role: 'coach' });

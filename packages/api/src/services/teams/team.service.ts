@@ -14,9 +14,8 @@ const JOIN_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const FIRST_SEASON_MONTHS = 6;
 
 async function generateUnusedJoinCode(database: Database): Promise<string> {
-    const joinCode = Array.from({ length: JOIN_CODE_LENGTH }, () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)]).join(
-        ''
-    );
+    const characters = Array.from({ length: JOIN_CODE_LENGTH }, () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)]);
+    const joinCode = characters.join('');
     const holder = await database.selectFrom('teams').select('id').where('joinCode', '=', joinCode).executeTakeFirst();
     return holder ? generateUnusedJoinCode(database) : joinCode;
 }

@@ -3,12 +3,14 @@ import { formatCount } from '@homestand/shared/format/count';
 import { formatPlayerName } from '@homestand/shared/format/playerName';
 import type { ImportResult, RosterPreview, RosterRow } from '@homestand/shared/schemas/import';
 import type { Player, PlayerInput } from '@homestand/shared/schemas/player';
+import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
 import type { Dependencies } from '../../../dependencies';
 import { ApiError } from '../../../errors';
 import type { MemberActor } from '../../actors';
 import { notifyTeam } from '../../notifications/notifyTeam';
-import { assertPlayerCount, listPlayers, lockRoster } from '../../roster/player.service';
+import { assertPlayerCount, listPlayers } from '../../roster/player.service';
+import { lockTeam } from '../../teams/lockTeam';
 import { getTeam } from '../../teams/team.service';
 
 type Identity = Pick<RosterRow, 'firstName' | 'lastInitial' | 'birthYear'>;
@@ -66,17 +68,20 @@ function planRosterChanges(players: Player[], inputs: PlayerInput[]): Player[] {
     return changes;
 }
 
+/** A returning player keeps the birth year and the notes that the file lacks. */
 async function savePlayers(transaction: Database, teamId: string, players: Player[]): Promise<void> {
     if (players.length === 0) return;
     await transaction
         .insertInto('players')
         .values(players.map((player) => ({ ...player, teamId })))
         .onConflict((conflict) =>
-            conflict.column('id').doUpdateSet(({ ref }) => ({
+            conflict.column('id').doUpdateSet(({ ref, fn }) => ({
                 archived: false,
                 jersey: ref('excluded.jersey'),
                 primaryPos: ref('excluded.primaryPos'),
                 secondaryPos: ref('excluded.secondaryPos'),
+                birthYear: fn.coalesce('excluded.birthYear', 'players.birthYear'),
+                notes: sql`coalesce(nullif(excluded.notes, ''), players.notes)`,
             }))
         )
         .execute();
@@ -86,7 +91,7 @@ async function savePlayers(transaction: Database, teamId: string, players: Playe
 export async function importRoster(dependencies: Dependencies, actor: MemberActor, inputs: PlayerInput[]): Promise<ImportResult> {
     const { teamId, userId } = actor;
     const importedCount = await dependencies.database.transaction().execute(async (transaction) => {
-        await lockRoster(transaction, teamId);
+        await lockTeam(transaction, teamId);
         const changes = planRosterChanges(await listPlayers({ ...dependencies, database: transaction }, actor), inputs);
         await savePlayers(transaction, teamId, changes);
         await assertPlayerCount(transaction, teamId);

@@ -6,10 +6,10 @@ import type { Database } from '../../../database/connection';
 import type { Dependencies } from '../../../dependencies';
 import type { MemberActor } from '../../actors';
 import { notifyTeam } from '../../notifications/notifyTeam';
-import { createCompetition } from '../../schedule/competition.service';
+import { findOrInsertCompetition } from '../../schedule/competition.service';
 import { scheduleReminders } from '../../schedule/eventNotifications';
-import { insertEvents, selectEvents } from '../../schedule/eventStore';
-import { lockSchedule } from '../../schedule/scheduleLock';
+import { insertEvents, listEvents } from '../../schedule/eventStore';
+import { lockTeam } from '../../teams/lockTeam';
 import { getTeam } from '../../teams/team.service';
 import { normalizeKey } from '../cellText';
 
@@ -43,14 +43,15 @@ export async function previewSchedule(
     const { name, timeZone } = await getTeam(dependencies, userId, teamId);
     const now = dependencies.clock.now();
     const preview = await dependencies.importParser.parseSchedule({ file, teamName: teamName || name, now, timeZone });
-    const events = await selectEvents(dependencies.database, teamId, {});
+    const events = await listEvents(dependencies.database, teamId, {});
     return { ...preview, rows: markDuplicates(preview.rows, events, timeZone) };
 }
 
 async function resolveCompetitions(transaction: Database, teamId: string, inputs: ImportedEvent[]): Promise<EventInput[]> {
     const idsByName = new Map<string | null, string>();
     for (const { competitionName: name, competitionKind: kind } of inputs) {
-        if (name && !idsByName.has(name)) idsByName.set(name, (await createCompetition(transaction, teamId, { name, kind })).id);
+        if (name && !idsByName.has(name))
+            idsByName.set(name, (await findOrInsertCompetition(transaction, teamId, { name, kind })).id);
     }
     return inputs.map((input) => ({ ...input, competitionId: idsByName.get(input.competitionName) ?? input.competitionId }));
 }
@@ -63,9 +64,9 @@ export async function importSchedule(
 ): Promise<ImportResult> {
     const { teamId, userId } = actor;
     const events = await dependencies.database.transaction().execute(async (transaction) => {
-        await lockSchedule(transaction, teamId);
+        await lockTeam(transaction, teamId);
         const inputsByKey = new Map(inputs.map((input) => [getEventKey(input, input.start), input]));
-        for (const event of await selectEvents(transaction, teamId, {})) inputsByKey.delete(getEventKey(event, event.start));
+        for (const event of await listEvents(transaction, teamId, {})) inputsByKey.delete(getEventKey(event, event.start));
         return insertEvents(transaction, teamId, await resolveCompetitions(transaction, teamId, [...inputsByKey.values()]));
     });
     if (events.length > 0) {
