@@ -52,9 +52,13 @@ test('a parent who may stream gets their own link for the game', async () => {
     expect((await shareTestGame(team, game.id, streamer)).url).not.toBe(coachLink.url);
 });
 
-test('the list names each link’s creator', async () => {
-    await shareTestGame(team, game.id, team.assistant);
-    expect((await team.coach.get(`${team.path}/watch-links`)).body).toMatchObject([{ creatorName: 'Test assistant' }]);
+test('the list has every link, and the URL of only the caller’s own', async () => {
+    const { url } = await shareTestGame(team, game.id, team.assistant);
+    await shareTestGame(team, game.id, team.coach);
+    expect((await team.assistant.get(`${team.path}/watch-links`)).body).toMatchObject([
+        { creatorName: 'Dana Reyes', url: null },
+        { creatorName: 'Test assistant', url },
+    ]);
 });
 
 test('refuses a link to another team’s game', async () => {

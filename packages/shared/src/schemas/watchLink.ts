@@ -14,7 +14,8 @@ export type WatchLinkInput = z.output<typeof watchLinkInputSchema>;
 export const watchLinkSchema = z
     .object({
         id: z.uuid(),
-        url: z.string(),
+        /** Null on another member's link. */
+        url: z.string().nullable(),
         gameId: z.uuid().nullable(),
         gameTitle: z.string().nullable(),
         expiresAt: z.string(),
@@ -23,6 +24,9 @@ export const watchLinkSchema = z
     })
     .meta({ id: 'WatchLink' });
 export type WatchLink = z.output<typeof watchLinkSchema>;
+
+export const ownWatchLinkSchema = watchLinkSchema.extend({ url: z.string() }).meta({ id: 'OwnWatchLink' });
+export type OwnWatchLink = z.output<typeof ownWatchLinkSchema>;
 
 /** All that a link shows besides the game's play log, video and clips. */
 export const spectatorViewSchema = z

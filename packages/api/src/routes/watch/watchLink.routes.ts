@@ -1,4 +1,9 @@
-import { spectatorViewSchema, watchLinkInputSchema, watchLinkSchema } from '@homestand/shared/schemas/watchLink';
+import {
+    ownWatchLinkSchema,
+    spectatorViewSchema,
+    watchLinkInputSchema,
+    watchLinkSchema,
+} from '@homestand/shared/schemas/watchLink';
 import { z } from 'zod';
 import { defineRoute } from '../../routing/defineRoute';
 import { getSpectatorView } from '../../services/watch/spectator.service';
@@ -7,12 +12,12 @@ import { createWatchLink, getOrCreateGameLink, listWatchLinks, revokeWatchLink }
 export const watchLinkRoutes = [
     defineRoute({
         operationId: 'listWatchLinks',
-        summary: 'List the watch links that work now',
+        summary: 'List the watch links that work now, with the URLs of the caller’s own',
         method: 'get',
         path: '/teams/{teamId}/watch-links',
         access: 'staff',
         response: z.array(watchLinkSchema),
-        handler: ({ dependencies, actor }) => listWatchLinks(dependencies, actor.teamId),
+        handler: ({ dependencies, actor }) => listWatchLinks(dependencies, actor),
     }),
     defineRoute({
         operationId: 'createWatchLink',
@@ -22,7 +27,7 @@ export const watchLinkRoutes = [
         access: 'staff',
         body: watchLinkInputSchema,
         status: 201,
-        response: watchLinkSchema,
+        response: ownWatchLinkSchema,
         handler: ({ dependencies, actor, body }) => createWatchLink(dependencies, actor, body),
     }),
     defineRoute({
@@ -39,7 +44,7 @@ export const watchLinkRoutes = [
         method: 'put',
         path: '/teams/{teamId}/games/{gameId}/watch-link',
         access: 'broadcaster',
-        response: watchLinkSchema,
+        response: ownWatchLinkSchema,
         handler: ({ dependencies, actor, params }) => getOrCreateGameLink(dependencies, actor, params.gameId),
     }),
     defineRoute({

@@ -1,6 +1,6 @@
 import { formatEventTitle, isGameType } from '@homestand/shared/format/eventTitle';
 import { canBroadcast, isStaffRole } from '@homestand/shared/roster/roles';
-import type { WatchLink, WatchLinkInput } from '@homestand/shared/schemas/watchLink';
+import type { OwnWatchLink, WatchLink, WatchLinkInput } from '@homestand/shared/schemas/watchLink';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
@@ -14,7 +14,7 @@ const MAXIMUM_ACTIVE_LINK_COUNT = 200;
 const MAXIMUM_LIFETIME_DAYS = 366;
 
 /** Lists the team's links that work now, newest first. */
-export async function listWatchLinks({ database, clock, config }: Dependencies, teamId: string): Promise<WatchLink[]> {
+async function listActiveLinks({ database, clock, config }: Dependencies, teamId: string): Promise<OwnWatchLink[]> {
     const rows = await database
         .selectFrom('watchLinks')
         .leftJoin('events as game', 'game.id', 'watchLinks.gameId')
@@ -31,6 +31,12 @@ export async function listWatchLinks({ database, clock, config }: Dependencies, 
         url: `${config.PUBLIC_URL}/watch/${token}`,
         gameTitle: gameId && formatEventTitle({ type: 'game', title: '', opponent, homeAway }),
     }));
+}
+
+/** Only its creator gets a link's URL, so that nobody who leaves keeps a working link from this list. */
+export async function listWatchLinks(dependencies: Dependencies, { teamId, userId }: MemberActor): Promise<WatchLink[]> {
+    const links = await listActiveLinks(dependencies, teamId);
+    return links.map((link) => (link.creatorId === userId ? link : { ...link, url: null }));
 }
 
 /** Returns the value to store: null follows the game. A game that is already past its grace period gets one from now. */
@@ -76,9 +82,9 @@ export async function createWatchLink(
     dependencies: Dependencies,
     { teamId, userId }: MemberActor,
     input: WatchLinkInput
-): Promise<WatchLink> {
+): Promise<OwnWatchLink> {
     const expiresAt = await resolveExpiry(dependencies, teamId, input);
-    if ((await listWatchLinks(dependencies, teamId)).length >= MAXIMUM_ACTIVE_LINK_COUNT) {
+    if ((await listActiveLinks(dependencies, teamId)).length >= MAXIMUM_ACTIVE_LINK_COUNT) {
         throw new ApiError(409, 'TOO_MANY_LINKS', `teamId=${teamId} has ${MAXIMUM_ACTIVE_LINK_COUNT} active watch links`);
     }
     const { id } = await dependencies.database.transaction().execute(async (transaction) => {
@@ -91,14 +97,14 @@ export async function createWatchLink(
         await revokeUnpermittedLinks(transaction, teamId, userId);
         return row;
     });
-    const link = (await listWatchLinks(dependencies, teamId)).find((candidate) => candidate.id === id);
+    const link = (await listActiveLinks(dependencies, teamId)).find((candidate) => candidate.id === id);
     if (!link) throw createNotFoundError('watchLinkId', id);
     return link;
 }
 
 /** Each member has their own link for a game, so that ending one member's links cuts off nobody else's viewers. */
-export async function getOrCreateGameLink(dependencies: Dependencies, actor: MemberActor, gameId: string): Promise<WatchLink> {
-    const links = await listWatchLinks(dependencies, actor.teamId);
+export async function getOrCreateGameLink(dependencies: Dependencies, actor: MemberActor, gameId: string): Promise<OwnWatchLink> {
+    const links = await listActiveLinks(dependencies, actor.teamId);
     const link = links.find((candidate) => candidate.gameId === gameId && candidate.creatorId === actor.userId);
     return link ?? createWatchLink(dependencies, actor, { gameId, expiresAt: null });
 }
