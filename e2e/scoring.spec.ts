@@ -4,6 +4,7 @@ import {
     expectScoreboard,
     fetchGameLog,
     getLastPlay,
+    getScoreboard,
     startTestGame,
     tapInSheet,
     tapMenu,
@@ -162,6 +163,24 @@ test('the pitch buttons are at least 56 high and in view at 360×640', async ({ 
         expect((await getButton(page, label).boundingBox()).height).toBeGreaterThanOrEqual(56);
     }
     await expect(getButton(page, 'More plays')).toBeInViewport({ ratio: 1 });
+});
+
+test('the screen stays awake while scoring', async ({ page }) => {
+    await page.addInitScript(() => {
+        navigator.wakeLock.request = async (type) => {
+            window.wakeLockType = type;
+            return { release: async () => {} };
+        };
+    });
+    await startTestGame(page);
+    await expect.poll(() => page.evaluate(() => window.wakeLockType)).toBe('screen');
+});
+
+test('from 600 wide, the controls are to the right of the game', async ({ page }) => {
+    await page.setViewportSize({ width: 600, height: 900 });
+    await startTestGame(page);
+    const [scoreboard, ballButton] = await Promise.all([getScoreboard(page).boundingBox(), getButton(page, 'Ball').boundingBox()]);
+    expect(ballButton.x).toBeGreaterThan(scoreboard.x + scoreboard.width);
 });
 
 test('a 10U game with a run cap, a late arrival, a mid-count change of pitcher and a correction two innings back', async ({

@@ -7,6 +7,7 @@ import {
     fetchGameLog,
     getLastPlay,
     getSheet,
+    openGameAtPitchLimit,
     startTestGame,
     tapInSheet,
     tapMenu,
@@ -18,7 +19,7 @@ test.describe.configure({ mode: 'parallel' });
 
 test("a fielder's choice asks who was out", async ({ page }) => {
     await startTestGame(page, AWAY_GAME);
-    await tapResults(page, 'Single', 'Single', "Fielder's choice");
+    await tapResults(page, 'Single', 'Single', 'Fielder’s choice');
     await tapInSheet(page, 'Maya R. at third');
     await expectScoreboard(page, '1 out. On base: first, second');
 });
@@ -82,6 +83,12 @@ test('the planned pitcher is offered at the start of the inning', async ({ page 
     await tapMenu(page, 'End half-inning');
     await getButton(page, 'Bring in').click();
     await expect(getButton(page, /^Pitching: #2 Owen T/)).toBeVisible();
+});
+
+test('an unanswered offer does not hide the pitch-limit warning', async ({ page }) => {
+    await openGameAtPitchLimit(page);
+    await getText(page, 'Is the leadoff batter up again?').waitFor();
+    await expect(getText(page, /has reached the daily limit/)).toBeVisible();
 });
 
 test('the count, the bases and the score can be set by hand', async ({ page }) => {

@@ -1,6 +1,7 @@
+import { simulateGame } from '../../packages/shared/dev/simulateGame';
 import { callApi, createCoach, createEvent } from '../support/accounts';
 import { getButton, getText, openApp } from '../support/app';
-import { createScoredGame } from '../support/games';
+import { createScoredGame, getGamePath } from '../support/games';
 import { startGame, tapMenu, tapPitches, tapResults } from '../support/scoring';
 import { createAssistant, createNetworkSwitch, scoreOnOtherDevice, waitForCachedQueries } from '../support/sync';
 
@@ -28,7 +29,6 @@ async function openDivergedLogs(page) {
     await scoreOnOtherDevice(await createAssistant(coach), gameId, ['calledStrike']);
     network.reconnect();
     await getText(page, 'Scored by Marcus Bell').waitFor();
-    return gameId;
 }
 
 export const screens = [
@@ -36,11 +36,11 @@ export const screens = [
     { name: 'diverged', expectsFailedRequests: true, open: openDivergedLogs },
     {
         name: 'stored-version',
-        expectsFailedRequests: true,
         async open(page) {
-            await openDivergedLogs(page);
-            await getButton(page, 'Keep the other version').click();
-            await getButton(page, 'Follow the game').click();
+            const { coach, gameId } = await createLiveGame();
+            const { events } = simulateGame({ seed: 2, shouldStop: ({ inning }) => inning === 3 });
+            await callApi(coach, 'POST', `${getGamePath(coach, gameId)}/versions`, { events });
+            await openApp(page, coach, `/game/${gameId}`);
             await getButton(page, 'Use this version').scrollIntoViewIfNeeded();
         },
     },

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { createPlayBatches } from '../../packages/shared/dev/createPlayBatches';
 import { createSampleSetup } from '../../packages/shared/dev/sampleSetup';
 import { simulateGame } from '../../packages/shared/dev/simulateGame';
+import { getPresetRules } from '../../packages/shared/src/scoring/rulePresets';
 import { callApi, createEvent } from './accounts';
+import { createLargeTeamCoach, LONG_OPPONENT_NAME } from './largeTeam';
 
 export function getGamePath(account, gameId) {
     return `${account.teamPath}/games/${gameId}`;
@@ -32,4 +34,12 @@ export async function createScoredGame(coach, { event: eventOverrides, setup, ..
     });
     await postPlayEvents(coach, event.id, log.events);
     return { event, log };
+}
+
+/** A seven-inning game between two 30-character team names, with 20 players whose names are long. */
+export async function createStressGame(simulationOptions) {
+    const coach = await createLargeTeamCoach();
+    const { ourTeam, rules } = createSampleSetup({ rules: getPresetRules('14U') }, coach.players);
+    const setup = { rules, ourTeam: { ...ourTeam, name: coach.team.name }, opponent: { name: LONG_OPPONENT_NAME } };
+    return { coach, ...(await createScoredGame(coach, { event: { opponent: LONG_OPPONENT_NAME }, setup, ...simulationOptions })) };
 }

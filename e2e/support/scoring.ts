@@ -1,9 +1,11 @@
 // Drives the scoring screen by taps.
 import { randomUUID } from 'node:crypto';
-import { loadGameLog } from '../../packages/shared/src/scoring/gameLog';
+import { createPlayEvent, loadGameLog } from '../../packages/shared/src/scoring/gameLog';
+import { getPitcherId } from '../../packages/shared/src/scoring/gameQueries';
+import { getCloseOrderOffer } from '../../packages/shared/src/scoring/legalEntries';
 import { callApi, createCoach, createEvent } from './accounts';
 import { expect, getButton, getText, openApp } from './app';
-import { listPlayEvents } from './games';
+import { createScoredGame, listPlayEvents, postPlayEvents } from './games';
 
 /** Options for `startTestGame` with which our team bats first. */
 export const AWAY_GAME = { eventFields: { homeAway: 'away' } };
@@ -82,6 +84,17 @@ export async function startTestGame(page, { eventFields, laterPitcherIndexes = [
     await openApp(page, coach, `/game/${gameId}/score`);
     await startGame(page);
     return { coach, gameId };
+}
+
+/** Opens a game in which our pitcher has thrown the daily limit of 75 and the leadoff batter may be up again. */
+export async function openGameAtPitchLimit(page) {
+    const coach = await createCoach({ playerCount: 9 });
+    const shouldStop = (state) => state.outs === 0 && getCloseOrderOffer(state) !== null;
+    const { event, log } = await createScoredGame(coach, { shouldStop });
+    const entry = { kind: 'adjustPitchCount', side: 'home', playerId: getPitcherId(log.state), pitchCount: 75 };
+    const playEvent = createPlayEvent(log, entry, { id: randomUUID(), ts: log.events.at(-1).ts });
+    await postPlayEvents(coach, event.id, [playEvent], log.events.at(-1).id);
+    await openApp(page, coach, `/game/${event.id}/score`);
 }
 
 /** Waits until the page has sent every entry, then replays the server's log. */

@@ -7,7 +7,7 @@ import {
     createRunnerEntry,
 } from '../src/scoring/createEntries';
 import { setAdvance } from '../src/scoring/editEntries';
-import { findRunner, getBattingTeam } from '../src/scoring/gameQueries';
+import { findRunner, getBattingTeam, isAutomaticOutDue } from '../src/scoring/gameQueries';
 import type { GameState } from '../src/scoring/gameState';
 import { getLegalEntries, type LegalEntries } from '../src/scoring/legalEntries';
 import { getHitBaseCount, type ResultType } from '../src/scoring/playTypes';
@@ -92,7 +92,7 @@ function simulateRunnerPlay(state: GameState, legal: LegalEntries, random: Seede
 /** Returns the next pitch, result or runner play. `ourHitFactor` multiplies our batters' chance of a hit. */
 export function simulatePlay(state: GameState, random: SeededRandom, ourHitFactor: number): PlayEntry {
     const legal = getLegalEntries(state);
-    if (legal.isAutomaticOutDue) return { kind: 'automaticOut' };
+    if (isAutomaticOutDue(state)) return { kind: 'automaticOut' };
     const canRun = state.rules.allowsStealing && state.lastPlay?.entry.kind === 'pitch' && state.lastPlay.entry.pitch !== 'foul';
     const runnerEntry = canRun && random.isBelow(0.2) ? simulateRunnerPlay(state, legal, random) : null;
     if (runnerEntry) return runnerEntry;

@@ -8,7 +8,7 @@ import type { JoinResponse, NewPlays, ScorerLock } from './gameEvents';
 const JOIN_TIMEOUT_MS = 15_000;
 const JOIN_RETRY_DELAY_MS = 3_000;
 
-export interface GameFollower {
+interface GameFollower {
     /** Returns the part of the server's log that the caller holds. */
     getEvents(): readonly PlayEvent[];
     /** Receives the server's whole log after each join, even an empty one, and after each change. */

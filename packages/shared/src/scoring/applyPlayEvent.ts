@@ -12,7 +12,7 @@ import { getOppositeSide } from './playTypes';
 import type { RefusalCode } from './refusals';
 import { validateEntry } from './validateEntry';
 
-export type ApplyResult = { ok: true; state: GameState; record: PlayRecord } | { ok: false; code: RefusalCode };
+type ApplyResult = { ok: true; state: GameState; record: PlayRecord } | { ok: false; code: RefusalCode };
 
 function applyEntry(draft: Draft, entry: PlayEntry): void {
     switch (entry.kind) {

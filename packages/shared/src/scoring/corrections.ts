@@ -18,7 +18,7 @@ export interface CorrectionConflict {
 }
 
 /** `conflict` is null if a change itself is malformed, for example if its target does not exist. */
-export type CorrectionPreview =
+type CorrectionPreview =
     { ok: true; state: GameState; plays: PlayRecord[] } | { ok: false; code: RefusalCode; conflict: CorrectionConflict | null };
 
 const HALF_INNING_KINDS: readonly PlayEntry['kind'][] = [

@@ -5,6 +5,7 @@ import { findRunner, isForced } from './gameQueries';
 import type { GameState } from './gameState';
 import {
     BATTER_BASE,
+    CATCHER_POSITION_NUMBER,
     getHitBaseCount,
     HOME_BASE,
     isBaseAward,
@@ -15,8 +16,6 @@ import {
     type PitchType,
     type ResultType,
 } from './playTypes';
-
-const CATCHER_POSITION_NUMBER = 2;
 
 function createSafeAdvance(from: number, gain: number): Advance {
     return { from, to: Math.min(HOME_BASE, from + gain), out: false };

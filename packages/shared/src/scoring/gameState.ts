@@ -68,7 +68,7 @@ export interface PendingRun {
     errorFreeBase: number;
 }
 
-export interface HalfInningState {
+interface HalfInningState {
     /** True from the first pitch or play. */
     hasStarted: boolean;
     /** True only in a final game whose last half-inning was played out. */
@@ -81,7 +81,7 @@ export interface HalfInningState {
     benchedPlayerIds: readonly string[];
 }
 
-export interface PlateAppearanceState {
+interface PlateAppearanceState {
     pitchCount: number;
     lastPitcherId: string | null;
     /** The replaced pitcher who is charged if the batter walks (Rule 9.16(h)). */

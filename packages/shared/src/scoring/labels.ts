@@ -25,14 +25,14 @@ export const RESULT_LABELS: Record<ResultType, string> = {
     lineout: 'Lineout',
     popout: 'Popout',
     error: 'Error',
-    fieldersChoice: "Fielder's choice",
+    fieldersChoice: 'Fielder’s choice',
     sacrificeBunt: 'Sac bunt',
     sacrificeFly: 'Sac fly',
     walk: 'Walk',
     intentionalWalk: 'Intentional walk',
     hitByPitch: 'Hit by pitch',
     strikeout: 'Strikeout',
-    catcherInterference: "Catcher's interference",
+    catcherInterference: 'Catcher’s interference',
 };
 
 export const REASON_LABELS: Record<AdvanceReason, string> = {

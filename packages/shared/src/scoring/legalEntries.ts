@@ -24,9 +24,6 @@ export interface LegalEntries {
     canDoublePlay: boolean;
     canTriplePlay: boolean;
     canDropThirdStrike: boolean;
-    /** If true, no pitch or result is legal until an `automaticOut` entry or a change to the order. */
-    isAutomaticOutDue: boolean;
-    canSwapSides: boolean;
 }
 
 export function getLegalEntries(state: GameState): LegalEntries {
@@ -51,8 +48,6 @@ export function getLegalEntries(state: GameState): LegalEntries {
         canTriplePlay: runnerCount >= 2 && isLegal(createMultipleOutEntry(state, 3)),
         canDropThirdStrike:
             getForcedResult(state, 'swingingStrike') === 'strikeout' && isLegal(createDroppedThirdStrikeEntry(state)),
-        isAutomaticOutDue: isLegal({ kind: 'automaticOut' }),
-        canSwapSides: isLegal({ kind: 'swapSides' }),
     };
 }
 

@@ -7,7 +7,7 @@ import type { Side } from './playTypes';
 
 const MS_PER_MINUTE = 60_000;
 
-export interface RunRuleOffer {
+interface RunRuleOffer {
     leadingSide: Side;
     lead: number;
     /** The rule that applies. */
@@ -15,7 +15,7 @@ export interface RunRuleOffer {
     entry: EntryOfKind<'endGame'>;
 }
 
-export interface PitcherChangeOffer {
+interface PitcherChangeOffer {
     player: Participant;
     confirmEntry: EntryOfKind<'changePitcher'>;
     declineEntry: EntryOfKind<'changePitcher'>;

@@ -28,7 +28,7 @@ export interface PlayByPlayItem extends Sentence {
     isEmphasized: boolean;
 }
 
-export interface PlayByPlayHalf {
+interface PlayByPlayHalf {
     inning: number;
     half: Half;
     battingSide: Side;
@@ -38,7 +38,7 @@ export interface PlayByPlayHalf {
     items: PlayByPlayItem[];
 }
 
-export interface PlayByPlayOptions {
+interface PlayByPlayOptions {
     /** Overrides the names that the log holds. */
     currentPlayers?: readonly Participant[];
     /** Includes entries such as a name edit, which only a scorer needs to see. */

@@ -61,6 +61,7 @@ export type GameStatus = (typeof GAME_STATUSES)[number];
 export const BATTER_BASE = 0;
 export const HOME_BASE = 4;
 export const OUTS_PER_HALF = 3;
+export const CATCHER_POSITION_NUMBER = 2;
 
 export const MAXIMUM_PLAYER_COUNT = 60;
 export const MAXIMUM_BATTER_COUNT = 30;

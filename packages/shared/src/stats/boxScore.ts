@@ -26,14 +26,14 @@ export interface PitchingRow extends PitchingLine {
     lastBatterFirstPitchNumber: number;
 }
 
-export interface FieldingRow extends FieldingLine {
+interface FieldingRow extends FieldingLine {
     player: Participant;
     outsByPosition: PositionCounts;
     inningsByPosition: PositionCounts;
 }
 
 /** Runs; "X" for a bottom half that the winning home team did not need; null for a half-inning not played. */
-export type LineScoreCell = number | 'X' | null;
+type LineScoreCell = number | 'X' | null;
 
 export interface TeamBoxScore {
     name: string;

@@ -11,7 +11,7 @@ import type { PlayTransport } from './playTransport';
 
 export type CreateEntry = (state: GameState, log: GameLog) => LogEntry | null;
 
-export interface PlayQueueOptions {
+interface PlayQueueOptions {
     /** Holds the games in memory. `setGame` must take effect synchronously. */
     store: { getGames(): Readonly<Record<string, LocalGame>>; setGame(game: LocalGame): void };
     storage: PlayStorage;

@@ -58,13 +58,7 @@ export function BoxScoreView({ gameId, log, boxScore }: { gameId: string; log: G
     const { getName } = createTextContext(log.state, usePlayers().data);
     const priorBatting = usePriorBatting(gameId);
     if (boxScore.status === 'final' && !boxScore.hasPlays) {
-        return (
-            <EmptyState
-                icon="scoreboard-outline"
-                title="Final score only"
-                message="It counts in the record. Plays weren’t scored."
-            />
-        );
+        return <EmptyState icon="scoreboard-outline" title="Final score only" message="No plays were scored in this game." />;
     }
     const ourTeam = boxScore[boxScore.ourSide];
     return (

@@ -1,15 +1,15 @@
 import type { BoxColumn } from '@homestand/shared/stats/boxScoreColumns';
 import { spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { useAppTheme } from '../../styles/theme';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 
 const MAXIMUM_FONT_SCALE = 1.2;
 /** Cell widths by column label. Every other column holds at most two digits. */
-const COLUMN_WIDTHS: Record<string, number> = { AVG: 58, 'Game AVG': 58, RBI: 32, IP: 34, P: 34 };
-const DEFAULT_COLUMN_WIDTH = 28;
+const COLUMN_WIDTHS: Record<string, number> = { AVG: 54, 'Game AVG': 54, RBI: 30, IP: 34, P: 34 };
+const DEFAULT_COLUMN_WIDTH = 26;
 
 export interface BoxRow<Line> {
     name: string;
@@ -28,7 +28,7 @@ interface BoxTableProps<Line> {
 /** A card with a table that fits a phone without scrolling. */
 export function BoxTable<Line>({ label, heading, columns, rows, note }: BoxTableProps<Line>): ReactNode {
     const { colors } = useAppTheme();
-    const getCellStyle = (column: BoxColumn<Line>): object => [
+    const getCellStyle = (column: BoxColumn<Line>): StyleProp<TextStyle> => [
         styles.cell,
         { width: COLUMN_WIDTHS[column.label] ?? DEFAULT_COLUMN_WIDTH },
     ];
@@ -66,6 +66,7 @@ export function BoxTable<Line>({ label, heading, columns, rows, note }: BoxTable
                             variant="label"
                             isMuted={isTotal}
                             numberOfLines={1}
+                            ellipsizeMode="middle"
                             maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
                             style={styles.name}
                         >
@@ -95,7 +96,7 @@ export function BoxTable<Line>({ label, heading, columns, rows, note }: BoxTable
 }
 
 const styles = StyleSheet.create({
-    card: { gap: 0, paddingVertical: spacing.xs, paddingHorizontal: 14 },
+    card: { gap: 0, paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
     note: { paddingBottom: spacing.sm },
     row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
     divided: { borderTopWidth: 1 },

@@ -7,29 +7,33 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAXIMUM_CONTENT_WIDTH, useAppTheme } from '../../styles/theme';
 import { HeaderButton, navigateBack } from '../common/ScreenHeader';
 import { Text } from '../common/Text';
+import { TeamName } from '../live/TeamName';
 
-export function FinalScore({ boxScore }: { boxScore: BoxScore }): ReactNode {
+export function FinalScore({ boxScore, note }: { boxScore: BoxScore; note: string | null }): ReactNode {
     const getColor = (side: Side): string => (side === boxScore.ourSide ? palette.chalk : palette.mutedOnNavy);
     const label = `${SIDES.map((side) => `${boxScore[side].name} ${boxScore[side].runs}`).join(', ')}. Final.`;
     return (
-        <View accessible role="img" aria-label={label} style={styles.finalScore}>
-            {SIDES.map((side) => (
-                <View key={side} style={[styles.team, side === 'away' && styles.mirrored]}>
-                    <Text variant="score" color={getColor(side)} allowFontScaling={false}>
-                        {boxScore[side].runs}
-                    </Text>
-                    <Text
-                        variant="heading"
-                        color={getColor(side)}
-                        numberOfLines={2}
-                        allowFontScaling={false}
-                        style={[styles.teamName, side === 'away' && styles.rightAligned]}
-                    >
-                        {boxScore[side].name}
-                    </Text>
-                </View>
-            ))}
-        </View>
+        <>
+            <View accessible role="img" aria-label={label} style={styles.finalScore}>
+                {SIDES.map((side) => (
+                    <View key={side} style={[styles.team, side === 'away' && styles.mirrored]}>
+                        <Text variant="score" color={getColor(side)} allowFontScaling={false}>
+                            {boxScore[side].runs}
+                        </Text>
+                        <TeamName
+                            name={boxScore[side].name}
+                            color={getColor(side)}
+                            textAlign={side === 'away' ? 'right' : 'left'}
+                        />
+                    </View>
+                ))}
+            </View>
+            {note && (
+                <Text variant="label" color={palette.amber} maxFontSizeMultiplier={1.3} style={styles.note}>
+                    {note}
+                </Text>
+            )}
+        </>
     );
 }
 
@@ -74,8 +78,7 @@ const styles = StyleSheet.create({
         paddingBottom: spacing.sm,
     },
     finalScore: { flexDirection: 'row', gap: spacing.lg },
-    team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+    team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    note: { textAlign: 'center' },
     mirrored: { flexDirection: 'row-reverse' },
-    teamName: { flexShrink: 1, textTransform: 'uppercase' },
-    rightAligned: { textAlign: 'right' },
 });

@@ -21,6 +21,7 @@ interface GameMenuProps {
     log: GameLog;
     /** The line under the PDF's title. */
     subtitle: string;
+    onOpenScoring: () => void;
     onClose: () => void;
 }
 
@@ -28,10 +29,10 @@ interface MenuItem {
     title: string;
     icon: IconName;
     isVisible: boolean;
-    run: () => unknown;
+    onPress: () => unknown;
 }
 
-export function GameMenu({ event, log, subtitle, onClose }: GameMenuProps): ReactNode {
+export function GameMenu({ event, log, subtitle, onOpenScoring, onClose }: GameMenuProps): ReactNode {
     const team = useTeam();
     const isStaff = useIsStaff();
     const currentPlayers = usePlayers().data;
@@ -46,36 +47,31 @@ export function GameMenu({ event, log, subtitle, onClose }: GameMenuProps): Reac
     }
 
     const items: MenuItem[] = [
-        { title: 'Share watch link', icon: 'link-variant', isVisible: canBroadcast(team), run: shareWatchLink },
-        { title: 'Share box score as PDF', icon: 'file-pdf-box', isVisible: true, run: shareBoxScore },
+        { title: 'Share watch link', icon: 'link-variant', isVisible: canBroadcast(team), onPress: shareWatchLink },
+        { title: 'Share box score as PDF', icon: 'file-pdf-box', isVisible: true, onPress: shareBoxScore },
         {
             title: 'Correct a play',
             icon: 'pencil-outline',
             isVisible: isStaff,
-            run: () => router.push(`/game/${event.id}/correct`),
+            onPress: () => router.push(`/game/${event.id}/correct`),
         },
-        {
-            title: 'Open the scorebook',
-            icon: 'scoreboard-outline',
-            isVisible: isStaff,
-            run: () => router.push(`/game/${event.id}/score`),
-        },
-        { title: 'Lineup', icon: 'format-list-numbered', isVisible: true, run: () => router.push(`/game/${event.id}/lineup`) },
-        { title: 'Event details', icon: 'calendar-outline', isVisible: true, run: () => router.push(`/event/${event.id}`) },
+        { title: 'Open the scorebook', icon: 'scoreboard-outline', isVisible: isStaff, onPress: onOpenScoring },
+        { title: 'Lineup', icon: 'format-list-numbered', isVisible: true, onPress: () => router.push(`/game/${event.id}/lineup`) },
+        { title: 'Event details', icon: 'calendar-outline', isVisible: true, onPress: () => router.push(`/event/${event.id}`) },
     ];
     return (
         <Sheet title={formatEventTitle(event)} onClose={onClose}>
             <RowCard>
                 {items
                     .filter(({ isVisible }) => isVisible)
-                    .map(({ title, icon, run }) => (
+                    .map(({ title, icon, onPress }) => (
                         <ListRow
                             key={title}
                             title={title}
                             icon={icon}
                             onPress={() => {
                                 onClose();
-                                run();
+                                onPress();
                             }}
                         />
                     ))}

@@ -20,7 +20,7 @@ export function GameRow({ event, game }: ScheduledGame): ReactNode {
             leading={<DateBadge instant={event.start} timeZone={timeZone} caption="month" />}
             title={formatEventTitle(event)}
             subtitle={[formatTime(event.start, timeZone), category].filter(Boolean).join(' · ')}
-            trailing={game ? <EventStatusPill event={event} game={game} /> : unscoredStatus}
+            status={game ? <EventStatusPill event={event} game={game} /> : unscoredStatus}
             onPress={() => router.push(`/game/${event.id}`)}
         />
     );

@@ -1,7 +1,7 @@
 import { SIDES } from '@homestand/shared/scoring/playTypes';
 import type { BoxScore } from '@homestand/shared/stats/boxScore';
 import { listLineScoreColumns } from '@homestand/shared/stats/boxScoreColumns';
-import { palette } from '@homestand/shared/theme/tokens';
+import { palette, spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { Text } from '../common/Text';
@@ -66,11 +66,11 @@ export function LineScore({ boxScore }: { boxScore: BoxScore }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    container: { flexDirection: 'row', alignItems: 'flex-end' },
-    names: { width: '28%' },
+    container: { flexDirection: 'row', alignItems: 'flex-end', marginTop: spacing.xs },
+    names: { width: '26%' },
     fill: { flexGrow: 1 },
     row: { height: 30, flexDirection: 'row', alignItems: 'center' },
     divided: { borderTopWidth: 1, borderColor: palette.scoreboardBorder },
     cell: { flexGrow: 1, width: 20, textAlign: 'right', fontVariant: ['tabular-nums'] },
-    totalCell: { width: 30 },
+    totalCell: { width: 26 },
 });

@@ -19,6 +19,7 @@ export function LiveBanner({ event, game }: ScheduledGame): ReactNode {
     const { log, viewerCount } = useGameLog(event.id);
     const summary = log.events.length > 0 ? getScoreboardSummary(log.state) : game?.summary;
     if (!summary) return null;
+    const hasOtherViewers = viewerCount > 1;
     const isSuspended = summary.status === 'suspended';
     return (
         <LinearGradient
@@ -30,9 +31,15 @@ export function LiveBanner({ event, game }: ScheduledGame): ReactNode {
             <View style={styles.row}>
                 {isSuspended ? <Pill tone="warning" label="Suspended" /> : <Pill tone="live" icon="circle" label="LIVE" />}
                 <View style={styles.viewers}>
-                    {viewerCount > 0 && <Icon name="eye" size={16} color={palette.mutedOnNavy} />}
-                    <Text variant="caption" color={palette.mutedOnNavy} numberOfLines={1} style={styles.shrinking}>
-                        {viewerCount > 0 ? `${viewerCount} watching` : formatEventTitle(event)}
+                    {hasOtherViewers && <Icon name="eye" size={16} color={palette.mutedOnNavy} />}
+                    <Text
+                        variant="caption"
+                        color={palette.mutedOnNavy}
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.3}
+                        style={styles.shrinking}
+                    >
+                        {hasOtherViewers ? `${viewerCount} watching` : formatEventTitle(event)}
                     </Text>
                 </View>
             </View>

@@ -2,8 +2,10 @@ import { findPlayer, getBatterId } from '@homestand/shared/scoring/gameQueries';
 import type { GameState } from '@homestand/shared/scoring/gameState';
 import { formatBase } from '@homestand/shared/scoring/labels';
 import { MINIMUM_TOUCH_SIZE, palette, radius } from '@homestand/shared/theme/tokens';
+import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppTheme } from '../../styles/theme';
 import { BASE_POINTS, FIELD_SIZE, FieldDiagram } from '../common/FieldDiagram';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -15,6 +17,7 @@ const MAXIMUM_SCALE = 1.65;
 const COMFORTABLE_SCALE = 0.7;
 /** The diagram's height from its bottom edge to just above the runner on second. */
 const INFIELD_HEIGHT = 196;
+const FADE_HEIGHT = 16;
 const NAME_TAG_WIDTH = 84;
 const BATTERS_BOX_OFFSET = 30;
 
@@ -38,7 +41,7 @@ function getMarkerPosition(base: number, scale: number): { left: number; top: nu
 
 function PlayerDisc({ jersey, isBatter }: { jersey: number | null; isBatter?: boolean }): ReactNode {
     return (
-        <View style={[styles.disc, { backgroundColor: isBatter ? palette.chalk : palette.amber }]}>
+        <View style={[styles.disc, isBatter && styles.batterDisc]}>
             {jersey === null ? (
                 <Icon name={isBatter ? 'baseball-bat' : 'run'} size={20} color={palette.navy} />
             ) : (
@@ -72,7 +75,9 @@ const RunnerMarker = memo(function RunnerMarker({ base, name, jersey, scale, onP
 /** Takes the space that the controls leave. */
 export function LiveField({ state, onPressRunner }: { state: GameState; onPressRunner: (base: number) => void }): ReactNode {
     const [size, setSize] = useState({ width: 0, height: 0 });
+    const { background } = useAppTheme().colors;
     const scale = computeScale(size);
+    const croppedHeight = FIELD_SIZE.height * scale - size.height;
     return (
         <View
             style={styles.container}
@@ -81,8 +86,14 @@ export function LiveField({ state, onPressRunner }: { state: GameState; onPressR
                 if (layout.width > 0) setSize(layout);
             }}
         >
-            <View style={[styles.diagram, { bottom: Math.max(0, (size.height - FIELD_SIZE.height * scale) / 2) }]}>
+            <View style={[styles.diagram, { bottom: Math.max(0, -croppedHeight / 2) }]}>
                 <FieldDiagram width={FIELD_SIZE.width * scale} />
+                {croppedHeight > FADE_HEIGHT / 2 && (
+                    <LinearGradient
+                        colors={[background, `${background}00`]}
+                        style={[styles.fade, { top: Math.floor(croppedHeight) }]}
+                    />
+                )}
                 {scale > 0 && state.status === 'live' && (
                     <>
                         <View aria-hidden style={[styles.marker, styles.batter, getMarkerPosition(0, scale)]}>
@@ -108,6 +119,7 @@ export function LiveField({ state, onPressRunner }: { state: GameState; onPressR
 const styles = StyleSheet.create({
     container: { flex: 1, alignItems: 'center', overflow: 'hidden' },
     diagram: { position: 'absolute' },
+    fade: { position: 'absolute', left: 0, right: 0, height: FADE_HEIGHT },
     marker: {
         position: 'absolute',
         width: MINIMUM_TOUCH_SIZE,
@@ -124,7 +136,9 @@ const styles = StyleSheet.create({
         borderRadius: radius.round,
         borderWidth: 2,
         borderColor: palette.white,
+        backgroundColor: palette.amber,
     },
+    batterDisc: { borderColor: palette.navy, backgroundColor: palette.chalk },
     nameTagFrame: { position: 'absolute', top: 36, width: NAME_TAG_WIDTH, alignItems: 'center' },
     nameTag: { paddingHorizontal: 6, borderRadius: 6, overflow: 'hidden', backgroundColor: palette.white },
 });

@@ -2,6 +2,7 @@ import { createPitchEntry } from '@homestand/shared/scoring/createEntries';
 import { getFieldingSide, isAutomaticOutDue } from '@homestand/shared/scoring/gameQueries';
 import { getLegalEntries } from '@homestand/shared/scoring/legalEntries';
 import { getScoreboardSummary } from '@homestand/shared/scoring/scoreboardSummary';
+import { computeBoxScore } from '@homestand/shared/stats/boxScore';
 import { spacing, TABLET_MINIMUM_WIDTH } from '@homestand/shared/theme/tokens';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
@@ -10,13 +11,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { usePitchCountStatus } from '../../state/pitching/usePitchCountStatus';
 import { darkTheme, lightTheme, useAppTheme } from '../../styles/theme';
+import { LineScore } from '../games/LineScore';
 import { LastPlayStrip } from './LastPlayStrip';
 import { LiveField } from './LiveField';
 import { MatchupChips } from './MatchupChips';
 import { OfferBanner } from './OfferBanner';
 import { PausedControls } from './PausedControls';
-import { MINIMUM_PITCH_BUTTON_HEIGHT, PitchPad, type PadPitch } from './PitchPad';
 import { PitcherWarning } from './PitcherWarning';
+import { MINIMUM_PITCH_BUTTON_HEIGHT, PitchPad, type PadPitch } from './PitchPad';
 import { RecentPlays } from './RecentPlays';
 import { Scoreboard } from './Scoreboard';
 import { ScoringBar } from './ScoringBar';
@@ -92,6 +94,7 @@ export function LiveScoring(props: LiveScoringProps): ReactNode {
     const openPlay = (playId: string): void => router.push(`/game/${gameId}/plays/${playId}`);
     const openPitcher = (): void => openSheet(summary.pitcher ? PitcherSheet : DefenseSheet, { side: getFieldingSide(state) });
 
+    const isTablet = Math.min(width, height) >= TABLET_MINIMUM_WIDTH;
     const Layout = width >= TABLET_MINIMUM_WIDTH ? TabletLayout : PhoneLayout;
     return (
         <>
@@ -111,16 +114,14 @@ export function LiveScoring(props: LiveScoringProps): ReactNode {
                                 />
                             )}
                             <View style={styles.field}>
-                                <OfferBanner
-                                    state={state}
-                                    onRecord={recordEntry}
-                                    fallback={<PitcherWarning state={state} status={pitchCountStatus} />}
-                                />
+                                <PitcherWarning state={state} status={pitchCountStatus} />
+                                <OfferBanner state={state} onRecord={recordEntry} />
                                 <LiveField state={state} onPressRunner={openRunner} />
                             </View>
                         </>
                     }
-                    recentPlays={height >= TABLET_MINIMUM_WIDTH && <RecentPlays log={log} onPressPlay={openPlay} />}
+                    lineScore={isTablet && <LineScore boxScore={computeBoxScore(state)} />}
+                    recentPlays={isTablet && <RecentPlays log={log} onPressPlay={openPlay} />}
                     controls={
                         <>
                             <LastPlayStrip log={log} onAdjust={openPlay} onUndo={undoLastEntry} />

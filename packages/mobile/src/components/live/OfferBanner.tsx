@@ -57,17 +57,15 @@ function listOffers(state: GameState, nowMs: number): Offer[] {
 interface OfferBannerProps {
     state: GameState;
     onRecord: (entry: PlayEntry) => void;
-    /** Shown while there is no offer. */
-    fallback: ReactNode;
 }
 
 /** An offer never blocks the pitch pad: the scorer can ignore it and keep scoring. */
-export function OfferBanner({ state, onRecord, fallback }: OfferBannerProps): ReactNode {
+export function OfferBanner({ state, onRecord }: OfferBannerProps): ReactNode {
     const { backgroundColor, color } = getToneColors(useAppTheme().colors, 'warning');
     const [declinedKeys, setDeclinedKeys] = useState<string[]>([]);
     const nowMs = useNow();
     const offer = listOffers(state, nowMs).find(({ key }) => !declinedKeys.includes(key));
-    if (!offer) return fallback;
+    if (!offer) return null;
     return (
         <View role="alert" style={[styles.banner, { backgroundColor }]}>
             <Text variant="label" color={color} numberOfLines={3} maxFontSizeMultiplier={1.2} style={styles.message}>

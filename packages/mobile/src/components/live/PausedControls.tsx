@@ -2,6 +2,7 @@ import type { PlayEntry } from '@homestand/shared/schemas/playEvent';
 import { getBatterId, getGameResult } from '@homestand/shared/scoring/gameQueries';
 import type { GameState } from '@homestand/shared/scoring/gameState';
 import { formatScoreLine } from '@homestand/shared/scoring/labels';
+import { spacing } from '@homestand/shared/theme/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../common/Button';
@@ -59,7 +60,7 @@ export function PausedControls({ state, onRecord, onOpenBoxScore, onOpenOrder }:
 }
 
 const styles = StyleSheet.create({
-    panel: { gap: 4 },
+    panel: { gap: spacing.xs },
     centered: { textAlign: 'center' },
-    message: { marginBottom: 8 },
+    message: { marginBottom: spacing.sm },
 });

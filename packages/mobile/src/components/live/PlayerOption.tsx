@@ -7,7 +7,7 @@ import { ListRow } from '../common/ListRow';
 interface PlayerOptionProps {
     player: Participant;
     subtitle?: string;
-    trailing?: ReactNode;
+    status?: ReactNode;
     onPress?: () => void;
 }
 

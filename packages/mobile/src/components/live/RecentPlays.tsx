@@ -9,7 +9,7 @@ import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 
 const SCANNED_PLAY_COUNT = 60;
-const SHOWN_PLAY_COUNT = 8;
+const SHOWN_PLAY_COUNT = 12;
 
 /** Reads only the end of the log, so a late pitch costs no more than an early one. */
 export function RecentPlays({

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { TeamName } from './TeamName';
 
 const MAXIMUM_FONT_SCALE = 1.2;
 
@@ -17,6 +18,7 @@ const DARK_SURFACE_COLORS = {
     muted: palette.mutedOnNavy,
     accent: palette.amber,
     empty: palette.navySecondary,
+    emptyBorder: palette.navySecondary,
     ball: palette.ballLight,
     strike: palette.strikeLight,
     out: palette.outLight,
@@ -27,7 +29,8 @@ const LIGHT_SURFACE_COLORS: ScoreboardColors = {
     text: lightColors.text,
     muted: lightColors.muted,
     accent: lightColors.warningText,
-    empty: lightColors.border,
+    empty: lightColors.card,
+    emptyBorder: lightColors.muted,
     ball: palette.ball,
     strike: palette.strike,
     out: palette.navy,
@@ -46,6 +49,8 @@ interface ScoreboardProps {
 }
 
 function Situation({ summary, colors }: { summary: ScoreboardSummary; colors: ScoreboardColors }): ReactNode {
+    const emptyLightStyle = { backgroundColor: colors.empty, borderColor: colors.emptyBorder };
+    const isOccupied = (base: number): boolean => summary.runners.some((runner) => runner.base === base);
     const countRows = [
         { label: 'B', count: summary.balls, length: 3, color: colors.ball },
         { label: 'S', count: summary.strikes, length: 2, color: colors.strike },
@@ -64,8 +69,8 @@ function Situation({ summary, colors }: { summary: ScoreboardSummary; colors: Sc
                     <Path
                         key={base}
                         d={`M${x} ${y - 10} l10 10 l-10 10 l-10 -10 Z`}
-                        fill={summary.runners.some((runner) => runner.base === base) ? palette.amber : 'none'}
-                        stroke={summary.runners.some((runner) => runner.base === base) ? colors.accent : colors.muted}
+                        fill={isOccupied(base) ? palette.amber : 'none'}
+                        stroke={isOccupied(base) ? colors.accent : colors.muted}
                     />
                 ))}
             </Svg>
@@ -76,7 +81,13 @@ function Situation({ summary, colors }: { summary: ScoreboardSummary; colors: Sc
                             {label}
                         </Text>
                         {Array.from({ length }, (_, index) => (
-                            <View key={index} style={[styles.light, { backgroundColor: index < count ? color : colors.empty }]} />
+                            <View
+                                key={index}
+                                style={[
+                                    styles.light,
+                                    index < count ? { backgroundColor: color, borderColor: color } : emptyLightStyle,
+                                ]}
+                            />
                         ))}
                     </View>
                 ))}
@@ -110,15 +121,10 @@ export function Scoreboard({ summary, isOnLightSurface }: ScoreboardProps): Reac
                 {SIDES.map((side) => (
                     <View key={side} style={styles.team}>
                         <View style={styles.teamName}>
-                            <Text
-                                variant="heading"
+                            <TeamName
+                                name={summary.teamNames[side]}
                                 color={side === summary.ourSide ? colors.text : colors.muted}
-                                numberOfLines={1}
-                                maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-                                style={styles.uppercase}
-                            >
-                                {summary.teamNames[side]}
-                            </Text>
+                            />
                             {!isFinal && side === getBattingSide(summary) && <View style={styles.battingDot} />}
                         </View>
                         <Text variant="title" color={colors.text} maxFontSizeMultiplier={1} style={styles.runs}>
@@ -133,16 +139,16 @@ export function Scoreboard({ summary, isOnLightSurface }: ScoreboardProps): Reac
 }
 
 const styles = StyleSheet.create({
-    scoreboard: { flexDirection: 'row', alignItems: 'center', gap: 18 },
+    scoreboard: { flexDirection: 'row', alignItems: 'center', gap: 14 },
     teams: { flex: 1 },
     team: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     teamName: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-    uppercase: { flexShrink: 1, textTransform: 'uppercase' },
+    uppercase: { textTransform: 'uppercase' },
     battingDot: { width: 7, height: 7, borderRadius: radius.round, backgroundColor: palette.amber },
     runs: { fontSize: 34, lineHeight: 34 },
     inning: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     countRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     countLabel: { width: 11 },
-    light: { width: 11, height: 11, borderRadius: radius.round },
+    light: { width: 11, height: 11, borderWidth: 1, borderRadius: radius.round },
     status: { minWidth: 96, alignItems: 'flex-end' },
 });

@@ -1,14 +1,16 @@
-import { spacing } from '@homestand/shared/theme/tokens';
+import { palette, spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAppTheme } from '../../styles/theme';
+import { Card } from '../common/Card';
 
 interface LayoutProps {
     bar: ReactNode;
     scoreboard: ReactNode;
     game: ReactNode;
-    /** Shown only where there is room. */
+    /** `lineScore` and `recentPlays` are shown only where there is room. */
+    lineScore: ReactNode;
     recentPlays: ReactNode;
     controls: ReactNode;
 }
@@ -27,7 +29,7 @@ export function PhoneLayout({ bar, scoreboard, game, controls }: LayoutProps): R
     );
 }
 
-export function TabletLayout({ bar, scoreboard, game, recentPlays, controls }: LayoutProps): ReactNode {
+export function TabletLayout({ bar, scoreboard, game, lineScore, recentPlays, controls }: LayoutProps): ReactNode {
     const { colors } = useAppTheme();
     return (
         <View style={[styles.fill, { backgroundColor: colors.background }]}>
@@ -36,6 +38,7 @@ export function TabletLayout({ bar, scoreboard, game, recentPlays, controls }: L
                 <View style={styles.column}>
                     {scoreboard}
                     {game}
+                    {lineScore && <Card style={styles.lineScore}>{lineScore}</Card>}
                 </View>
                 <View style={[styles.column, styles.controlColumn]}>
                     {recentPlays}
@@ -52,5 +55,11 @@ const styles = StyleSheet.create({
     phoneBody: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
     columns: { flex: 1, flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
     column: { flex: 1, gap: spacing.sm },
+    lineScore: {
+        paddingTop: 0,
+        paddingBottom: spacing.xs,
+        backgroundColor: palette.scoreboardPanel,
+        borderColor: palette.scoreboardBorder,
+    },
     controlColumn: { maxWidth: 440, justifyContent: 'flex-end' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { LiveScoring } from './LiveScoring';
 import { ScorerRoute } from './ScorerRoute';
+import { ScoringSkeleton } from './ScoringSkeleton';
 import { GameSetup } from './setup/GameSetup';
 import { useScoring } from './useScoring';
 
@@ -11,5 +12,5 @@ function ScoringContent({ gameId }: { gameId: string }): ReactNode {
 }
 
 export function ScoringScreen(): ReactNode {
-    return <ScorerRoute Content={ScoringContent} />;
+    return <ScorerRoute Content={ScoringContent} skeleton={<ScoringSkeleton />} />;
 }

@@ -30,14 +30,14 @@ interface RulesEditorProps {
 
 function PresetPicker({ rules, onChange }: RulesEditorProps): ReactNode {
     const { ageGroup } = useTeam();
-    // Neighbouring age groups share a preset, so the team's own is preferred.
+    // Neighboring age groups share a preset, so the team's own is preferred.
     const matchingGroup = [ageGroup, ...AGE_GROUPS].find(
         (group) => JSON.stringify(getPresetRules(group)) === JSON.stringify(rules)
     );
     return (
         <FieldFrame label="Start from an age group" hint="These are common rules. Check them against your league’s.">
             <ChipGroup
-                isScrollable
+                columnCount={6}
                 label="Start from an age group"
                 options={PRESET_OPTIONS}
                 value={matchingGroup}
@@ -88,6 +88,7 @@ export function RulesEditor({ rules, onChange }: RulesEditorProps): ReactNode {
                     <FieldFrame label="Extra innings start with a runner on">
                         <ChipGroup
                             label="Extra innings start with a runner on"
+                            columnCount={4}
                             options={PLACED_RUNNER_OPTIONS}
                             value={rules.extraInningRunnerBase}
                             onChange={(extraInningRunnerBase) => updateRules({ extraInningRunnerBase })}

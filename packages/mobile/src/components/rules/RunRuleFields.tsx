@@ -1,4 +1,3 @@
-import { formatCount } from '@homestand/shared/format/count';
 import { MAXIMUM_RUN_RULE_COUNT, type GameRules } from '@homestand/shared/schemas/gameRules';
 import type { ReactNode } from 'react';
 import { Button } from '../common/Button';
@@ -6,6 +5,7 @@ import { RowCard } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { Stepper } from '../live/Stepper';
+import { describeRunRule } from './describeRules';
 
 type RunRules = GameRules['runRules'];
 
@@ -19,7 +19,7 @@ export function RunRuleFields({ runRules, onChange }: { runRules: RunRules; onCh
     return (
         <>
             {runRules.map(({ inning, lead }, index) => {
-                const description = `${lead} after ${formatCount(inning, 'inning')}`;
+                const description = describeRunRule({ inning, lead });
                 const removeRule = (): void => onChange(runRules.filter((_, otherIndex) => otherIndex !== index));
                 return (
                     <RowCard key={index} role="group" aria-label={`Run rule ${index + 1}`}>

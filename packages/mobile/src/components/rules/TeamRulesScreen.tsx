@@ -1,5 +1,4 @@
 import { gameRulesSchema, type GameRules } from '@homestand/shared/schemas/gameRules';
-import { formatCount } from '@homestand/shared/format/count';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useToast } from '../../hooks/useToast';
@@ -7,6 +6,7 @@ import { useSaveTeamRules, useTeamRules } from '../../state/rules/useTeamRules';
 import { useIsStaff } from '../../state/teams/TeamContext';
 import { RowCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
+import { Skeleton, SkeletonRows } from '../common/LoadingState';
 import { Notice } from '../common/Notice';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
@@ -14,7 +14,7 @@ import { navigateBack } from '../common/ScreenHeader';
 import { ScrollContent } from '../common/ScrollContent';
 import { Form } from '../forms/Form';
 import { FormScreen } from '../forms/FormScreen';
-import { describeRules } from './describeRules';
+import { describeRules, describeRunRule } from './describeRules';
 import { RulesEditor } from './RulesEditor';
 
 const HEADER = { title: 'Game rules', subtitle: 'For games that haven’t started' };
@@ -25,13 +25,17 @@ function RulesFields(): ReactNode {
 }
 
 function RulesSummary({ rules }: { rules: GameRules }): ReactNode {
-    const runRules = rules.runRules.map(({ inning, lead }) => `${lead} after ${formatCount(inning, 'inning')}`).join(', ');
+    const runRules = rules.runRules.map(describeRunRule).join(', ');
     return (
         <ScrollContent>
             <RowCard>
                 <ListRow title="Format" subtitle={describeRules(rules)} />
                 <ListRow title="Run rule" subtitle={runRules || 'None'} />
                 <ListRow title="Tied games" subtitle={rules.allowsExtraInnings ? 'Extra innings' : 'The tie stands'} />
+                <ListRow
+                    title="Dropped third strike"
+                    subtitle={rules.allowsDroppedThirdStrike ? 'The batter may run' : 'The batter is out'}
+                />
                 <ListRow title="Fielders" subtitle={String(rules.fielderCount)} />
             </RowCard>
             <Notice tone="neutral" message="Only coaches can change the rules." />
@@ -62,7 +66,19 @@ export function TeamRulesScreen(): ReactNode {
     }
     return (
         <Screen {...HEADER} hasBackButton>
-            <QueryBoundary query={rulesQuery}>{(rules) => <RulesSummary rules={rules} />}</QueryBoundary>
+            <QueryBoundary
+                query={rulesQuery}
+                skeleton={
+                    isStaff ? (
+                        <>
+                            <Skeleton height={120} />
+                            <SkeletonRows />
+                        </>
+                    ) : undefined
+                }
+            >
+                {(rules) => <RulesSummary rules={rules} />}
+            </QueryBoundary>
         </Screen>
     );
 }

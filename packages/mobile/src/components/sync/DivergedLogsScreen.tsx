@@ -45,7 +45,7 @@ export function DivergedLogsScreen({ gameId }: { gameId: string }): ReactNode {
     return (
         <Screen title="Two versions" hasBackButton>
             <ScrollContent isRefreshable={false}>
-                <Text isMuted>
+                <Text isMuted maxFontSizeMultiplier={1.4}>
                     Two phones scored this game at the same time. Choose the one that counts. The other stays saved, so you can
                     switch later.
                 </Text>

@@ -42,7 +42,8 @@ export function StoredVersions({ gameId }: { gameId: string }): ReactNode {
             <Button
                 variant="outline"
                 label="Use this version"
-                isLoading={restoration.isPending}
+                disabled={restoration.isPending}
+                isLoading={restoration.isPending && restoration.variables === id}
                 onPress={() => restoreVersion(id)}
             />
         </VersionCard>

@@ -38,7 +38,13 @@ export function SyncBadge({ gameId }: { gameId: string }): ReactNode {
                 {label}
             </Text>
             {isConnected && otherViewerCount > 0 && (
-                <Text variant="caption" color={palette.mutedOnNavy} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
+                <Text
+                    numberOfLines={1}
+                    style={styles.viewers}
+                    variant="caption"
+                    color={palette.mutedOnNavy}
+                    maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+                >
                     · {otherViewerCount} watching
                 </Text>
             )}
@@ -47,5 +53,6 @@ export function SyncBadge({ gameId }: { gameId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    badge: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    viewers: { flexShrink: 1 },
+    badge: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

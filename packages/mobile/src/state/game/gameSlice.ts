@@ -12,7 +12,7 @@ interface GameSliceState {
     subscriptions: Readonly<Record<string, GameSubscription | undefined>>;
 }
 
-export interface GameSubscription {
+interface GameSubscription {
     joinStatus?: 'joined' | 'failed';
     viewerCount?: number;
 }

@@ -31,7 +31,7 @@ describe('the batting order', () => {
 
     test('an automatic out is the only way past a vacated turn', () => {
         const game = new TestGame().append({ kind: 'removePlayer', side: 'away', playerId: 'a1', isAutomaticOut: true });
-        expect(getLegalEntries(game.state)).toMatchObject({ isAutomaticOutDue: true, pitches: [], results: [] });
+        expect(getLegalEntries(game.state)).toMatchObject({ pitches: [], results: [] });
     });
 
     test('an automatic out is an out without a plate appearance', () => {

@@ -3,7 +3,7 @@ import type { ResultEntry, RunnerEntry } from '../../schemas/playEvent';
 import { addCounts, type PositionCounts } from '../../stats/statLines';
 import { findPosition, getFieldingTeam, getPitcherId } from '../gameQueries';
 import type { TeamState } from '../gameState';
-import { isFlyBall } from '../playTypes';
+import { BATTER_BASE, CATCHER_POSITION_NUMBER, isFlyBall } from '../playTypes';
 import { creditFielding, creditPitching, updatePlayer, type Draft } from './draft';
 
 /** With fewer positions assigned, the defense is incomplete and nobody is known to be on the bench. */
@@ -75,12 +75,13 @@ export function creditErrors(draft: Draft, errors: readonly (number | null)[] = 
 /** Returns the position number that made each out. */
 function getPutoutFielders(entry: ResultEntry | RunnerEntry, outCount: number): (number | undefined)[] {
     const fielders = entry.fielders ?? [];
-    const isBatterOut = entry.advances.some(({ from, out }) => from === 0 && out);
+    const isBatterOut = entry.advances.some(({ from, out }) => from === BATTER_BASE && out);
     const result = entry.kind === 'result' && isBatterOut ? entry.result : null;
     const getLastFielders = (count: number): (number | undefined)[] =>
         Array.from({ length: count }, (_, index) => fielders[Math.max(0, fielders.length - 1 - index)]);
     // The catcher has the putout of a strikeout, unless the batter alone was thrown out.
-    if (result === 'strikeout' && (fielders.length === 0 || outCount > 1)) return [2, ...getLastFielders(outCount - 1)];
+    if (result === 'strikeout' && (fielders.length === 0 || outCount > 1))
+        return [CATCHER_POSITION_NUMBER, ...getLastFielders(outCount - 1)];
     if (result && isFlyBall(result)) return [fielders[0], ...getLastFielders(outCount - 1)];
     return getLastFielders(outCount);
 }

@@ -24,14 +24,14 @@ const RESULT_TEXTS: Record<ResultType, [badge: string, verb: string]> = {
     lineout: ['LO', 'lines out'],
     popout: ['PO', 'pops out'],
     error: ['E', 'reaches on an error'],
-    fieldersChoice: ['FC', "reaches on a fielder's choice"],
+    fieldersChoice: ['FC', 'reaches on a fielder’s choice'],
     sacrificeBunt: ['SAC', 'lays down a sacrifice bunt'],
     sacrificeFly: ['SF', 'hits a sacrifice fly'],
     walk: ['BB', 'walks'],
     intentionalWalk: ['IBB', 'is walked intentionally'],
     hitByPitch: ['HBP', 'is hit by a pitch'],
     strikeout: ['K', 'strikes out'],
-    catcherInterference: ['CI', "reaches on catcher's interference"],
+    catcherInterference: ['CI', 'reaches on catcher’s interference'],
 };
 const MULTIPLE_OUT_VERBS: Partial<Record<ResultType, string>> = {
     groundout: 'grounds',

@@ -69,7 +69,7 @@ export function PlayEditor({ gameId, log, play, stateBefore, onSave }: PlayEdito
     const footer = (
         <>
             {outcome.ok ? (
-                <Text variant="label" aria-live="polite">
+                <Text variant="label" maxFontSizeMultiplier={1.3} aria-live="polite">
                     {describePlay(log.state, outcome.record)}
                 </Text>
             ) : (

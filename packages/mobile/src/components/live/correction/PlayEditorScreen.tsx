@@ -2,6 +2,7 @@ import { getStateBefore } from '@homestand/shared/scoring/gameLog';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { EmptyState } from '../../common/EmptyState';
+import { SkeletonForm } from '../../common/LoadingState';
 import { Screen } from '../../common/Screen';
 import { navigateBack } from '../../common/ScreenHeader';
 import { ScorerRoute } from '../ScorerRoute';
@@ -49,5 +50,5 @@ function PlayEditorContent({ gameId }: { gameId: string }): ReactNode {
 }
 
 export function PlayEditorScreen(): ReactNode {
-    return <ScorerRoute Content={PlayEditorContent} />;
+    return <ScorerRoute Content={PlayEditorContent} skeleton={<SkeletonForm />} />;
 }

@@ -8,7 +8,7 @@ import { useTeamRules } from '../../../state/rules/useTeamRules';
 import { useEvent } from '../../../state/schedule/useEvents';
 import { useTeam } from '../../../state/teams/TeamContext';
 import { EmptyState } from '../../common/EmptyState';
-import { LoadingState } from '../../common/LoadingState';
+import { LoadingState, Skeleton, SkeletonRows } from '../../common/LoadingState';
 import { QueryBoundary } from '../../common/QueryBoundary';
 import { Screen } from '../../common/Screen';
 import { GameSetupForm } from './GameSetupForm';
@@ -35,12 +35,21 @@ export function GameSetup({ gameId, onRecord }: { gameId: string; onRecord: (ent
             />
         );
     }
+    const skeleton = (
+        <>
+            <Skeleton height={44} />
+            <SkeletonRows rowCount={3} />
+            <SkeletonRows />
+        </>
+    );
     return (
         <Screen title="Start game" hasBackButton>
-            <QueryBoundary query={eventQuery}>
+            <QueryBoundary query={eventQuery} skeleton={skeleton}>
                 {() =>
                     isScorable ? (
-                        <QueryBoundary query={playersQuery}>{() => <LoadingState />}</QueryBoundary>
+                        <QueryBoundary query={playersQuery} skeleton={skeleton}>
+                            {() => <LoadingState>{skeleton}</LoadingState>}
+                        </QueryBoundary>
                     ) : (
                         <EmptyState
                             icon="calendar-remove"

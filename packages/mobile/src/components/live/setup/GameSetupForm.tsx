@@ -55,7 +55,7 @@ function BattingOrderCard({ gameId, batters }: { gameId: string; batters: Schema
             ) : (
                 <RowCard>
                     {batters.map((player, index) => (
-                        <PlayerOption key={player.id} player={player} trailing={<Text isMuted>{formatOrdinal(index + 1)}</Text>} />
+                        <PlayerOption key={player.id} player={player} status={<Text isMuted>{formatOrdinal(index + 1)}</Text>} />
                     ))}
                 </RowCard>
             )}
@@ -89,27 +89,23 @@ export function GameSetupForm({ event, roster, lineup, teamRules, onRecord }: Ga
         opponent: { name: event.opponent ?? 'Opponent' },
     });
 
-    const footer = (
-        <>
-            {hasPitcherChoice && !pitcher ? (
-                <Button variant="accent" label="Choose the starting pitcher" onPress={() => setSheet('pitcher')} />
-            ) : (
-                <Button variant="accent" label="Start game" onPress={() => onRecord(startEntry)} />
-            )}
-            <Button variant="text" label="Enter only the final score" onPress={() => setSheet('finalScore')} />
-        </>
-    );
+    const footer =
+        hasPitcherChoice && !pitcher ? (
+            <Button variant="accent" label="Choose the starting pitcher" onPress={() => setSheet('pitcher')} />
+        ) : (
+            <Button variant="accent" label="Start game" onPress={() => onRecord(startEntry)} />
+        );
     return (
         <Screen title="Start game" subtitle={formatEventTitle(event)} hasBackButton footer={footer}>
             <ScrollContent>
-                <ChipGroup label="Home or away" options={SIDE_OPTIONS} value={ourSide} onChange={setOurSide} />
+                <ChipGroup label="Home or away" columnCount={2} options={SIDE_OPTIONS} value={ourSide} onChange={setOurSide} />
                 <RowCard>
                     {hasPitcherChoice && (
                         <ListRow
                             icon="baseball"
                             title="Starting pitcher"
                             subtitle={pitcher ? formatPlayerLabel(pitcher) : 'Not chosen yet'}
-                            trailing={pitcher && <PitchAvailabilityPill availability={availabilities.get(pitcher.id)} />}
+                            status={pitcher && <PitchAvailabilityPill availability={availabilities.get(pitcher.id)} />}
                             onPress={() => setSheet('pitcher')}
                         />
                     )}
@@ -119,6 +115,7 @@ export function GameSetupForm({ event, roster, lineup, teamRules, onRecord }: Ga
                         subtitle={describeRules(rules)}
                         onPress={() => setSheet('rules')}
                     />
+                    <ListRow icon="scoreboard-outline" title="Enter only the final score" onPress={() => setSheet('finalScore')} />
                 </RowCard>
                 <BattingOrderCard
                     gameId={event.id}

@@ -24,7 +24,7 @@ export function StartingPitcherSheet({ gameId, players, onPick, onClose }: Start
                         key={player.id}
                         player={player}
                         subtitle={POSITION_NAMES[player.primaryPos]}
-                        trailing={<PitchAvailabilityPill availability={availabilities.get(player.id)} />}
+                        status={<PitchAvailabilityPill availability={availabilities.get(player.id)} />}
                         onPress={() => onPick(player.id)}
                     />
                 ))}

@@ -56,7 +56,7 @@ export function BattingOrderSheet({ state, openSheet, closeSheet }: SheetProps):
                             key={playerId}
                             player={player}
                             subtitle={`${formatOrdinal(battingIndex + 1)} · ${formatBatterLine(player.batting)}${SLOT_NOTES[status]}`}
-                            trailing={isDue ? <Pill tone="warning" label={batter ? 'At bat' : 'Due up'} /> : undefined}
+                            status={isDue ? <Pill tone="warning" label={batter ? 'At bat' : 'Due up'} /> : undefined}
                             onPress={() => openSheet(BatterSheet, { side, battingIndex, player })}
                         />
                     );

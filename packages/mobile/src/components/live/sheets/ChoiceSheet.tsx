@@ -9,7 +9,8 @@ import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import type { SheetProps } from './useSheetHost';
 
-const LARGE_FONT_SCALE = 1.1;
+/** Above this, a word such as "Groundout" no longer fits a quarter of a phone's width. */
+const MAXIMUM_NARROW_FONT_SCALE = 1.1;
 
 export interface Choice {
     label: string;
@@ -48,7 +49,7 @@ function ChoiceGrid({
     if (offeredChoices.length === 0) return null;
     return (
         <View role="group" aria-label={title} style={styles.group}>
-            <Text variant="overline" isMuted>
+            <Text variant="overline" isMuted maxFontSizeMultiplier={1.5}>
                 {title}
             </Text>
             <View style={styles.grid}>
@@ -57,7 +58,12 @@ function ChoiceGrid({
                     return (
                         <View key={label} style={[styles.cell, { flexBasis: `${100 / columnCount}%` }]}>
                             <Touchable style={[styles.choice, { backgroundColor }]} onPress={onPress}>
-                                <Text variant="label" color={color} style={[styles.label, columnCount === 4 && styles.narrowLabel]}>
+                                <Text
+                                    variant="label"
+                                    color={color}
+                                    maxFontSizeMultiplier={1.5}
+                                    style={[styles.label, columnCount === 4 && styles.narrowLabel]}
+                                >
                                     {label}
                                 </Text>
                             </Touchable>
@@ -74,7 +80,7 @@ export function ChoiceSheet({ title, groups, columnCount = 4, note, onClose }: C
     return (
         <Sheet title={title} onClose={onClose}>
             {groups.map((group, index) => (
-                <ChoiceGrid key={index} {...group} columnCount={fontScale > LARGE_FONT_SCALE ? 2 : columnCount} />
+                <ChoiceGrid key={index} {...group} columnCount={fontScale > MAXIMUM_NARROW_FONT_SCALE ? 2 : columnCount} />
             ))}
             {note && (
                 <Text variant="caption" isMuted>

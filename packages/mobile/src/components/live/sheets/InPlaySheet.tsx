@@ -2,6 +2,7 @@ import { createMultipleOutEntry, createResultEntry } from '@homestand/shared/sco
 import { findPlayer, getBatterId } from '@homestand/shared/scoring/gameQueries';
 import { formatBase, RESULT_LABELS } from '@homestand/shared/scoring/labels';
 import { getLegalEntries } from '@homestand/shared/scoring/legalEntries';
+import { isPlaceholderId } from '@homestand/shared/scoring/participants';
 import type { ResultType } from '@homestand/shared/scoring/playTypes';
 import type { ReactNode } from 'react';
 import { getPlayerName } from '../playerLabels';
@@ -32,6 +33,8 @@ export function InPlaySheet(props: SheetProps): ReactNode {
             (type) => results.includes(type) && createEntryChoice(props, RESULT_LABELS[type], createResultEntry(state, type))
         );
 
+    const batterId = getBatterId(state);
+    const batterName = isPlaceholderId(batterId) ? getPlayerName(state, batterId) : findPlayer(state, batterId)?.firstName;
     const groups: ChoiceGroup[] = [
         { title: 'Hit', tone: 'success', choices: createChoices('single', 'double', 'triple', 'homeRun') },
         {
@@ -57,7 +60,7 @@ export function InPlaySheet(props: SheetProps): ReactNode {
     ];
     return (
         <ChoiceSheet
-            title={`What did ${findPlayer(state, getBatterId(state))?.firstName} do?`}
+            title={`What did ${batterName} do?`}
             groups={groups}
             note="Runners move as usual for the play. Tap Adjust afterwards to change that."
             onClose={closeSheet}

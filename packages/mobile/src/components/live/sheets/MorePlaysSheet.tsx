@@ -6,6 +6,7 @@ import {
 } from '@homestand/shared/scoring/createEntries';
 import { formatBase, PITCH_LABELS, RESULT_LABELS } from '@homestand/shared/scoring/labels';
 import { getLegalEntries } from '@homestand/shared/scoring/legalEntries';
+import type { ResultType } from '@homestand/shared/scoring/playTypes';
 import type { ReactNode } from 'react';
 import { ChoiceSheet, createEntryChoice, type ChoiceGroup } from './ChoiceSheet';
 import { createAllRunnersGroup } from './runnerChoices';
@@ -14,6 +15,8 @@ import type { SheetProps } from './useSheetHost';
 
 export function MorePlaysSheet(props: SheetProps): ReactNode {
     const { state, openSheet, closeSheet } = props;
+    const createResultChoices = (...results: ResultType[]): ChoiceGroup['choices'] =>
+        results.map((result) => createEntryChoice(props, RESULT_LABELS[result], createResultEntry(state, result)));
     const groups: ChoiceGroup[] = [
         {
             title: 'Pitch',
@@ -29,9 +32,7 @@ export function MorePlaysSheet(props: SheetProps): ReactNode {
             choices: [
                 getLegalEntries(state).canDropThirdStrike &&
                     createEntryChoice(props, 'Dropped third strike', createDroppedThirdStrikeEntry(state)),
-                ...(['intentionalWalk', 'catcherInterference', 'walk', 'strikeout'] as const).map((result) =>
-                    createEntryChoice(props, RESULT_LABELS[result], createResultEntry(state, result))
-                ),
+                ...createResultChoices('intentionalWalk', 'catcherInterference'),
             ],
         },
         createAllRunnersGroup(props),
@@ -42,13 +43,14 @@ export function MorePlaysSheet(props: SheetProps): ReactNode {
                 onPress: () => openSheet(RunnerSheet, { base }),
             })),
         },
+        { title: 'The umpire’s count differs', choices: createResultChoices('walk', 'strikeout') },
     ];
     return (
         <ChoiceSheet
             title="More plays"
             groups={groups}
             columnCount={3}
-            note="Walks and strikeouts are automatic. Use the buttons here if the umpire’s count differs from yours."
+
             onClose={closeSheet}
         />
     );

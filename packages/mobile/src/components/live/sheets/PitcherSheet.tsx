@@ -67,7 +67,7 @@ export function PitcherSheet({ gameId, state, side, recordEntry, openSheet, clos
                         key={player.id}
                         player={player}
                         subtitle={describePlayerRole(team, player.id)}
-                        trailing={<PitchAvailabilityPill availability={availabilities.get(player.id)} />}
+                        status={<PitchAvailabilityPill availability={availabilities.get(player.id)} />}
                         onPress={() => changePitcher(player)}
                     />
                 ))}

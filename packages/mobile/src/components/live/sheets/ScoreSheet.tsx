@@ -6,6 +6,7 @@ import { Button } from '../../common/Button';
 import { ChipGroup } from '../../common/Chip';
 import { Sheet } from '../../common/Sheet';
 import { Text } from '../../common/Text';
+import { FieldFrame } from '../../forms/FieldFrame';
 import { Stepper } from '../Stepper';
 import { SideSelector } from './SideSelector';
 import type { SheetProps } from './useSheetHost';
@@ -36,15 +37,17 @@ export function ScoreSheet({ state, recordEntry, closeSheet }: SheetProps): Reac
                 <Text isMuted>This team hasn’t batted yet.</Text>
             ) : (
                 <>
-                    <ChipGroup
-                        label="Inning"
-                        options={innings.map((value) => ({ value, label: formatOrdinal(value) }))}
-                        value={inning}
-                        onChange={(nextInning) => {
-                            setSelectedInning(nextInning);
-                            setRunChange(0);
-                        }}
-                    />
+                    <FieldFrame label="Inning">
+                        <ChipGroup
+                            label="Inning"
+                            options={innings.map((value) => ({ value, label: formatOrdinal(value) }))}
+                            value={inning}
+                            onChange={(nextInning) => {
+                                setSelectedInning(nextInning);
+                                setRunChange(0);
+                            }}
+                        />
+                    </FieldFrame>
                     <Stepper
                         label="Runs"
                         hint={`Makes ${team.runs + runChange} in all. No player’s stats change.`}
