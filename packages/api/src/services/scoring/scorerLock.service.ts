@@ -9,7 +9,7 @@ export interface Scorer {
     deviceId: string;
 }
 
-export interface LockColumns {
+interface LockColumns {
     lockDeviceId: string | null;
     lockUserId: string | null;
     lockExpiresAt: string | null;
