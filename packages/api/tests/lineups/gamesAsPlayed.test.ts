@@ -47,6 +47,14 @@ describe('outings', () => {
         );
     });
 
+    test('a catcher who did not pitch is listed with the innings caught', async () => {
+        const { log } = await createScoredGame(team, { players, event: { start: '2026-04-13T15:00:00Z' } });
+        const catcher = log.state.teams.home.players.find(
+            ({ pitching, inningsByPosition }) => pitching.pitchCount === 0 && inningsByPosition.C
+        );
+        expect(await fetchOutings(catcher)).toMatchObject([{ pitchCount: 0, catcherInnings: catcher.inningsByPosition.C }]);
+    });
+
     test('a game more than 30 days earlier is left out', async () => {
         await createScoredGame(team, { players, event: { start: '2026-03-01T18:00:00Z' }, shouldStop: isThirdInning });
         expect(await fetchOutings(players[0])).toEqual([]);

@@ -1,6 +1,7 @@
 import { addDays, getCalendarDate } from '@homestand/shared/pitching/calendarDates';
 import { computeGameOutings, createOuting, hasWorkload } from '@homestand/shared/pitching/gameOutings';
 import type { Outing } from '@homestand/shared/schemas/pitching';
+import { groupBy } from '@homestand/shared/stats/groupBy';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { StatLine } from '../scoring/statLines';
@@ -16,6 +17,8 @@ interface DateRange {
 /** Stat lines do not exist for a live game, and do not split a resumed one by day. */
 const NEEDS_REPLAY = sql<SqlBool>`games.status = 'live' OR EXISTS (
     SELECT FROM play_events WHERE play_events.game_id = games.game_id AND kind = 'resume')`;
+
+const HAS_PITCHED_OR_CAUGHT = sql<SqlBool>`(pitching IS NOT NULL OR innings_by_position ? 'C')`;
 
 async function listGameOutings(database: Database, teamId: string, { startDate, endDate, timeZone }: DateRange): Promise<Outing[]> {
     // The bounds are a day wider than any UTC offset. A game that started earlier can have been resumed since.
@@ -37,7 +40,9 @@ async function listGameOutings(database: Database, teamId: string, { startDate, 
         .select(['gameId', 'playerId', sql<StatLine['pitching']>`pitching`.as('pitching')])
         .select(sql<number>`coalesce((innings_by_position ->> 'C')::integer, 0)`.as('catcherInnings'))
         .where('gameId', 'in', gameIds)
+        .where(HAS_PITCHED_OR_CAUGHT)
         .execute();
+    const linesByGameId = groupBy(statLines, ({ gameId }) => gameId);
     // A replayed log also holds guests and placeholders, whose ids are not those of roster players.
     const roster = await database.selectFrom('players').select('id').where('teamId', '=', teamId).execute();
     const rosterIds = new Set(roster.map(({ id }) => id));
@@ -45,18 +50,16 @@ async function listGameOutings(database: Database, teamId: string, { startDate, 
     const outingsByGame = games.map(async (game) => {
         if (game.needsReplay) return computeGameOutings(game, timeZone, await getGameLog(database, teamId, game.id));
         const date = getCalendarDate(game.start, timeZone);
-        return statLines
-            .filter(({ gameId }) => gameId === game.id)
-            .map(({ playerId, pitching, catcherInnings }) =>
-                createOuting(game, date, {
-                    pitchCount: 0,
-                    outs: 0,
-                    lastBatterFirstPitchNumber: 0,
-                    ...pitching,
-                    playerId,
-                    catcherInnings,
-                })
-            );
+        return (linesByGameId.get(game.id) ?? []).map(({ playerId, pitching, catcherInnings }) =>
+            createOuting(game, date, {
+                pitchCount: 0,
+                outs: 0,
+                lastBatterFirstPitchNumber: 0,
+                ...pitching,
+                playerId,
+                catcherInnings,
+            })
+        );
     });
     return (await Promise.all(outingsByGame))
         .flat()

@@ -53,7 +53,7 @@ function EventFields(): ReactNode {
     const { values, initialValues, errors } = useFormikContext<EventValues & { location: string }>();
     return (
         <>
-            <FormChoiceField name="type" label="Type" options={EVENT_TYPE_OPTIONS} />
+            <FormChoiceField name="type" label="Type" options={EVENT_TYPE_OPTIONS} isSingleRow />
             {isGameType(values.type) && (
                 <FieldRow>
                     <FormTextField isInSheet name="opponent" label="Opponent" flex={1} autoCapitalize="words" />

@@ -69,9 +69,12 @@ export function ImportFlow<Preview>({ text, preview, renderReview }: ImportFlowP
         ? text.missingHeaderMessage
         : getErrorMessage(error, IMPORT_ERROR_MESSAGES);
     return (
-        <Screen title={title} subtitle={team.name} hasBackButton>
-            <ScrollContent isRefreshable={false}>
-                <EmptyState icon="file-table-outline" title={text.heading} message={text.introduction}>
+        <Screen
+            title={title}
+            subtitle={team.name}
+            hasBackButton
+            footer={
+                <>
                     {error && <Notice tone="danger" message={errorMessage} />}
                     <Button
                         variant="accent"
@@ -80,8 +83,12 @@ export function ImportFlow<Preview>({ text, preview, renderReview }: ImportFlowP
                         isLoading={preview.isPending}
                         onPress={chooseFile}
                     />
-                </EmptyState>
-                <RowCard>
+                </>
+            }
+        >
+            <ScrollContent isRefreshable={false}>
+                <EmptyState icon="file-table-outline" title={text.heading} message={text.introduction} />
+                <RowCard tabIndex={0}>
                     {text.tips.map((tip) => (
                         <ListRow key={tip.title} {...tip} />
                     ))}

@@ -64,6 +64,11 @@ function SkippedRows({ skipped }: { skipped: Schemas['SkippedImportRow'][] }): R
     );
 }
 
+function DraftProblems({ warnings, error }: { warnings: string[]; error?: string }): ReactNode {
+    const message = [...warnings, error].filter(Boolean).join(' ');
+    return message !== '' && <Notice tone={error ? 'danger' : 'warning'} message={message} />;
+}
+
 /** Lists a file's rows to fix or skip, and imports them. The children appear above the list. */
 export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNode {
     const { controls, noun, destination, skipped, errors, summarizeValues, renderForm, importValues, children } = props;
@@ -83,7 +88,6 @@ export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNod
     }, [result, noun, destination, showToast]);
 
     const invalidDrafts = drafts.filter(({ id }) => errors.has(id));
-    const editedDraftError = editedDraft && errors.get(editedDraft.id);
 
     async function changeFile(): Promise<void> {
         const message = `Your changes to the rows of ${controls.fileName} will be lost.`;
@@ -160,8 +164,7 @@ export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNod
                     title={summarizeValues(editedDraft.values).title}
                     onClose={() => setEditedDraft(undefined)}
                 >
-                    {editedDraftError && <Notice tone="danger" message={editedDraftError} />}
-                    {editedDraft.warnings.length > 0 && <Notice message={editedDraft.warnings.join(' ')} />}
+                    <DraftProblems warnings={editedDraft.warnings} error={errors.get(editedDraft.id)} />
                     {renderForm({ values: editedDraft.values, onSave: (values) => saveDraft(editedDraft, values) })}
                 </Sheet>
             )}

@@ -36,7 +36,7 @@ export function PlayerDraftForm({ values, onSave }: DraftFormProps<PlayerValues>
                 />
                 <FormTextField isInSheet name="jersey" label="Jersey number" flex={1} inputMode="numeric" maxLength={2} />
             </FieldRow>
-            <FormChoiceField name="primaryPos" label="Main position" options={POSITION_OPTIONS} />
+            <FormChoiceField name="primaryPos" label="Main position" options={POSITION_OPTIONS} columnCount={5} />
             {values.notes !== '' && <FormTextField isInSheet name="notes" label="Notes" multiline />}
             <SubmitButton label="Save" />
         </Form>

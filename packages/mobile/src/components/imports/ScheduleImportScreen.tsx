@@ -32,8 +32,8 @@ function summarizeEvent(values: EventValues, timeZone: string): DraftSummary {
     const { start, end, date, locationName, type } = values;
     const times = start && end && `${formatTime(start, timeZone)} – ${formatTime(end, timeZone)}`;
     const firstLine = values.hasDate && formatInstant(date, 'UTC', DATE_OPTIONS);
-    const secondLine = [times, type === 'scrimmage' && 'Scrimmage', locationName].filter(Boolean).join(' · ');
-    return { title: formatEventTitle(values), subtitle: [firstLine, secondLine].filter(Boolean).join('\n') };
+    const secondLine = [times, type === 'scrimmage' && 'Scrimmage'].filter(Boolean).join(' · ');
+    return { title: formatEventTitle(values), subtitle: [firstLine, secondLine, locationName].filter(Boolean).join('\n') };
 }
 
 function ScheduleReview({ preview, controls }: { preview: Schemas['ScheduleImportPreview']; controls: ReviewControls }): ReactNode {

@@ -8,6 +8,9 @@ export const IMPORT_ERROR_MESSAGES: ErrorMessages = {
         `Row ${rowNumber} has a quotation mark that is never closed. Remove it and try again.`,
     IMPORT_ENDLESS_EVENT: ({ title }) =>
         `“${title}” repeats forever. Give it an end date in your calendar and save the file again.`,
+    IMPORT_UNREADABLE_REPEAT: ({ title }) =>
+        `“${title}” repeats by a rule that can’t be worked out. Change or remove it in your calendar and save the file again.`,
+    IMPORT_TIMEOUT: 'That file took too long to read. Keep just this season’s rows and try again.',
     IMPORT_UNDATED_EVENT: ({ rowNumber }) => `Entry ${rowNumber} in that calendar has no start date that can be read.`,
     DUPLICATE_JERSEY: ({ playerName, jersey }) => `${playerName} already wears #${jersey}. Nothing was imported.`,
     TOO_MANY_EVENTS: 'That’s more events than one season can hold. Nothing was imported.',

@@ -37,9 +37,14 @@ function PlayerInnings({ editor, playerId }: { editor: LineupEditor; playerId: s
     });
     return (
         <View accessible role="img" aria-label={`${name}: ${cells.map(describeCell).join(', ')}`} style={styles.row}>
-            <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
-                {name}
-            </Text>
+            <View style={styles.player}>
+                <Text variant="badge" isMuted maxFontSizeMultiplier={1.1} style={styles.jersey}>
+                    {editor.playersById.get(playerId)?.jersey}
+                </Text>
+                <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+                    {name}
+                </Text>
+            </View>
             {cells.map((cell, inningIndex) => {
                 const { backgroundColor, color } = getCellColors(colors, cell);
                 return (
@@ -59,7 +64,7 @@ export function AllInningsGrid({ editor }: { editor: LineupEditor }): ReactNode 
     return (
         <Card tabIndex={0} style={styles.grid}>
             <View aria-hidden style={styles.row}>
-                <Text variant="overline" isMuted maxFontSizeMultiplier={1.3} style={styles.name}>
+                <Text variant="overline" isMuted maxFontSizeMultiplier={1.3} style={styles.player}>
                     Inning
                 </Text>
                 {defense.map((_, inningIndex) => (
@@ -78,7 +83,10 @@ export function AllInningsGrid({ editor }: { editor: LineupEditor }): ReactNode 
 const styles = StyleSheet.create({
     grid: { padding: spacing.md, gap: spacing.xs },
     row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-    name: { width: '26%' },
+    // A cell has `flex: 1`, so the name column narrows as innings are added.
+    player: { flex: 3, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    jersey: { minWidth: 17, textAlign: 'right' },
+    name: { flex: 1 },
     inning: { flex: 1, textAlign: 'center' },
     cell: { flex: 1, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 6 },
 });

@@ -11,7 +11,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 const MAXIMUM_FIELD_WIDTH = 460;
-const SLOT_WIDTH = 76;
+const SLOT_WIDTH = 86;
 const BADGE_SIZE = 38;
 
 type SlotPoints = Record<FieldPosition, [x: number, y: number]>;
@@ -25,9 +25,9 @@ const TEN_FIELDER_POINTS: SlotPoints = {
     '3B': [76, 178],
     SS: [122, 112],
     LF: [46, 78],
-    CF: [128, 32],
+    CF: [124, 32],
     RF: [294, 78],
-    SF: [212, 32],
+    SF: [216, 32],
 };
 const NINE_FIELDER_POINTS: SlotPoints = { ...TEN_FIELDER_POINTS, LF: [64, 58], CF: [170, 28], RF: [276, 58] };
 

@@ -13,6 +13,7 @@ import { CardList } from '../common/CardList';
 import { ChipGroup } from '../common/Chip';
 import { EmptyState } from '../common/EmptyState';
 import { JerseyBadge } from '../common/JerseyBadge';
+import { Skeleton, SkeletonRows } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
@@ -38,6 +39,10 @@ const COMPARATORS: Record<SortOrder, (first: PlayingTimeRow, second: PlayingTime
     jersey: (first, second) => first.jersey - second.jersey,
 };
 
+function openSchedule(): void {
+    router.dismissTo('/schedule');
+}
+
 function PlayerPlayingTime({ row }: { row: PlayingTimeRow }): ReactNode {
     return (
         <View style={styles.row}>
@@ -58,9 +63,12 @@ function PlayerPlayingTime({ row }: { row: PlayingTimeRow }): ReactNode {
                 </View>
                 <View style={styles.line}>
                     {SEGMENTS.map(({ key, label, color }) => (
-                        <Text key={key} variant="caption" isMuted style={[styles.count, { borderColor: color }]}>
-                            {row[key]} {label}
-                        </Text>
+                        <View key={key} style={styles.count}>
+                            <View style={[styles.marker, { backgroundColor: color }]} />
+                            <Text variant="caption" isMuted>
+                                {row[key]} {label}
+                            </Text>
+                        </View>
                     ))}
                 </View>
             </View>
@@ -86,7 +94,7 @@ function PlayingTimeList({
                 title="No innings yet"
                 message="Set a defense and score a game. Each player’s infield, outfield and bench innings add up here."
             >
-                <Button label="Open the schedule" onPress={() => router.navigate('/schedule')} />
+                <Button label="Open the schedule" onPress={openSchedule} />
             </EmptyState>
         );
     }
@@ -96,7 +104,7 @@ function PlayingTimeList({
             renderRow={(row) => <PlayerPlayingTime row={row} />}
             ListHeaderComponent={
                 <View style={styles.header}>
-                    <ChipGroup label="Sort by" options={SORT_OPTIONS} value={sortOrder} onChange={setSortOrder} />
+                    <ChipGroup isScrollable label="Sort by" options={SORT_OPTIONS} value={sortOrder} onChange={setSortOrder} />
                 </View>
             }
             ListFooterComponent={
@@ -108,6 +116,15 @@ function PlayingTimeList({
     );
 }
 
+function PlayingTimeSkeleton(): ReactNode {
+    return (
+        <>
+            <Skeleton width="85%" height={40} />
+            <SkeletonRows rowCount={9} />
+        </>
+    );
+}
+
 export function PlayingTimeScreen(): ReactNode {
     const { seasonName } = useTeam();
     const isStaff = useIsStaff();
@@ -116,9 +133,9 @@ export function PlayingTimeScreen(): ReactNode {
     return (
         <Screen title="Playing time" subtitle={`${seasonName} · Innings`} hasBackButton>
             {isStaff ? (
-                <QueryBoundary query={playersQuery}>
+                <QueryBoundary query={playersQuery} skeleton={<PlayingTimeSkeleton />}>
                     {(players) => (
-                        <QueryBoundary query={playingTimeQuery}>
+                        <QueryBoundary query={playingTimeQuery} skeleton={<PlayingTimeSkeleton />}>
                             {(playingTimes) => <PlayingTimeList playingTimes={playingTimes} players={players} />}
                         </QueryBoundary>
                     )}
@@ -126,9 +143,11 @@ export function PlayingTimeScreen(): ReactNode {
             ) : (
                 <EmptyState
                     icon="lock-outline"
-                    title="For coaches"
+                    title="Coaches only"
                     message="Each game’s lineup shows where your player is in every inning."
-                />
+                >
+                    <Button variant="outline" label="Open the schedule" onPress={openSchedule} />
+                </EmptyState>
             )}
         </Screen>
     );
@@ -141,5 +160,6 @@ const styles = StyleSheet.create({
     line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: spacing.xs },
     name: { flexShrink: 1 },
     bar: { height: 8, flexDirection: 'row', gap: 2, overflow: 'hidden', borderRadius: radius.round },
-    count: { paddingLeft: spacing.xs, borderLeftWidth: 3 },
+    count: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+    marker: { width: 7, height: 7, borderRadius: radius.round },
 });

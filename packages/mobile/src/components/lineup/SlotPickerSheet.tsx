@@ -63,7 +63,7 @@ export function SlotPickerSheet({ editor, inningIndex, position, onPick, onClose
                                 key={player.id}
                                 player={player}
                                 subtitle={describePlayer(player)}
-                                trailing={renderStatus(player.id)}
+                                status={renderStatus(player.id)}
                                 onPress={() => onPick(player.id)}
                             />
                         ))}

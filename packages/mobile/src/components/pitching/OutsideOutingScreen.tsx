@@ -3,11 +3,12 @@ import { formatPlayerName } from '@homestand/shared/format/playerName';
 import { OUTS_PER_INNING } from '@homestand/shared/pitching/availability';
 import { HISTORY_DAY_COUNT } from '@homestand/shared/pitching/calendarDates';
 import { outsideOutingInputSchema } from '@homestand/shared/schemas/pitching';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCreateOutsideOuting, usePitchingHistory, useToday } from '../../state/pitching/pitchingQueries';
 import { useCanRecordOutings } from '../../state/pitching/useCanRecordOutings';
 import { usePlayers } from '../../state/roster/usePlayers';
+import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 
 import { SkeletonForm } from '../common/LoadingState';
@@ -93,7 +94,9 @@ export function OutsideOutingScreen(): ReactNode {
                     {() => <PlayerNotFound />}
                 </QueryBoundary>
             ) : (
-                <EmptyState icon="lock-outline" title="Not your player" message={FORBIDDEN_MESSAGE} />
+                <EmptyState icon="lock-outline" title="Not your player" message={FORBIDDEN_MESSAGE}>
+                    <Button variant="outline" label="Choose my players" onPress={() => router.push('/members/my-players')} />
+                </EmptyState>
             )}
         </Screen>
     );

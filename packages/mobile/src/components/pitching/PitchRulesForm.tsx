@@ -31,16 +31,14 @@ function PitchRulesFields(): ReactNode {
         <>
             <FieldFrame label="Start from">
                 <ChipGroup
+                    isSingleRow
                     label="Start from"
                     options={PRESET_OPTIONS}
                     value={values.preset}
                     onChange={(preset) => setValues(createPitchRulesValues(PITCH_PRESETS[preset]))}
                 />
             </FieldFrame>
-            <Notice
-                tone="neutral"
-                message={`Leagues often lower the ${PITCH_PRESET_NAMES[values.preset]} numbers. Check them against your league’s rules.`}
-            />
+            <Notice tone="neutral" message="Leagues often lower these numbers. Check them against your league’s rules." />
             {values.ageBands.length > 0 && (
                 <>
                     <SectionHeader title="Pitches and rest" />
@@ -48,15 +46,22 @@ function PitchRulesFields(): ReactNode {
                 </>
             )}
             {values.inningLimits && (
-                <FieldFrame label="Most innings" error={submitCount > 0 ? errors.inningLimits : undefined}>
+                <>
+                    <SectionHeader title="Most innings" />
                     <FieldRow>
-                        <FormTextField name="inningLimits.withoutRest" label="No rest day" flex={1} {...NUMBER_FIELD} />
+                        <FormTextField name="inningLimits.withoutRest" label="Without rest" flex={1} {...NUMBER_FIELD} />
                         <FormTextField name="inningLimits.daily" label="In a day" flex={1} {...NUMBER_FIELD} />
                         <FormTextField name="inningLimits.threeDay" label="In 3 days" flex={1} {...NUMBER_FIELD} />
                     </FieldRow>
-                </FieldFrame>
+                    {submitCount > 0 && errors.inningLimits && <Notice tone="danger" message={errors.inningLimits} />}
+                </>
             )}
-            <FormChoiceField name="maximumConsecutiveDays" label="Most days in a row" options={CONSECUTIVE_DAY_OPTIONS} />
+            <FormChoiceField
+                name="maximumConsecutiveDays"
+                label="Most days in a row"
+                options={CONSECUTIVE_DAY_OPTIONS}
+                columnCount={4}
+            />
             <SectionHeader title="League rules" />
             <RowCard>
                 <FormSwitchField

@@ -2,21 +2,15 @@ import type { Schemas } from '@homestand/shared/api/types';
 import { formatCount } from '@homestand/shared/format/count';
 import { PITCH_PRESET_NAMES } from '@homestand/shared/pitching/presets';
 import type { ReactNode } from 'react';
-import { Card, RowCard } from '../common/Card';
-import { ListRow } from '../common/ListRow';
+import { Card } from '../common/Card';
+
 import { Notice } from '../common/Notice';
 import { ScrollContent } from '../common/ScrollContent';
 import { SectionHeader } from '../common/SectionHeader';
 import { Text } from '../common/Text';
-import { formatAgeBand } from './pitchRulesValues';
+import { AgeBandTable } from './AgeBandTable';
 
 type PitchRules = Schemas['PitchRules'];
-
-function describeRest(restThresholds: readonly number[]): string {
-    return restThresholds
-        .map((threshold, index) => `${threshold + 1}+ pitches: ${formatCount(index + 1, 'day')} of rest`)
-        .join('\n');
-}
 
 function listRuleSentences({ inningLimits, ...rules }: PitchRules): string[] {
     const sentences = [
@@ -42,15 +36,10 @@ export function PitchRulesSummary({ rules }: { rules: PitchRules }): ReactNode {
                 message={`Based on ${PITCH_PRESET_NAMES[rules.preset]}. Your coaches can adjust these limits.`}
             />
             {rules.ageBands.length > 0 && (
-                <RowCard>
-                    {rules.ageBands.map(({ maximumAge, dailyPitchLimit, restThresholds }, index) => (
-                        <ListRow
-                            key={maximumAge}
-                            title={`Ages ${formatAgeBand(rules.ageBands, index).toLowerCase()}: ${dailyPitchLimit ?? 'unlimited'} pitches a day`}
-                            subtitle={describeRest(restThresholds) || 'No rest required'}
-                        />
-                    ))}
-                </RowCard>
+                <>
+                    <SectionHeader title="Pitches in a day" />
+                    <AgeBandTable ageBands={rules.ageBands} />
+                </>
             )}
             <SectionHeader title="For every pitcher" />
             <Card tabIndex={0}>

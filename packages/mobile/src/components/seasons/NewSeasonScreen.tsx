@@ -3,11 +3,12 @@ import { formatPlayerName } from '@homestand/shared/format/playerName';
 import { newSeasonInputSchema } from '@homestand/shared/schemas/season';
 import { useField } from 'formik';
 import { DateTime } from 'luxon';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useToast } from '../../hooks/useToast';
 import { usePlayers } from '../../state/roster/usePlayers';
 import { useStartSeason } from '../../state/seasons/useSeasons';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
+import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { SkeletonForm, SkeletonRows } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
@@ -22,6 +23,7 @@ import { FormScreen } from '../forms/FormScreen';
 import { SeasonFields } from './SeasonFields';
 
 const DEFAULT_LENGTH_MONTHS = 4;
+const PAGE_SIZE = 25;
 
 type Player = Schemas['Player'];
 
@@ -34,6 +36,7 @@ function isReturning({ id, archived }: Player, overrides: ReturnOverrides): bool
 
 function ReturningPlayers({ title, hint, players }: { title: string; hint: string; players: Player[] }): ReactNode {
     const [{ value: overrides }, , { setValue }] = useField<ReturnOverrides>('returnOverrides');
+    const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
     if (players.length === 0) return null;
     return (
         <>
@@ -42,7 +45,7 @@ function ReturningPlayers({ title, hint, players }: { title: string; hint: strin
                 {hint}
             </Text>
             <RowCard>
-                {players.map((player) => (
+                {players.slice(0, visibleCount).map((player) => (
                     <SwitchRow
                         key={player.id}
                         title={`#${player.jersey} ${formatPlayerName(player)}`}
@@ -51,6 +54,9 @@ function ReturningPlayers({ title, hint, players }: { title: string; hint: strin
                     />
                 ))}
             </RowCard>
+            {players.length > visibleCount && (
+                <Button variant="outline" label="Show more players" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+            )}
         </>
     );
 }

@@ -10,7 +10,7 @@ import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';
 import { ListRow } from '../common/ListRow';
-import { SkeletonRows } from '../common/LoadingState';
+import { Skeleton } from '../common/LoadingState';
 import { Pill } from '../common/Pill';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
@@ -75,7 +75,7 @@ export function SeasonsScreen(): ReactNode {
                 )
             }
         >
-            <QueryBoundary query={seasonsQuery} skeleton={<SkeletonRows rowCount={2} />}>
+            <QueryBoundary query={seasonsQuery} skeleton={<Skeleton height={124} />}>
                 {(seasons) => (
                     <CardList
                         sections={[{ data: seasons }]}

@@ -1,38 +1,53 @@
 import type { Schemas } from '@homestand/shared/api/types';
 import { formatPlayerName } from '@homestand/shared/format/playerName';
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { usePlayers } from '../../state/roster/usePlayers';
 import { usePlayerStats } from '../../state/stats/useStats';
-import { useTeam } from '../../state/teams/TeamContext';
+import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 
 import { SkeletonRows } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
+import { HeaderButton } from '../common/ScreenHeader';
 import { ScrollContent } from '../common/ScrollContent';
 import { PlayerMediaSection } from '../media/PlayerMediaSection';
 import { PlayerPitchingCard } from '../pitching/PlayerPitchingCard';
 import { PlayerNotFound } from './PlayerNotFound';
 import { PlayerProfileCard } from './PlayerProfileCard';
 import { PlayerStatsSection } from './PlayerStatsSection';
-import { ALL_SEASONS, SeasonFilter } from './SeasonFilter';
+import { ALL_SEASONS } from './SeasonFilter';
 import { StatsSkeleton } from './StatsSkeleton';
 
 function PlayerPage({ player, initialSeason }: { player: Schemas['Player']; initialSeason?: string }): ReactNode {
     const team = useTeam();
-    const [season, setSeason] = useState(initialSeason ?? (player.archived ? ALL_SEASONS : team.seasonId));
+
+    const isStaff = useIsStaff();
     const statsQuery = usePlayerStats(player.id);
     return (
         <Screen
             hasBackButton
             title={formatPlayerName(player)}
             subtitle={player.archived ? `Archived · ${team.name}` : team.name}
-            headerRight={<SeasonFilter value={season} onChange={setSeason} />}
+            headerRight={
+                isStaff && (
+                    <HeaderButton
+                        icon="pencil-outline"
+                        label="Edit player"
+                        onPress={() => router.push(`/player/${player.id}/edit`)}
+                    />
+                )
+            }
         >
             <ScrollContent>
                 <PlayerProfileCard player={player} />
                 <QueryBoundary query={statsQuery} skeleton={<StatsSkeleton isNested />}>
-                    {(stats) => <PlayerStatsSection stats={stats} season={season} />}
+                    {(stats) => (
+                        <PlayerStatsSection
+                            stats={stats}
+                            initialSeason={initialSeason ?? (player.archived ? ALL_SEASONS : team.seasonId)}
+                        />
+                    )}
                 </QueryBoundary>
                 <PlayerPitchingCard player={player} />
                 <PlayerMediaSection playerId={player.id} />

@@ -11,13 +11,16 @@ import {
     type StatCategory,
 } from '@homestand/shared/stats/statCategories';
 import { BATTING_COLUMNS, createEraColumn, type StatColumn } from '@homestand/shared/stats/statColumns';
+import { spacing } from '@homestand/shared/theme/tokens';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTeam } from '../../state/teams/TeamContext';
 import { Notice } from '../common/Notice';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { Text } from '../common/Text';
 import { EraNote } from './EraNote';
-import { ALL_SEASONS } from './SeasonFilter';
+import { ALL_SEASONS, SeasonFilter } from './SeasonFilter';
 import { SprayChart } from './SprayChart';
 import { StatTable, type StatTableRow } from './StatTable';
 import { StatTiles } from './StatTiles';
@@ -93,8 +96,9 @@ function SeasonStats({ category, games, columns, inningsPerGame }: CategoryStats
     );
 }
 
-/** `season` is a season's id or `ALL_SEASONS`. */
-export function PlayerStatsSection({ stats, season }: { stats: Schemas['PlayerStats']; season: string }): ReactNode {
+/** `initialSeason` is a season's id or `ALL_SEASONS`. */
+export function PlayerStatsSection({ stats, initialSeason }: { stats: Schemas['PlayerStats']; initialSeason: string }): ReactNode {
+    const [season, setSeason] = useState(initialSeason);
     const [category, setCategory] = useState<StatCategory>('batting');
     if (stats.games.length === 0) {
         return <Notice tone="neutral" icon="chart-line" message="Stats appear here after this player’s first finished game." />;
@@ -106,6 +110,12 @@ export function PlayerStatsSection({ stats, season }: { stats: Schemas['PlayerSt
     const hasOtherSeasons = careerGames.some(({ seasonId }) => seasonId !== games[0]?.seasonId);
     return (
         <>
+            <View style={styles.header}>
+                <Text variant="overline" role="heading" isMuted>
+                    Stats
+                </Text>
+                <SeasonFilter isOnPage value={season} onChange={setSeason} />
+            </View>
             <SegmentedControl options={STAT_CATEGORIES} value={category} onChange={setCategory} />
             {games.length > 0 ? (
                 <SeasonStats category={category} games={games} columns={columns} inningsPerGame={inningsPerGame} />
@@ -116,3 +126,13 @@ export function PlayerStatsSection({ stats, season }: { stats: Schemas['PlayerSt
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: spacing.md,
+        marginVertical: -spacing.xs,
+    },
+});

@@ -5,11 +5,12 @@ import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
 import { fonts, useAppTheme } from '../../styles/theme';
 import { ChartCard } from './ChartCard';
 
-const PLOT_HEIGHT = 84;
+const MAXIMUM_PLOT_HEIGHT = 84;
 const LABEL_HEIGHT = 16;
 const MAXIMUM_GAME_COUNT = 60;
 const MAXIMUM_SLOT_WIDTH = 40;
 const MINIMUM_LABELED_SLOT_WIDTH = 19;
+const MAXIMUM_RUN_HEIGHT = 16;
 const BAR_WIDTH_SHARE = 0.72;
 const TIE_BAR_HEIGHT = 3;
 
@@ -20,13 +21,14 @@ function formatMargin(margin: number): string {
 function MarginBars({ margins, width }: { margins: number[]; width: number }): ReactNode {
     const { colors, isDark } = useAppTheme();
     const [winColor, lossColor] = isDark ? [palette.ballLight, palette.strikeLight] : [palette.ball, palette.strike];
+    const lowest = Math.min(0, ...margins);
     const highest = Math.max(1, ...margins);
-    const scale = PLOT_HEIGHT / (highest - Math.min(0, ...margins));
+    const scale = Math.min(MAXIMUM_RUN_HEIGHT, MAXIMUM_PLOT_HEIGHT / (highest - lowest));
     const baseline = LABEL_HEIGHT + highest * scale;
     const slotWidth = Math.min(MAXIMUM_SLOT_WIDTH, width / margins.length);
     const barWidth = slotWidth * BAR_WIDTH_SHARE;
     return (
-        <Svg width={width} height={PLOT_HEIGHT + 2 * LABEL_HEIGHT}>
+        <Svg width={width} height={(highest - lowest) * scale + 2 * LABEL_HEIGHT}>
             <Line x1={0} x2={width} y1={baseline} y2={baseline} stroke={colors.border} />
             {margins.map((margin, index) => {
                 const center = (index + 0.5) * slotWidth;

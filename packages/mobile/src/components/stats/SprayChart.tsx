@@ -4,7 +4,7 @@ import { isHit } from '@homestand/shared/scoring/playTypes';
 import { palette, spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { BASE_POINTS, FENCE_DISTANCE, FIELD_SIZE, FieldDiagram } from '../common/FieldDiagram';
 import { Text } from '../common/Text';
 import { ChartCard } from './ChartCard';
@@ -13,17 +13,33 @@ const MAXIMUM_WIDTH = 400;
 const MARKER_RADIUS = 6;
 const [HOME_PLATE] = BASE_POINTS;
 
-/** A hit differs in shape as well as in colour. */
-function Marker({ x, y, isForHit }: { x: number; y: number; isForHit: boolean }): ReactNode {
-    if (isForHit) return <Circle cx={x} cy={y} r={MARKER_RADIUS} fill={palette.amber} stroke={palette.navy} strokeWidth={1.5} />;
-    return <Rect x={x - 4} y={y - 4} width={8} height={8} rx={1} fill={palette.navy} stroke={palette.white} />;
+interface Point {
+    x: number;
+    y: number;
+}
+
+function createCirclePath({ x, y }: Point): string {
+    const arc = `a${MARKER_RADIUS} ${MARKER_RADIUS} 0 1 0`;
+    return `M${x - MARKER_RADIUS} ${y} ${arc} ${2 * MARKER_RADIUS} 0 ${arc} ${-2 * MARKER_RADIUS} 0 Z`;
+}
+
+function createSquarePath({ x, y }: Point): string {
+    return `M${x - 4} ${y - 4} h8 v8 h-8 Z`;
+}
+
+/** One path holds all markers of a kind, because each SVG element is a native view. A hit differs in shape and in colour. */
+function Markers({ points, isForHit }: { points: Point[]; isForHit: boolean }): ReactNode {
+    if (points.length === 0) return null;
+    if (isForHit)
+        return <Path d={points.map(createCirclePath).join(' ')} fill={palette.amber} stroke={palette.navy} strokeWidth={1.5} />;
+    return <Path d={points.map(createSquarePath).join(' ')} fill={palette.navy} stroke={palette.white} strokeLinejoin="round" />;
 }
 
 function LegendItem({ label, isForHit }: { label: string; isForHit: boolean }): ReactNode {
     return (
         <View style={styles.legendItem}>
             <Svg aria-hidden width={16} height={16}>
-                <Marker x={8} y={8} isForHit={isForHit} />
+                <Markers points={[{ x: 8, y: 8 }]} isForHit={isForHit} />
             </Svg>
             <Text variant="caption">{label}</Text>
         </View>
@@ -34,16 +50,20 @@ function clampCoordinate(coordinate: number, size: number): number {
     return Math.min(Math.max(coordinate, MARKER_RADIUS + 1), size - MARKER_RADIUS - 1);
 }
 
+function convertToPoint({ x, y }: BattedBall): Point {
+    return {
+        x: clampCoordinate(HOME_PLATE.x + x * FENCE_DISTANCE, FIELD_SIZE.width),
+        y: clampCoordinate(HOME_PLATE.y - y * FENCE_DISTANCE, FIELD_SIZE.height),
+    };
+}
+
 function Field({ battedBalls, width }: { battedBalls: BattedBall[]; width: number }): ReactNode {
     return (
         <View style={styles.field}>
             <FieldDiagram width={width} />
             <Svg style={StyleSheet.absoluteFill} viewBox={`0 0 ${FIELD_SIZE.width} ${FIELD_SIZE.height}`}>
-                {battedBalls.map((battedBall, index) => {
-                    const x = clampCoordinate(HOME_PLATE.x + battedBall.x * FENCE_DISTANCE, FIELD_SIZE.width);
-                    const y = clampCoordinate(HOME_PLATE.y - battedBall.y * FENCE_DISTANCE, FIELD_SIZE.height);
-                    return <Marker key={index} x={x} y={y} isForHit={isHit(battedBall.result)} />;
-                })}
+                <Markers points={battedBalls.filter(({ result }) => !isHit(result)).map(convertToPoint)} isForHit={false} />
+                <Markers points={battedBalls.filter(({ result }) => isHit(result)).map(convertToPoint)} isForHit />
             </Svg>
         </View>
     );

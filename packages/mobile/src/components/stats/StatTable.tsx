@@ -11,6 +11,8 @@ import { Touchable } from '../common/Touchable';
 import { StatExplanationSheet } from './StatExplanationSheet';
 
 const MAXIMUM_FONT_SCALE = 1.5;
+/** Larger text would push the table off a small screen. */
+const HINT_FONT_SCALE = 1.3;
 const CHARACTER_WIDTH = 9;
 const CELL_PADDING = 12;
 
@@ -40,8 +42,10 @@ interface Selection {
 function SortHint({ column }: { column?: Pick<StatColumn<unknown>, 'name' | 'explanation'> }): ReactNode {
     return (
         <View aria-live="polite" style={styles.hint}>
-            <Text variant="label">{column?.name ?? 'Swipe for more stats'}</Text>
-            <Text variant="caption" isMuted>
+            <Text variant="label" maxFontSizeMultiplier={HINT_FONT_SCALE}>
+                {column?.name ?? 'Swipe for more stats'}
+            </Text>
+            <Text variant="caption" isMuted maxFontSizeMultiplier={HINT_FONT_SCALE}>
                 {column?.explanation ?? 'Tap a heading to sort by it and see what it means, or a name for every game.'}
             </Text>
         </View>
@@ -53,7 +57,12 @@ function NameCell({ row, height }: { row: Omit<StatTableRow<unknown>, 'line'>; h
     const style = [styles.nameCell, styles.divided, { height, borderColor: colors.border }];
     const content = (
         <>
-            <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE} style={!row.isTotal && styles.name}>
+            <Text
+                variant="label"
+                numberOfLines={row.sublabel ? 1 : 2}
+                maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+                style={!row.isTotal && styles.name}
+            >
                 {row.label}
             </Text>
             {row.sublabel ? (
