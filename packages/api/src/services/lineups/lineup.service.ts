@@ -11,7 +11,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
 import type { MemberActor } from '../actors';
-import { lockRoster } from '../roster/player.service';
+import { lockTeam } from '../teams/lockTeam';
 import { getRecordedLineup, listStoredLineups, type StoredLineup } from './storedLineups';
 
 const UPCOMING_LINEUP_LIMIT = 12;
@@ -86,7 +86,7 @@ export function saveLineup(
 ): Promise<GameLineup> {
     return database.transaction().execute(async (transaction) => {
         // Serializes this save with other saves and with archiving.
-        await lockRoster(transaction, teamId);
+        await lockTeam(transaction, teamId);
         const game = await getStoredLineup(transaction, teamId, eventId);
         const { allIds, activeIds } = await listRosterIds(transaction, teamId);
         const playerIds = [...listPlayerIds(input), ...input.defense.flatMap((defense) => Object.values(defense))];

@@ -25,8 +25,6 @@ export function getPlayer(database: Database, teamId: string, playerId: string):
         .executeTakeFirstOrThrow(() => createNotFoundError('playerId', playerId));
 }
 
-export { lockTeam as lockRoster };
-
 async function assertJerseyAvailable(transaction: Database, teamId: string, jersey: number, playerId?: string): Promise<void> {
     const holder = await transaction
         .selectFrom('players')

@@ -4,7 +4,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
 import { removePlayersFromUpcomingLineups } from '../lineups/storedLineups';
-import { lockRoster } from '../roster/player.service';
+import { lockTeam } from '../teams/lockTeam';
 
 const MAXIMUM_SEASON_COUNT = 100;
 
@@ -58,7 +58,7 @@ async function setActivePlayers(transaction: Database, teamId: string, playerIds
 export function startSeason({ database, clock }: Dependencies, teamId: string, input: NewSeasonInput): Promise<Season> {
     const { returningPlayerIds, ...fields } = input;
     return database.transaction().execute(async (transaction) => {
-        await lockRoster(transaction, teamId);
+        await lockTeam(transaction, teamId);
         if ((await listSeasons(transaction, teamId)).length >= MAXIMUM_SEASON_COUNT) {
             throw new ApiError(409, 'TOO_MANY_SEASONS', `teamId=${teamId} already has ${MAXIMUM_SEASON_COUNT} seasons`);
         }
@@ -83,7 +83,7 @@ export function updateSeason({ database }: Dependencies, teamId: string, seasonI
 
 export function setCurrentSeason({ database }: Dependencies, teamId: string, seasonId: string): Promise<Season> {
     return database.transaction().execute(async (transaction) => {
-        await lockRoster(transaction, teamId);
+        await lockTeam(transaction, teamId);
         const season = await getSeason(transaction, teamId, seasonId);
         await clearCurrentSeason(transaction, teamId);
         await transaction.updateTable('seasons').set({ isCurrent: true }).where('id', '=', seasonId).execute();
