@@ -3,9 +3,7 @@ import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 import { ApiError } from '../errors';
 
-const MAXIMUM_THREAD_COUNT = 2;
-/** A thread outlasts the coach's next try, and then returns its memory. */
-const THREAD_IDLE_TIMEOUT_MS = 5 * 60_000;
+const THREAD_COUNT = 2;
 /** Includes the wait for a thread. The app gives up on a request after 20 seconds. */
 const PARSE_TIMEOUT_MS = 10_000;
 
@@ -34,23 +32,20 @@ interface ImportParserOptions {
     timeoutMs?: number;
 }
 
-/** Parses in worker threads, so that no file delays other requests. Threads start on demand and never keep the process alive. */
-export function createImportParser({
-    logger,
-    workerPath,
-    execArgv,
-    timeoutMs = PARSE_TIMEOUT_MS,
-}: ImportParserOptions): ImportParser {
-    const threadPool = new Piscina({
-        execArgv,
-        minThreads: 0,
-        maxThreads: MAXIMUM_THREAD_COUNT,
-        idleTimeout: THREAD_IDLE_TIMEOUT_MS,
-    });
+function createThreadPool({ logger, execArgv }: ImportParserOptions): Piscina {
+    // Piscina replaces a terminated thread only below `minThreads`. With a lower one, queued tasks would wait for no thread.
+    const threadPool = new Piscina({ execArgv, minThreads: THREAD_COUNT, maxThreads: THREAD_COUNT });
     // Without this listener, an error in an idle thread would stop the process.
-    threadPool.on('error', (error) => logger.error({ err: error }, 'import thread failed'));
+    return threadPool.on('error', (error) => logger.error({ err: error }, 'import thread failed'));
+}
+
+/** Parses in worker threads, so that no file delays other requests. The threads start with the first file. */
+export function createImportParser(options: ImportParserOptions): ImportParser {
+    const { workerPath, timeoutMs = PARSE_TIMEOUT_MS } = options;
+    let threadPool: Piscina | undefined;
 
     async function runTask<Preview>(name: string, task: RosterTask | ScheduleTask): Promise<Preview> {
+        threadPool ??= createThreadPool(options);
         // Aborting terminates the task's thread.
         const signal = AbortSignal.timeout(timeoutMs);
         const outcome: ParseOutcome<Preview> = await threadPool

@@ -5,6 +5,8 @@ import { setUpTestApp } from '../support/testApp';
 
 const EXPECTED_ROWS = JSON.parse(readImportFixture('expected.json').toString());
 const ROSTER_TEXT = 'First,Last,Jersey\r\nJosé,Álvarez,12\r\nZoë,Núñez,4\r\n';
+const LONG_TEXTS = ['SUMMARY', 'LOCATION', 'DESCRIPTION'].map((name) => `${name}:${'1'.repeat(2000)}`);
+const LONG_SERIES = ['DTSTART:20270309T173000Z', 'RRULE:FREQ=DAILY;COUNT=25', ...LONG_TEXTS];
 const context = setUpTestApp();
 let team;
 
@@ -66,16 +68,7 @@ test.each([
     ['a series until the year 9999', buildSeries('FREQ=DAILY;UNTIL=99990101T000000Z'), 413, 'IMPORT_TOO_MANY_ROWS'],
     ['a series of seconds', buildSeries('FREQ=SECONDLY;UNTIL=20280101T000000Z'), 413, 'IMPORT_TOO_MANY_ROWS'],
     ['a series that matches no date', buildSeries('FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30;COUNT=5'), 422, 'IMPORT_UNREADABLE_REPEAT'],
-    [
-        'a series that repeats long texts past 4 MB',
-        buildCalendar([
-            'DTSTART:20270309T173000Z',
-            'RRULE:FREQ=DAILY;COUNT=700',
-            ...['SUMMARY', 'LOCATION', 'DESCRIPTION'].map((name) => `${name}:${'x'.repeat(2000)}`),
-        ]),
-        413,
-        'IMPORT_TOO_LARGE',
-    ],
+    ['series that repeat long texts past 4 MB', buildCalendar(...Array(28).fill(LONG_SERIES)), 413, 'IMPORT_TOO_LARGE'],
     ['a truncated calendar', buildSeries('FREQ=DAILY;COUNT=2').slice(0, -2), 422, 'IMPORT_UNREADABLE'],
     ['a calendar entry without a start', buildCalendar(['SUMMARY:Practice']), 422, 'IMPORT_UNDATED_EVENT'],
     ['a damaged workbook', buildWorkbook('').subarray(0, 60), 422, 'IMPORT_UNREADABLE'],
