@@ -1,8 +1,8 @@
 import styled from '@emotion/styled';
-import { formatPlayerName } from '@homestand/shared/format/playerName';
 import type { Participant } from '@homestand/shared/schemas/playEvent';
 import type { GameState } from '@homestand/shared/scoring/gameState';
 import { SIDES } from '@homestand/shared/scoring/playTypes';
+import { createTextContext } from '@homestand/shared/scoring/describePlay';
 import { computeBoxScore, type BoxScore } from '@homestand/shared/stats/boxScore';
 import {
     BOX_BATTING_COLUMNS,
@@ -56,9 +56,9 @@ function StatTable<Line>({ label, heading, columns, lines, getName }: StatTableP
     );
 }
 
-const getPlayerName = ({ player }: { player: Participant }): string => formatPlayerName(player);
-
-function TeamTables({ boxScore }: { boxScore: BoxScore }): ReactNode {
+function TeamTables({ state, boxScore }: { state: GameState; boxScore: BoxScore }): ReactNode {
+    const { getName } = createTextContext(state);
+    const getPlayerName = ({ player }: { player: Participant }): string => getName(player.id);
     const sides = boxScore.ourSide === 'away' ? SIDES : [...SIDES].reverse();
     return sides.map((side) => {
         const { name, batting, pitching } = boxScore[side];
@@ -98,7 +98,7 @@ export function BoxScoreTables({ state }: { state: GameState }): ReactNode {
                 lines={teams}
                 getName={({ name }) => name}
             />
-            {(boxScore.hasPlays || boxScore.status !== 'final') && <TeamTables boxScore={boxScore} />}
+            {(boxScore.hasPlays || boxScore.status !== 'final') && <TeamTables state={state} boxScore={boxScore} />}
         </>
     );
 }
