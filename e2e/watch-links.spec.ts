@@ -88,11 +88,14 @@ const VIEWERS = {
 };
 
 for (const [viewerName, openGame] of Object.entries(VIEWERS)) {
-    test(`${viewerName} sees “Reconnecting”, then after 60 s the end, and can try again`, async ({ page }) => {
+    test(`${viewerName} sees “Reconnecting”, then after 60 s the end, and can try again`, async ({ page, createPage }) => {
+        const game = await createLiveGame();
+        // The count shows that the socket has joined the game, and the app shows it only with a second viewer.
+        await (await createPage()).goto(game.link.url);
         await page.clock.install();
         const network = await createNetworkSwitch(page);
-        await openGame(page, await createLiveGame());
-        await getText(page, /1 watching/).waitFor();
+        await openGame(page, game);
+        await getText(page, /2 watching/).waitFor();
 
         await network.blockSockets();
         await expect(getText(page, 'Reconnecting')).toBeVisible();
