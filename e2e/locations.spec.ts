@@ -33,6 +33,16 @@ test('a field is pinned with the coach’s position and saved for next time', as
     await expect(page.getByTestId(`map:${PIN.latitude},${PIN.longitude}`)).toBeVisible();
 });
 
+test('with location permission denied, a typed search still finds a town', async ({ page }) => {
+    await openApp(page, await createCoach(), '/event/new?type=practice');
+    await getButton(page, 'Choose a location').click();
+    await getField(page, 'Search locations').fill('r');
+    await getButton(page, 'Nearest first').click();
+    await getText(page, /^Location is off/).waitFor();
+    await getField(page, 'Search locations').fill('round rock');
+    await expect(getButton(page, /Round Rock, TX/)).toBeVisible({ timeout: 60_000 });
+});
+
 test('a typed address gets an approximate pin, and directions use the address', async ({ page }) => {
     const address = '3300 Palm Valley Blvd, Round Rock, TX 78665';
     await openApp(page, await createCoach(), '/event/new?type=practice');
@@ -53,6 +63,17 @@ test('a changed address replaces the exact pin of the previous one in directions
     await getField(page, 'Address').fill('400 Riverside Dr');
     await saveEvent(page);
     expect(await readDestination(page)).toBe('400 Riverside Dr');
+});
+
+test('a location is changed without removing it first', async ({ page }) => {
+    const coach = await createCoach();
+    const event = await createEvent(coach, { location: PINNED_LOCATION });
+    await openApp(page, coach, `/event/${event.id}/edit`);
+    await getButton(page, 'Change location').click();
+    await getField(page, 'Search locations').fill('Back diamond');
+    await getButton(page, /^Add “Back diamond”/).click();
+    await expect(getField(page, 'Field name')).toHaveValue('Back diamond');
+    await expect(getField(page, 'Address')).toBeEmpty();
 });
 
 test('another event’s location is offered without saving it first', async ({ page }) => {

@@ -57,6 +57,20 @@ test('a change of role reaches an open app', async ({ page, createPage }) => {
     await expect(getButton(parentPage, 'Add player')).toBeVisible();
 });
 
+test('an assistant is offered neither a change of role nor the team’s deletion', async ({ page }) => {
+    const coach = await createCoach();
+    const assistant = await createParent(coach, 'Marcus Bell');
+    const parent = await createParent(coach);
+    await callApi(coach, 'PUT', `${coach.teamPath}/members/${assistant.user.id}/role`, { role: 'assistant' });
+    await openApp(page, assistant, `/members/${parent.user.id}`);
+    await page.getByRole('switch', { name: 'Can go live' }).waitFor();
+    await expect(page.getByRole('radiogroup', { name: 'Role' })).toHaveCount(0);
+
+    await page.goto('/settings/team');
+    await getButton(page, 'Save settings').waitFor();
+    await expect(getButton(page, 'Delete team')).toHaveCount(0);
+});
+
 test('a removed member’s open app drops the team and its cached data', async ({ page, createPage }) => {
     const coach = await createCoach({ playerCount: 1 });
     const parent = await createParent(coach);
@@ -70,6 +84,13 @@ test('a removed member’s open app drops the team and its cached data', async (
     await getButton(page, 'Remove').click();
     await expect(getButton(parentPage, 'Join with code')).toBeVisible();
     await expect.poll(readCache).not.toContain('Maya');
+});
+
+test('the choice to delete uploads is sent with the account’s deletion', async ({ page }) => {
+    await openApp(page, await createAccount(), '/account/delete');
+    await page.getByRole('switch', { name: 'Also delete my photos and videos' }).click();
+    const [request] = await Promise.all([page.waitForRequest((candidate) => candidate.method() === 'DELETE'), deleteAccount(page)]);
+    expect(request.url()).toMatch(/\/me\?uploads=delete$/);
 });
 
 test('a parent leaves the team', async ({ page }) => {

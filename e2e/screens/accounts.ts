@@ -59,7 +59,10 @@ export const screens = [
     { name: 'inbox-empty', open: async (page) => openApp(page, await createCoach(), '/inbox') },
     {
         name: 'notifications',
-        open: openAsDemo('parent', '/settings/notifications'),
+        async open(page) {
+            await recordNotifications(page);
+            await openApp(page, await getDemoAccount('parent'), '/settings/notifications');
+        },
         dataUrl: `${API_URL}/me/notifications/preferences`,
     },
     { name: 'announcement', open: openAsDemo('coach', '/announcement'), hasOfflineState: true },

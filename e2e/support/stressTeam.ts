@@ -22,8 +22,8 @@ async function createStressTeam() {
     await callApi(parent, 'PUT', `${coach.teamPath}/link-requests/${players[2].id}`);
 
     const eventFields = { opponent: LONG_OPPONENT_NAME, location: LOCATION, arrivalMinutes: 45 };
-    const event = await createEvent(coach, eventFields);
-    const cancelledEvent = await createEvent(coach, { ...eventFields, start: new Date(Date.now() + 24 * HOUR_MS).toISOString() });
+    const cancelledEvent = await createEvent(coach, eventFields);
+    const event = await createEvent(coach, { ...eventFields, start: new Date(Date.now() + 2 * HOUR_MS).toISOString() });
     const cancellation = { isCancelled: true, reason: 'The infield is under water and the league closed every diamond' };
     await callApi(coach, 'PUT', `${coach.teamPath}/events/${cancelledEvent.id}/cancellation`, cancellation);
     await createEvent(coach, {

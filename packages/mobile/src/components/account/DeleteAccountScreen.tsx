@@ -79,7 +79,7 @@ function DeletionOptions(): ReactNode {
                     title="You leave all your teams"
                     subtitle="Games you scored stay with the team"
                 />
-                <ListRow icon="cellphone-off" title="You’re signed out everywhere" subtitle="Reminders and messages stop" />
+                <ListRow icon="cellphone-off" title="You’re signed out everywhere" subtitle="Reminders and your watch links stop" />
                 <ListRow icon="alert-outline" title="This can’t be undone" subtitle="You’d have to sign up again" />
             </RowCard>
             {unsentItems ? (

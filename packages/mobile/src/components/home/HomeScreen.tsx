@@ -73,7 +73,7 @@ function HomeContent({ events }: { events: Schemas['TeamEvent'][] }): ReactNode 
             )}
             <PlayerLinkNotice />
             <SectionHeader title="Next up" />
-            <UpcomingCancellations events={events} />
+            <UpcomingCancellations events={events} nextEvent={nextEvent} />
             {nextEvent ? <NextEventCard event={nextEvent} /> : <EmptySchedule hasLiveGame={live.length > 0} />}
             <LatestMedia />
             {lastGame && (

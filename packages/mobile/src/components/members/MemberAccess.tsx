@@ -31,8 +31,8 @@ export function MemberAccess({ member }: { member: Schemas['Member'] }): ReactNo
     async function confirmRole(role: Role): Promise<void> {
         if (role === member.role) return;
         const title = `Make ${member.displayName} ${role === 'assistant' ? 'an' : 'a'} ${ROLE_NAMES[role].toLowerCase()}?`;
-        if (await confirm({ title, message: ROLE_DESCRIPTIONS[role], confirmLabel: 'Change role' }))
-            roleMutation.mutate(role, { onError });
+        const message = ROLE_DESCRIPTIONS[role] + (role === 'parent' ? ' Watch links they shared stop working.' : '');
+        if (await confirm({ title, message, confirmLabel: 'Change role' })) roleMutation.mutate(role, { onError });
     }
 
     return (
@@ -50,7 +50,9 @@ export function MemberAccess({ member }: { member: Schemas['Member'] }): ReactNo
                 <RowCard>
                     <SwitchRow
                         title="Can go live"
-                        subtitle="Stream games from their phone"
+                        subtitle={
+                            member.canStream ? 'Turning this off also ends their watch links' : 'Stream games from their phone'
+                        }
                         value={streamMutation.isPending ? streamMutation.variables : member.canStream}
                         onChange={(canStream) => streamMutation.mutate(canStream, { onError })}
                     />

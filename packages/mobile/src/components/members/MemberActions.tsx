@@ -38,7 +38,7 @@ export function MemberActions({ member }: { member: Schemas['Member'] }): ReactN
         const isConfirmed = await confirm({
             title: `Remove ${displayName}?`,
             message:
-                'They lose access right away. Their photos and videos stay. To keep them from joining again, replace the invite code.',
+                'They lose access right away, and watch links they shared stop working. Their photos and videos stay. To keep them from joining again, replace the invite code.',
             confirmLabel: 'Remove',
             isDestructive: true,
         });

@@ -10,11 +10,10 @@ import { useMembers } from '../../state/members/useMembers';
 import { usePlayers } from '../../state/roster/usePlayers';
 import { useSession } from '../../state/session/SessionProvider';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
-import { CardList } from '../common/CardList';
+import { CardList, type CardSection } from '../common/CardList';
 import { ListRow } from '../common/ListRow';
 import { Skeleton, SkeletonRows } from '../common/LoadingState';
 import { Notice } from '../common/Notice';
-import { Pill } from '../common/Pill';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { Avatar } from './Avatar';
@@ -36,10 +35,21 @@ function MemberRow({ member, players }: { member: Schemas['Member']; players: Sc
             leading={<Avatar displayName={member.displayName} />}
             title={member.id === user.id ? `${member.displayName} (you)` : member.displayName}
             subtitle={details.filter(Boolean).join(' · ')}
-            status={isStaff && member.requestedPlayerIds.length > 0 ? <Pill tone="warning" label="Link request" /> : undefined}
+
             onPress={isStaff ? () => router.push(`/members/${member.id}`) : undefined}
         />
     );
+}
+
+/** Staff, who answer link requests, see the members who have one first. */
+function groupMembers(members: Schemas['Member'][], isStaff: boolean): CardSection<Schemas['Member']>[] {
+    const requesters = isStaff ? members.filter(({ requestedPlayerIds }) => requestedPlayerIds.length > 0) : [];
+    const otherMembers = members.filter((member) => !requesters.includes(member));
+    return [
+        { title: 'Player link requests', data: requesters },
+        { title: 'Coaches', data: otherMembers.filter(({ role }) => isStaffRole(role)) },
+        { title: 'Parents and family', data: otherMembers.filter(({ role }) => !isStaffRole(role)) },
+    ];
 }
 
 export function MembersScreen(): ReactNode {
@@ -66,10 +76,7 @@ export function MembersScreen(): ReactNode {
             <QueryBoundary query={membersQuery} skeleton={skeleton}>
                 {(members) => (
                     <CardList
-                        sections={[
-                            { title: 'Coaches', data: members.filter(({ role }) => isStaffRole(role)) },
-                            { title: 'Parents and family', data: members.filter(({ role }) => !isStaffRole(role)) },
-                        ]}
+                        sections={groupMembers(members, isStaff)}
                         renderRow={(member) => <MemberRow member={member} players={players} />}
                         ListHeaderComponent={header}
                         ListFooterComponent={

@@ -20,7 +20,8 @@ export function LeaveTeamRow(): ReactNode {
     }
 
     async function confirmLeaving(): Promise<void> {
-        const message = 'You lose its schedule, games and photos. To come back, you need an invite code from a coach.';
+        const message =
+            'You lose its schedule, games and photos, and watch links you shared stop working. To come back, you need an invite code from a coach.';
         if (await confirm({ title: `Leave ${name}?`, message, confirmLabel: 'Leave', isDestructive: true }))
             leaveTeam(undefined, { onError });
     }

@@ -39,7 +39,7 @@ export function InboxScreen(): ReactNode {
     return (
         <Screen
             title="Inbox"
-            subtitle={unreadCount > 0 ? `${unreadCount} unread` : 'Nothing unread'}
+            subtitle={inboxQuery.data && (unreadCount > 0 ? `${unreadCount} unread` : 'Nothing unread')}
             hasBackButton
             headerRight={headerButtons}
         >

@@ -71,7 +71,7 @@ export function PlayerForm({ player }: { player?: Schemas['Player'] }): ReactNod
                     />
                 </FieldRow>
                 <FormChoiceField name="primaryPos" label="Main position" options={POSITION_OPTIONS} columnCount={5} />
-                <FormChoiceField name="secondaryPos" label="Second position" options={SECONDARY_POSITION_OPTIONS} columnCount={4} />
+                <FormChoiceField name="secondaryPos" label="Second position" options={SECONDARY_POSITION_OPTIONS} columnCount={6} />
                 <FormChoiceField name="bats" label="Bats" options={BATS_OPTIONS} columnCount={3} />
                 <FormChoiceField name="throws" label="Throws" options={THROWS_OPTIONS} columnCount={3} />
                 <FormTextField name="notes" label="Notes" hint="Only coaches see notes and birth year." multiline />

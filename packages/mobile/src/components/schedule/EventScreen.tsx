@@ -99,7 +99,7 @@ export function EventScreen(): ReactNode {
     return (
         <Screen
             title={event ? formatEventTitle(event) : 'Event'}
-            subtitle={event && `${team.name} · ${formatDate(event.start, team.timeZone)}`}
+            subtitle={event && `${formatDate(event.start, team.timeZone)} · ${team.name}`}
             hasBackButton
             headerRight={
                 isStaff &&

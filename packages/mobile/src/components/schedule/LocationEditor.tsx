@@ -19,9 +19,10 @@ type Location = Schemas['Location'];
 interface LocationEditorProps {
     location: Location;
     onChange: (location: Location | null) => void;
+    onSearch: () => void;
 }
 
-export function LocationEditor({ location, onChange }: LocationEditorProps): ReactNode {
+export function LocationEditor({ location, onChange, onSearch }: LocationEditorProps): ReactNode {
     const showToast = useToast();
     const onError = useErrorToast({ TOO_MANY_LOCATIONS: 'Your list of saved fields is full. Forget one first.' });
     const saveLocation = useSaveLocation();
@@ -93,7 +94,8 @@ export function LocationEditor({ location, onChange }: LocationEditorProps): Rea
                         })
                     }
                 />
-                <Chip label="Clear location" icon="close" onPress={() => onChange(null)} />
+                <Chip label="Change location" icon="magnify" onPress={onSearch} />
+                <Chip label="Remove" aria-label="Remove location" icon="close" onPress={() => onChange(null)} />
             </View>
         </Card>
     );

@@ -12,16 +12,19 @@ import { LocationSearch } from './LocationSearch';
 export function LocationField(): ReactNode {
     const [{ value: location }, meta, { setValue }] = useField<Schemas['Location'] | null>('location');
     const [isSearching, setIsSearching] = useState(false);
+    // The editor's key, so that a town or position from the previous location cannot pin the next one.
+    const [pickCount, setPickCount] = useState(0);
 
     function pickLocation(pickedLocation: Schemas['Location']): void {
         void setValue(pickedLocation);
+        setPickCount(pickCount + 1);
         setIsSearching(false);
     }
 
     return (
         <FieldFrame label="Location" error={meta.touched ? meta.error : undefined}>
             {location ? (
-                <LocationEditor location={location} onChange={setValue} />
+                <LocationEditor key={pickCount} location={location} onChange={setValue} onSearch={() => setIsSearching(true)} />
             ) : (
                 <RowCard>
                     <ListRow icon="map-marker-outline" title="Choose a location" onPress={() => setIsSearching(true)} />

@@ -8,6 +8,8 @@ import { useOwnAttendees, useSaveRsvp, type OwnAttendee } from '../../state/sche
 import { Chip } from '../common/Chip';
 import { Text } from '../common/Text';
 
+/** Two lines beside the answers on a small phone. */
+const MAXIMUM_INLINE_QUESTION_LENGTH = 20;
 const ANSWER_OPTIONS = [
     { value: 'yes', label: 'Yes' },
     { value: 'maybe', label: 'Maybe' },
@@ -26,11 +28,11 @@ interface RsvpQuestionProps {
 export function RsvpQuestion({ eventId, playerId, question, answer, onSaved }: RsvpQuestionProps): ReactNode {
     const { mutate, isPending, variables } = useSaveRsvp(eventId);
     const onError = useErrorToast({ EVENT_CANCELLED: 'This event was just cancelled.' });
-    const isLargeText = useIsLargeText();
+    const isStacked = useIsLargeText() || question.length > MAXIMUM_INLINE_QUESTION_LENGTH;
     const shownAnswer = isPending ? variables.answer : answer;
     return (
         <View style={styles.row}>
-            <Text variant="label" style={isLargeText ? styles.stackedQuestion : styles.question}>
+            <Text variant="label" style={isStacked ? styles.stackedQuestion : styles.question}>
                 {question}
             </Text>
             <View role="radiogroup" aria-label={question} style={styles.answers}>

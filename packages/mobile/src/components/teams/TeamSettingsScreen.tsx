@@ -54,6 +54,7 @@ export function TeamSettingsScreen(): ReactNode {
                     label="Time zone"
                     hint="Everyone sees event times in this zone."
                     options={listTimeZoneOptions(timeZone)}
+                    columnCount={4}
                 />
                 {role === 'coach' && (
                     <Button
