@@ -11,7 +11,7 @@ const DEFAULT_REPEAT_DURATION = { weeks: 8 };
 export const eventFormSchema = eventInputSchema.safeExtend({ scope: seriesScopeSchema });
 
 /** Wall-clock text in the team's time zone. `start` and `end` are the times, named after the schema's paths to show its errors. */
-export interface WallClockRange {
+interface WallClockRange {
     startDate: string;
     start: string;
     endDate: string;
