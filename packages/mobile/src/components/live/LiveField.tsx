@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
     },
-    batter: { marginLeft: BATTERS_BOX_OFFSET },
+    batter: { marginLeft: BATTERS_BOX_OFFSET, marginTop: -3 },
     disc: {
         width: 36,
         height: 36,

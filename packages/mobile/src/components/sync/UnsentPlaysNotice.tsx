@@ -46,7 +46,7 @@ function GameNotice({ game }: { game: LocalGame }): ReactNode {
             <Notice
                 tone="danger"
                 message={`${plays} can’t be sent. ${refusalReason}`}
-                action={{ label: 'Delete', onPress: discardQueue }}
+                action={{ label: 'Delete plays', onPress: discardQueue }}
             />
         );
     }
