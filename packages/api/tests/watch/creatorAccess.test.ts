@@ -56,10 +56,14 @@ describe('a parent’s link', () => {
         expect(await listStatuses(link)).toEqual([200]);
     });
 
-    test('is not issued if the permission ends after the request was authorized', async () => {
+    test.each([
+        ['the permission', 403, () => setCanStream(streamer, false)],
+        ['the membership', 404, () => team.coach.delete(getMemberPath(streamer)).expect(204)],
+    ])('is not issued if %s ends after the request was authorized', async (_description, expectedStatus, withdrawAccess) => {
         const actor = { teamId: team.id, userId: streamer.userId, role: 'parent', canStream: true };
-        await setCanStream(streamer, false);
-        await expect(createWatchLink(context.dependencies, actor, { gameId: game.id })).rejects.toMatchObject({ status: 404 });
+        await withdrawAccess();
+        const pendingLink = createWatchLink(context.dependencies, actor, { gameId: game.id });
+        await expect(pendingLink).rejects.toMatchObject({ status: expectedStatus });
     });
 });
 

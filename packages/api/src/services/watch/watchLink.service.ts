@@ -58,18 +58,22 @@ async function resolveExpiry({ database, clock }: Dependencies, teamId: string, 
     return isPastGracePeriod ? new Date(nowMs + LINK_GRACE_PERIOD_MS).toISOString() : null;
 }
 
-/**
- * Revokes the member's links that they could no longer create. Call it in the transaction that changes their membership.
- * The spectator and stream monitors then cut off the viewers.
- */
-export async function revokeUnpermittedLinks(transaction: Database, teamId: string, userId: string): Promise<void> {
-    // The lock orders a new link and a concurrent change of the membership, so that one of them sees the other.
-    const membership = await transaction
+/** Orders a new link and a concurrent change of the membership, so that one of them sees the other. */
+function lockMembership(transaction: Database, teamId: string, userId: string): Promise<Pick<MemberActor, 'role' | 'canStream'>> {
+    return transaction
         .selectFrom('memberships')
         .select(['role', 'canStream'])
         .where((expression) => expression.and({ teamId, userId }))
         .forShare()
         .executeTakeFirstOrThrow(() => createNotFoundError('userId', userId));
+}
+
+/**
+ * Revokes the member's links that they could no longer create. Call it in the transaction that changes their membership.
+ * The spectator and stream monitors then cut off the viewers.
+ */
+export async function revokeUnpermittedLinks(transaction: Database, teamId: string, userId: string): Promise<void> {
+    const membership = await lockMembership(transaction, teamId, userId);
     if (isStaffRole(membership.role)) return;
     const query = transaction
         .updateTable('watchLinks')
@@ -88,14 +92,15 @@ export async function createWatchLink(
         throw new ApiError(409, 'TOO_MANY_LINKS', `teamId=${teamId} has ${MAXIMUM_ACTIVE_LINK_COUNT} active watch links`);
     }
     const { id } = await dependencies.database.transaction().execute(async (transaction) => {
-        const row = await transaction
+        // The member may have left, or lost the permission, since the request was authorized.
+        const membership = await lockMembership(transaction, teamId, userId);
+        const isPermitted = input.gameId ? canBroadcast(membership) : isStaffRole(membership.role);
+        if (!isPermitted) throw new ApiError(403, 'FORBIDDEN', `userId=${userId} may not create a link for gameId=${input.gameId}`);
+        return transaction
             .insertInto('watchLinks')
             .values({ teamId, creatorId: userId, gameId: input.gameId, expiresAt, token: generateToken(WATCH_TOKEN_BYTES) })
             .returning('id')
             .executeTakeFirstOrThrow();
-        // The member may have lost the permission since the request was authorized.
-        await revokeUnpermittedLinks(transaction, teamId, userId);
-        return row;
     });
     const link = (await listActiveLinks(dependencies, teamId)).find((candidate) => candidate.id === id);
     if (!link) throw createNotFoundError('watchLinkId', id);
