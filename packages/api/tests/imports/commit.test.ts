@@ -67,6 +67,13 @@ test.each([
     expect((await team.coach.get(`${team.path}/players`)).body).toMatchObject([{ birthYear: 2017, notes: expectedNotes }]);
 });
 
+test('a returning player takes the file’s batting side, and keeps the throwing side that it lacks', async () => {
+    const { id } = await createTestPlayer(team, { bats: 'R', throws: 'L' });
+    await team.coach.put(`${team.path}/players/${id}/archived`, { archived: true });
+    await team.coach.post(`${team.path}/imports/roster`, { players: [buildPlayerInput({ bats: 'S' })] }).expect(200);
+    expect((await team.coach.get(`${team.path}/players`)).body).toMatchObject([{ id, bats: 'S', throws: 'L' }]);
+});
+
 test('the preview tells two children of one name apart by jersey', async () => {
     await createTestPlayer(team);
     const rows = await previewRows(team, 'roster', ['Name,Number', 'Maya Ruiz,9', 'Maya Reyes,7']);

@@ -81,6 +81,7 @@ test.each([
     [{ Type: 'Tryout' }, START, '“Tryout” isn’t a known type, so “Other” was assumed.'],
     [{ Away: 'Otters' }, START, '“Otters” is the only team listed. Check the type and the opponent.'],
     [{ Status: 'Forfeit' }, START, 'Its status is “Forfeit”. Check that it’s still on.'],
+    [{ Opponent: 'Otters - canceled' }, START, 'It says “canceled”. Check that it’s still on.'],
     [{ Cancelled: 'maybe' }, START, 'Its cancelled column says “maybe”. Check that it’s still on.'],
     [
         { Location: 'Riverside Park\tPeoria' },
@@ -196,6 +197,20 @@ test('applies a moved occurrence', async () => {
 
 test('skips a cancelled entry', async () => {
     expect(await parseEntry('DTSTART:20270417T223000Z', 'STATUS:CANCELLED', 'SUMMARY:Practice')).toEqual([]);
+});
+
+test('skips an entry whose summary starts with a cancellation tag', async () => {
+    expect(await parseEntry('DTSTART:20270417T223000Z', 'SUMMARY:CANCELED - Hawks vs Otters')).toEqual([]);
+});
+
+test.each([
+    ['CANCELLED Hawks vs Otters', 'CANCELLED'],
+    ['Hawks vs Otters (Postponed)', 'Postponed'],
+    ['Practice - rained out', 'rained out'],
+])('doubts the entry “%s”', async (summary, word) => {
+    expect(await parseEntry('DTSTART:20270417T223000Z', `SUMMARY:${summary}`)).toMatchObject([
+        { warnings: [`It says “${word}”. Check that it’s still on.`] },
+    ]);
 });
 
 test('reads a calendar with trailing spaces and bare carriage returns', async () => {

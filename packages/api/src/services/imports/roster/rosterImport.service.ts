@@ -68,7 +68,7 @@ function planRosterChanges(players: Player[], inputs: PlayerInput[]): Player[] {
     return changes;
 }
 
-/** A returning player keeps the birth year and the notes that the file lacks. */
+/** A returning player keeps what the file lacks. A side that it lacks arrives as the default, `R`. */
 async function savePlayers(transaction: Database, teamId: string, players: Player[]): Promise<void> {
     if (players.length === 0) return;
     await transaction
@@ -80,6 +80,8 @@ async function savePlayers(transaction: Database, teamId: string, players: Playe
                 jersey: ref('excluded.jersey'),
                 primaryPos: ref('excluded.primaryPos'),
                 secondaryPos: ref('excluded.secondaryPos'),
+                bats: sql`coalesce(nullif(excluded.bats, 'R'), players.bats)`,
+                throws: sql`coalesce(nullif(excluded.throws, 'R'), players.throws)`,
                 birthYear: fn.coalesce('excluded.birthYear', 'players.birthYear'),
                 notes: sql`coalesce(nullif(excluded.notes, ''), players.notes)`,
             }))

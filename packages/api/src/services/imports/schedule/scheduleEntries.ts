@@ -37,8 +37,9 @@ const HEADERS = {
 };
 type Cells = TableRow<keyof typeof HEADERS>;
 
+const CANCELLATION_WORD_PATTERN = /\b(?:cancell?ed|postponed|rained out|rainout)\b/i;
 /** Matches "Cancelled" and "CANCELED - Hawks vs Otters", but not a title that only starts with such a word. */
-const CANCELLED_PATTERN = /^\W*(cancell?ed|postponed|rained out|rainout)(?! ?[a-z])/i;
+const CANCELLED_PATTERN = new RegExp(`^\\W*${CANCELLATION_WORD_PATTERN.source}(?! ?[a-z])`, 'i');
 const ACTIVE_STATUS_PATTERN = /^(scheduled|confirmed|active|published|upcoming|final|played|completed?)$/i;
 const NUMERIC_DATE_PATTERN = /^(?:[a-z]+,? )?(\d{1,2})(?:\/\d|[.-]\d{1,2}[.-]\d)/i;
 const MONTH_COUNT = 12;
@@ -97,6 +98,12 @@ function findSkipReason(cells: Cells): string | null {
     return /\d[\s\S]*\d/.test(cells.date + cells.time) || cells.opponent || cells.awayTeam ? null : 'No date, so not an event.';
 }
 
+/** The word can mean that the event is off, as in "vs Otters (postponed)", or that it makes up for one that was. */
+function listCancellationWarnings(text: string): string[] {
+    const [word] = text.match(CANCELLATION_WORD_PATTERN) ?? [];
+    return word ? [`It says “${word}”. Check that it’s still on.`] : [];
+}
+
 function readDetails(cells: Cells, start: DateTime | null, warnings: string[]): EventDetails {
     const { location, field, address, arrival, competition, competitionKind } = cells;
     const fieldNote = location && field && (/^\w{1,2}$/.test(field) ? `Field ${field}` : field);
@@ -114,8 +121,9 @@ function readDetails(cells: Cells, start: DateTime | null, warnings: string[]): 
 }
 
 function convertTableRow(cells: Cells, today: DateTime<true>): ScheduleEntry {
-    const { rowNumber, status, isCancelled } = cells;
-    const warnings = [...cells.warnings];
+    const { rowNumber, status, isCancelled, title, opponent, homeTeam, awayTeam, firstTeam, secondTeam } = cells;
+    const descriptionText = [title, opponent, homeTeam, awayTeam, firstTeam, secondTeam].join();
+    const warnings = [...cells.warnings, ...listCancellationWarnings(descriptionText)];
     const time = parseEventTime(cells, today, warnings);
     if (!isBlank(status) && !ACTIVE_STATUS_PATTERN.test(status))
         warnings.push(`Its status is “${status}”. Check that it’s still on.`);
@@ -148,6 +156,7 @@ function convertOccurrence(occurrence: CalendarOccurrence): ScheduleEntry {
         occurrence.hasUnknownTimeZone ? 'Its time zone isn’t known, so the team’s was assumed.' : '',
         end >= start ? '' : 'It gives no end after the start. Check the end time.',
         occurrence.hasExtraDates ? 'It lists extra dates, which you’ll need to add yourself.' : '',
+        ...listCancellationWarnings(summary),
     ].filter(Boolean);
     return {
         rowNumber,
