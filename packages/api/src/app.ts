@@ -28,7 +28,7 @@ export function createApp(dependencies: Dependencies): Express {
     );
     // Credentials are bearer tokens and never cookies, so another origin gains nothing from CORS.
     app.use(cors({ maxAge: 7200, exposedHeaders: ['Content-Disposition', 'Location', 'Retry-After'] }));
-    // Only reads have large responses.
+    // Writes are left out, because the middleware costs CPU time on every play and their responses are mostly small.
     app.get('/{*path}', compression());
     app.use((_request, response, next) => {
         response.set({ 'Cache-Control': 'private, no-cache', 'X-Robots-Tag': 'noindex, nofollow' });

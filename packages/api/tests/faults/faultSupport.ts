@@ -40,14 +40,14 @@ export async function createTestDatabase(templateUrl) {
 }
 
 /** Starts the production entry and returns a context for the factories. Pass another context's `env` to share its data. */
-export async function startServerProcess(overrides = {}) {
+export async function startServerProcess(overrides = {}, nodeArguments) {
     const env = {
         DATABASE_URL: overrides.DATABASE_URL ?? (await createTestDatabase(process.env.TEMPLATE_DATABASE_URL)),
         MEDIA_DIRECTORY: overrides.MEDIA_DIRECTORY ?? createTemporaryDirectory(),
     };
     const { address, deliveries, stop: stopSmtpServer } = await startSmtpServer();
     addCleanup(stopSmtpServer);
-    const server = new ServerProcess(await findFreePort(), { ...env, SMTP_URL: `smtp://${address}` });
+    const server = new ServerProcess(await findFreePort(), { ...env, SMTP_URL: `smtp://${address}` }, nodeArguments);
     const database = createDatabase(createPool(env.DATABASE_URL, createLogger('silent')));
     addCleanup(() => Promise.all([server.stop('SIGKILL'), database.destroy()]));
     await server.start();

@@ -16,15 +16,18 @@ async function restoreDump(fileName) {
 }
 
 describe.each(readdirSync(DUMP_DIRECTORY))('a server that starts on %s', (fileName) => {
-    let getTeamData, gameId;
+    let server, coach, team, gameId;
+
+    async function getTeamData(resourcePath) {
+        return (await coach.get(`/teams/${team.id}/${resourcePath}`).expect(200)).body;
+    }
 
     beforeAll(async () => {
-        const server = await startServerProcess({ DATABASE_URL: await restoreDump(fileName) });
+        server = await startServerProcess({ DATABASE_URL: await restoreDump(fileName) });
         const credentials = { email: 'dana@homestand.test', password: 'fixture password' };
         const { body: session } = await createTestClient(server).post('/auth/login', credentials).expect(200);
-        const coach = createTestClient(server, session.token);
-        const [team] = (await coach.get('/teams').expect(200)).body;
-        getTeamData = async (resourcePath) => (await coach.get(`/teams/${team.id}/${resourcePath}`).expect(200)).body;
+        coach = createTestClient(server, session.token);
+        [team] = (await coach.get('/teams').expect(200)).body;
         [{ gameId }] = await getTeamData('games');
     });
 
@@ -46,6 +49,16 @@ describe.each(readdirSync(DUMP_DIRECTORY))('a server that starts on %s', (fileNa
 
     test('has the RSVP', async () => {
         expect((await getTeamData(`events/${gameId}/rsvps`))[0]).toMatchObject({ jersey: 1, answer: 'yes' });
+    });
+
+    test('lists a new album before the stored one', async () => {
+        await coach.post(`/teams/${team.id}/albums`, { title: 'Playoffs' }).expect(201);
+        expect((await getTeamData('albums')).items).toMatchObject([{ title: 'Playoffs' }, { title: 'Opening Day' }]);
+    });
+
+    test('has the watch link, as the owner’s', async () => {
+        const links = await server.database.selectFrom('watchLinks').selectAll().execute();
+        expect(links).toMatchObject([{ gameId, creatorId: team.ownerId, revoked: false }]);
     });
 
     test("has the team's rules", async () => {

@@ -2,9 +2,6 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { zipSync } from 'fflate';
 
-/** Longer than in production, because a thread first compiles its source while other tests compete for the CPU. */
-export const IMPORT_TIMEOUT_MS = 50_000;
-
 export function readImportFixture(fileName) {
     return readFileSync(path.join(__dirname, '../fixtures/imports', fileName));
 }

@@ -18,7 +18,6 @@ import { createDiskMediaStorage } from '../../src/gateways/mediaStorage';
 import { createWorkerOptions } from '../../src/jobs/worker';
 import { createLogger } from '../../src/logger';
 import { startServer } from '../../src/startServer';
-import { IMPORT_TIMEOUT_MS } from './imports';
 
 /** Registers hooks that give the test file its own database and media directory. `start` returns the context's fields. */
 function setUpContext(env, start) {
@@ -35,7 +34,7 @@ function setUpContext(env, start) {
             ...env,
         });
         const logger = createLogger(config.LOG_LEVEL);
-        const importParser = createSourceImportParser(logger, IMPORT_TIMEOUT_MS);
+        const importParser = createSourceImportParser(logger);
         const options = { config, logger, importParser, clock: new FakeClock(), mailer: new RecordingMailer() };
         const { dependencies, port, ...controls } = await start(options);
         Object.assign(context, dependencies, controls, { dependencies, url: `http://127.0.0.1:${port}` });
