@@ -74,7 +74,7 @@ function SeasonField(): ReactNode {
 
 export function EventForm({ initialValues, event }: { initialValues: EventFormValues; event?: Schemas['TeamEvent'] }): ReactNode {
     const team = useTeam();
-    const saveEvent = useSaveEvent(event?.id);
+    const saveEvent = useSaveEvent(event);
     return (
         <Form
             initialValues={initialValues}

@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useErrorToast, useToast } from '../../hooks/useToast';
 import type { Position } from '../../services/device/location';
+import { applyTownPin, findTown } from '../../state/schedule/townPin';
 import { usePlaceSearch, useSaveLocation } from '../../state/schedule/usePlaces';
 import { usePositionRequest } from '../../state/schedule/usePositionRequest';
 import { Card } from '../common/Card';
@@ -29,12 +30,11 @@ export function LocationEditor({ location, onChange, onSearch }: LocationEditorP
     const positionRequest = usePositionRequest('precise');
     const [hadAddress] = useState(Boolean(location.address));
     const [typedTown, setTypedTown] = useState('');
-    const townResults = usePlaceSearch(typedTown).data;
-    const town = townResults?.find(({ kind }) => kind === 'town' || kind === 'zip')?.location;
+    const town = findTown(usePlaceSearch(typedTown).data ?? []);
 
     // Without an exact pin, the town in the typed address gives the map an approximate one.
-    const pinTown = useEffectEvent(({ lat, lng }: Location) => {
-        if (!hasExactPin(location)) onChange({ ...location, lat, lng, placeId: null, isApproximate: true });
+    const pinTown = useEffectEvent((foundTown: Location) => {
+        if (!hasExactPin(location)) onChange(applyTownPin(location, foundTown));
     });
     useEffect(() => town && pinTown(town), [town]);
 
@@ -49,7 +49,7 @@ export function LocationEditor({ location, onChange, onSearch }: LocationEditorP
     function changeAddress(address: string): void {
         // Directions prefer an exact pin, so one that came with the previous address would lead to the wrong field.
         const isPinOutdated = hasExactPin(location) && hadAddress && !positionRequest.data;
-        onChange({ ...location, address, ...(isPinOutdated && { placeId: null, isApproximate: true }) });
+        onChange({ ...location, address, placeId: null, ...(isPinOutdated && { isApproximate: true }) });
         setTypedTown(extractTown(address));
     }
 

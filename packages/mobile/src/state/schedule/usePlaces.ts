@@ -3,6 +3,7 @@ import { keepPreviousData, type UseMutationResult, type UseQueryResult } from '@
 import { useEffect, useState } from 'react';
 import type { Position } from '../../services/device/location';
 import { useTeamMutation, useTeamQuery } from '../teams/teamQuery';
+import { resolveTownPin } from './townPin';
 
 const SEARCH_DEBOUNCE_MS = 200;
 const SEARCH_CACHE_TIME_MS = 60_000;
@@ -36,8 +37,8 @@ export function usePlaceSearch(text: string, position?: Position | null): UseQue
 }
 
 export function useSaveLocation(): UseMutationResult<Schemas['Place'], Error, Schemas['Location']> {
-    return useTeamMutation((api, teamId, body: Schemas['Location']) =>
-        api.POST('/teams/{teamId}/locations', { params: { path: { teamId } }, body })
+    return useTeamMutation(async (api, teamId, location: Schemas['Location']) =>
+        api.POST('/teams/{teamId}/locations', { params: { path: { teamId } }, body: await resolveTownPin(api, teamId, location) })
     );
 }
 
