@@ -67,6 +67,15 @@ test('acceptance check 5: copying inning 1 gives inning 2 the same nine assignme
     for (const [position, name] of Object.entries(STARTERS)) await expect(getButton(page, `${position}: ${name}`)).toBeVisible();
 });
 
+test('an empty inning cannot be copied over the next one', async ({ page }) => {
+    const { coach, event } = await createCoachWithGame();
+    await saveLineup(coach, event, { defense: [{}, { P: coach.players[0].id }] });
+    await openLineup(page, coach, event, 'Defense');
+    await chooseOption(page, 'Inning', 'Inning 2');
+    await getButton(page, 'Pitcher: Maya R.').waitFor();
+    await expect(getButton(page, 'Copy inning 1')).toBeDisabled();
+});
+
 test('a batter moves without dragging', async ({ page }) => {
     const { coach, event } = await createCoachWithGame();
     await openLineup(page, coach, event);

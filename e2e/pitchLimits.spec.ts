@@ -1,5 +1,9 @@
-import { createCoach } from './support/accounts';
+import { PITCH_PRESETS } from '../packages/shared/src/pitching/presets';
+import { callApi, createCoach, createParent } from './support/accounts';
+import { API_URL } from './support/addresses';
 import { chooseOption, expect, getButton, getField, getText, openApp, openTab, test } from './support/app';
+import { holdRequests } from './support/requests';
+import { waitForCachedQueries } from './support/sync';
 
 test('a lowered daily limit shows on the roster', async ({ page }) => {
     await openApp(page, await createCoach({ playerCount: 1 }), '/settings/pitch-limits');
@@ -28,4 +32,25 @@ test('pitches recorded for another team start a rest', async ({ page }) => {
 
     await expect(getText(page, /for Capital Travel$/)).toBeVisible();
     await expect(getText(page, /^Rests until/)).toBeVisible();
+});
+
+test('the form for pitches waits for the rules, which may ask for innings', async ({ page }) => {
+    const coach = await createCoach({ playerCount: 1 });
+    await callApi(coach, 'PUT', `${coach.teamPath}/pitch-rules`, PITCH_PRESETS.usssa);
+    const releaseRequests = await holdRequests(page, `${API_URL}/teams/*/pitching*`);
+    await openApp(page, coach, `/player/${coach.players[0].id}/pitches`);
+    await waitForCachedQueries(page, ['players']);
+    await expect(getButton(page, 'Save pitches')).toHaveCount(0);
+
+    releaseRequests();
+
+    await expect(getField(page, 'Innings')).toBeVisible();
+});
+
+test('a parent who is not linked to the player gets no form for pitches', async ({ page }) => {
+    const coach = await createCoach({ playerCount: 1 });
+    await openApp(page, await createParent(coach), `/player/${coach.players[0].id}/pitches`);
+    await waitForCachedQueries(page, ['players', 'pitching']);
+    await expect(getText(page, 'Not your player')).toBeVisible();
+    await expect(getButton(page, 'Save pitches')).toHaveCount(0);
 });

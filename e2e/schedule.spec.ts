@@ -127,6 +127,19 @@ test('a cancelled event is deleted', async ({ page }) => {
     await expect(getText(page, 'Plan your first event')).toBeVisible();
 });
 
+test('an event that is deleted while it is open offers no edit', async ({ page }) => {
+    const coach = await createCoach();
+    const event = await createEvent(coach);
+    await callApi(coach, 'PUT', `${coach.teamPath}/events/${event.id}/cancellation`, { isCancelled: true });
+    await openApp(page, coach, `/event/${event.id}`);
+    await getButton(page, 'Edit event').waitFor();
+
+    await callApi(coach, 'DELETE', `${coach.teamPath}/events/${event.id}`);
+
+    await getText(page, 'No longer here').waitFor();
+    await expect(getButton(page, 'Edit event')).toHaveCount(0);
+});
+
 test('the form warns about an overlap', async ({ page }) => {
     const coach = await createCoach();
     await createEvent(coach, { start: GAME_START });

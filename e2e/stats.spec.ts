@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { createSampleSetup } from '../packages/shared/dev/sampleSetup';
 import { createPitchEntry, createResultEntry } from '../packages/shared/src/scoring/createEntries';
 import { createStartEntry } from '../packages/shared/src/scoring/createStartEntry';

@@ -92,6 +92,13 @@ export const screens = [
     { name: 'seasons-parent', open: openAsDemo('parent', '/seasons') },
     { name: 'new-season', open: openAsDemo('coach', '/seasons/new'), dataUrl: TEAM_DATA_URL },
     {
+        name: 'new-season-long-roster',
+        async open(page) {
+            await openApp(page, await createLargeTeamCoach(26), '/seasons/new');
+            await scrollToText(page, 'Show more players');
+        },
+    },
+    {
         name: 'edit-season',
         dataUrl: TEAM_DATA_URL,
         async open(page) {

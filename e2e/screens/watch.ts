@@ -1,10 +1,8 @@
 import { drawField } from '../../packages/api/dev/seed/mediaPictures';
-import { createSampleSetup } from '../../packages/shared/dev/sampleSetup';
 import { callApi, createCoach, createEvent, getDemoAccount } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { chooseOption, getText, openApp, openTab } from '../support/app';
-import { createScoredGame } from '../support/games';
-import { createLargeTeamCoach, LONG_OPPONENT_NAME } from '../support/largeTeam';
+import { createScoredGame, createStressGame } from '../support/games';
 import { getScoreboard } from '../support/scoring';
 import { openAsDemo, TEAM_DATA_URL } from '../support/screenStates';
 import { createNetworkSwitch } from '../support/sync';
@@ -24,15 +22,9 @@ async function openDemoLink(page) {
     await getScoreboard(page).waitFor();
 }
 
-/** A live game between teams with long names. */
-async function createStressGame() {
-    const coach = await createLargeTeamCoach();
-    const ourTeam = { ...createSampleSetup({}, coach.players).ourTeam, name: coach.team.name };
-    const { event } = await createScoredGame(coach, {
-        event: { opponent: LONG_OPPONENT_NAME },
-        setup: { ourTeam, opponent: { name: LONG_OPPONENT_NAME } },
-        shouldStop: (_state, eventCount) => eventCount >= 120,
-    });
+/** The link of a live game between teams with long names. */
+async function createStressLink() {
+    const { coach, event } = await createStressGame({ shouldStop: (_state, eventCount) => eventCount >= 120 });
     return { coach, link: await createGameLink(coach, event.id) };
 }
 
@@ -42,11 +34,11 @@ export const screens = [
     { name: 'links-parent', open: openAsDemo('parent', '/watch-links') },
     { name: 'no-links', open: async (page) => openApp(page, await createCoach(), '/watch-links') },
     { name: 'new-link', open: openAsDemo('coach', '/watch-links/new'), hasOfflineState: true },
-    { name: 'links-stress', open: async (page) => openApp(page, (await createStressGame()).coach, '/watch-links') },
+    { name: 'links-stress', open: async (page) => openApp(page, (await createStressLink()).coach, '/watch-links') },
     {
         name: 'new-game-link',
         async open(page) {
-            const { coach } = await createStressGame();
+            const { coach } = await createStressLink();
             await createEvent(coach);
             await openApp(page, coach, '/watch-links/new');
             await chooseOption(page, 'What can they watch?', 'One game');
@@ -65,7 +57,7 @@ export const screens = [
         name: 'page-stress',
         viewports,
         async open(page) {
-            await page.goto((await createStressGame()).link.url);
+            await page.goto((await createStressLink()).link.url);
             await getScoreboard(page).waitFor();
         },
     },

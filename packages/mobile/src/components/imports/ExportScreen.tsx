@@ -4,7 +4,6 @@ import { useErrorToast } from '../../hooks/useToast';
 import { useExport, type ExportFileName } from '../../state/imports/useExport';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { RowCard } from '../common/Card';
-
 import { Icon, type IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';

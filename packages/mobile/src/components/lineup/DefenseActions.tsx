@@ -8,7 +8,6 @@ import { useToast } from '../../hooks/useToast';
 import { useFillRotation } from '../../state/lineups/useFillRotation';
 import type { LineupEditor } from '../../state/lineups/useLineupEditor';
 import { Button } from '../common/Button';
-
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { WarningList } from './WarningList';

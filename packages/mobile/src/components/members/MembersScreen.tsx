@@ -35,7 +35,6 @@ function MemberRow({ member, players }: { member: Schemas['Member']; players: Sc
             leading={<Avatar displayName={member.displayName} />}
             title={member.id === user.id ? `${member.displayName} (you)` : member.displayName}
             subtitle={details.filter(Boolean).join(' · ')}
-
             onPress={isStaff ? () => router.push(`/members/${member.id}`) : undefined}
         />
     );

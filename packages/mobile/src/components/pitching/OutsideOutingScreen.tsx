@@ -10,7 +10,6 @@ import { useCanRecordOutings } from '../../state/pitching/useCanRecordOutings';
 import { usePlayers } from '../../state/roster/usePlayers';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-
 import { SkeletonForm } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';

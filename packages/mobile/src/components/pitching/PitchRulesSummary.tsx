@@ -3,7 +3,6 @@ import { formatCount } from '@homestand/shared/format/count';
 import { PITCH_PRESET_NAMES } from '@homestand/shared/pitching/presets';
 import type { ReactNode } from 'react';
 import { Card } from '../common/Card';
-
 import { Notice } from '../common/Notice';
 import { ScrollContent } from '../common/ScrollContent';
 import { SectionHeader } from '../common/SectionHeader';

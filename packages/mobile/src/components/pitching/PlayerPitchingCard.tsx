@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../state/pitching/pitchingQueries';
 import { useCanRecordOutings } from '../../state/pitching/useCanRecordOutings';
 import { useLocalPitchingHistory } from '../../state/pitching/usePitchingDay';
-
 import { RowCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';

@@ -60,7 +60,6 @@ export function NextEventCard({ event }: { event: Schemas['TeamEvent'] }): React
     const openDirections = useOpenDirections();
     const isStaff = useIsStaff();
     const msUntilStart = Date.parse(event.start) - useNow();
-
     const { location } = event;
     return (
         <Card style={styles.card}>

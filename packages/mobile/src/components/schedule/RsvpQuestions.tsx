@@ -40,7 +40,6 @@ export function RsvpQuestion({ eventId, playerId, question, answer, onSaved }: R
                     <Chip
                         key={value}
                         label={label}
-
                         isSelected={value === shownAnswer}
                         onPress={() => mutate({ playerId, answer: value }, { onSuccess: onSaved, onError })}
                     />

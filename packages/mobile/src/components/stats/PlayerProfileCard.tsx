@@ -1,10 +1,7 @@
 import type { Schemas } from '@homestand/shared/api/types';
 import { POSITION_NAMES } from '@homestand/shared/roster/positions';
-
 import type { ReactNode } from 'react';
-
 import { RowCard } from '../common/Card';
-
 import { JerseyBadge } from '../common/JerseyBadge';
 import { ListRow } from '../common/ListRow';
 

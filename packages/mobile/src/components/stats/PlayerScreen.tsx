@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { usePlayers } from '../../state/roster/usePlayers';
 import { usePlayerStats } from '../../state/stats/useStats';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
-
 import { SkeletonRows } from '../common/LoadingState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
@@ -21,7 +20,6 @@ import { StatsSkeleton } from './StatsSkeleton';
 
 function PlayerPage({ player, initialSeason }: { player: Schemas['Player']; initialSeason?: string }): ReactNode {
     const team = useTeam();
-
     const isStaff = useIsStaff();
     const statsQuery = usePlayerStats(player.id);
     return (
