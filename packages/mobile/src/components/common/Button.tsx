@@ -34,7 +34,9 @@ function getButtonColors(
 }
 
 export function Button({ label, icon, variant = 'primary', isLoading, disabled, style, ...props }: ButtonProps): ReactNode {
-    const { color, backgroundColor, borderColor = 'transparent' } = getButtonColors(useAppTheme().colors, variant);
+    // Dimmed amber turns brown on a dark background.
+    const shownVariant = disabled && variant === 'accent' ? 'primary' : variant;
+    const { color, backgroundColor, borderColor = 'transparent' } = getButtonColors(useAppTheme().colors, shownVariant);
     return (
         <Touchable {...props} disabled={disabled || isLoading} style={[styles.button, { backgroundColor, borderColor }, style]}>
             {isLoading ? (

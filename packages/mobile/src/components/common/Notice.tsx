@@ -9,8 +9,8 @@ import { Touchable } from './Touchable';
 
 /** A notice is often pinned above a button, where larger text would cover the form. */
 const NOTICE_FONT_SCALE = 1.5;
-/** About two lines beside an action on a small phone. */
-const MAXIMUM_INLINE_MESSAGE_LENGTH = 56;
+/** About two lines on a small phone. An action beside the message shortens both of them. */
+const MAXIMUM_INLINE_LENGTH = 72;
 const DEFAULT_ICONS: Record<Tone, IconName> = {
     success: 'check-circle',
     warning: 'alert',
@@ -27,7 +27,8 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'warning', icon = DEFAULT_ICONS[tone], action }: NoticeProps): ReactNode {
     const { backgroundColor, color } = getToneColors(useAppTheme().colors, tone);
-    const isActionBelow = useIsLargeText() || message.length > MAXIMUM_INLINE_MESSAGE_LENGTH;
+    const inlineLength = message.length + 2 * (action?.label.length ?? 0);
+    const isActionBelow = useIsLargeText() || inlineLength > MAXIMUM_INLINE_LENGTH;
     return (
         <View
             role={tone === 'danger' ? 'alert' : undefined}

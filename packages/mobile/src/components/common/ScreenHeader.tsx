@@ -37,7 +37,7 @@ export function ScreenHeader({ title, subtitle, hasBackButton, titleAction, head
     const padding = {
         paddingTop: insets.top + spacing.md,
         paddingLeft: insets.left + spacing.lg,
-        paddingRight: insets.right + spacing.sm,
+        paddingRight: insets.right + (headerRight ? spacing.sm : spacing.lg),
     };
     const isLongTitle = title.length > MAXIMUM_LARGE_TITLE_LENGTH;
     const titles = (

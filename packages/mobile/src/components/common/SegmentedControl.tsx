@@ -16,7 +16,7 @@ interface SegmentedControlProps<Value> {
 export function SegmentedControl<Value extends string>({ options, value, onChange }: SegmentedControlProps<Value>): ReactNode {
     const { colors } = useAppTheme();
     return (
-        <View role="tablist" style={[styles.track, { backgroundColor: colors.track }]}>
+        <View role="tablist" style={[styles.track, { backgroundColor: colors.track, borderColor: colors.border }]}>
             {options.map((option) => {
                 const isSelected = option.value === value;
                 return (
@@ -40,7 +40,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
 }
 
 const styles = StyleSheet.create({
-    track: { flexDirection: 'row', borderRadius: radius.control },
+    track: { flexDirection: 'row', borderRadius: radius.control, borderWidth: 1 },
     target: { flex: 1, padding: 3 },
     segment: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control - 2 },
 });
