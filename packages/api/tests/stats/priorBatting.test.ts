@@ -48,6 +48,22 @@ test('omits an earlier scrimmage', async () => {
     expect(await countPriorAtBats(await createTestEvent(team, createEventFields(2)))).toBe(0);
 });
 
+test('a cancelled game counts neither for itself nor for a later one', async () => {
+    const { event } = await createGameOnDay(1);
+    await team.coach.put(`${team.path}/events/${event.id}/cancellation`, { isCancelled: true, reason: '' }).expect(200);
+    expect((await getPriorBatting(event)).isGameCounted).toBe(false);
+    expect(await countPriorAtBats(await createTestEvent(team, createEventFields(2)))).toBe(0);
+});
+
+test('of two games with the same start, exactly one precedes the other', async () => {
+    const games = await Promise.all([createGameOnDay(1), createGameOnDay(1)]);
+    const atBatCounts = await Promise.all(games.map(({ event }) => countPriorAtBats(event)));
+    expect(atBatCounts.toSorted((first, second) => first - second)).toEqual([
+        0,
+        computeBoxScore(games[0].log.state).home.battingTotals.ab,
+    ]);
+});
+
 test('omits an earlier season', async () => {
     await createGameOnDay(1);
     const input = { name: 'Fall', startDate: '2090-09-01', endDate: '2090-11-01', returningPlayerIds: [] };
