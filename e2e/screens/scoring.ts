@@ -42,6 +42,14 @@ export const screens = [
         },
     },
     {
+        name: 'undo-start',
+        async open(page) {
+            await startTestGame(page);
+            await getButton(page, 'Undo').click();
+            await getButton(page, 'Undo start').waitFor();
+        },
+    },
+    {
         name: 'final-score',
         async open(page) {
             const coach = await createCoach();

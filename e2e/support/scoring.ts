@@ -40,6 +40,13 @@ export async function startGame(page, pitcherName = 'Maya R.') {
     await expectScoreboard(page, 'Top 1st');
 }
 
+/** Returns to the setup screen. No entry may stand after the start. */
+export async function undoStart(page) {
+    await getButton(page, 'Undo').click();
+    await tapInSheet(page, 'Undo start');
+    await page.getByRole('heading', { name: 'Start game' }).waitFor();
+}
+
 /** Labels: "Ball", "Called strike", "Swinging strike", "Foul" and "Hit by pitch". */
 export async function tapPitches(page, ...labels) {
     for (const label of labels) await getButton(page, label).click();

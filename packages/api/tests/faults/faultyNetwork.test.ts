@@ -50,7 +50,7 @@ async function scoreGame(team, seed) {
     const record = async (entry) => recordedIds.push((await device.record(entry)).log.events.at(-1).id);
     for (const event of simulateGame({ seed }).events) {
         await record(event);
-        if (event.seq > 1 && random.isBelow(0.01)) {
+        if (random.isBelow(event.kind === 'start' ? 0.2 : 0.01)) {
             await record(createUndoEntry(device.getGame().log));
             await record(event);
         }

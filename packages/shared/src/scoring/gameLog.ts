@@ -87,12 +87,12 @@ export function createPlayEvent(log: GameLog, entry: LogEntry, { id, ts }: { id:
     return { ...entry, id, ts, seq: log.events.length + 1 };
 }
 
-/** Returns the event that Undo would remove, which can be a correction; null if only the start remains. */
+/** Returns the event that Undo would remove, which can be a correction or the start; null if the game has not started. */
 export function getUndoTarget({ events }: GameLog): PlayEvent | null {
     const lastEvent = events[events.length - 1];
-    if (lastEvent && lastEvent.kind !== 'undo') return lastEvent.kind === 'start' ? null : lastEvent;
+    if (lastEvent && lastEvent.kind !== 'undo') return lastEvent;
     const remaining = removeUndoneEvents(events);
-    return remaining.ok && remaining.events.length > 1 ? (remaining.events.pop() ?? null) : null;
+    return remaining.ok ? (remaining.events.pop() ?? null) : null;
 }
 
 export function createUndoEntry(log: GameLog): EntryOfKind<'undo'> | null {

@@ -10,7 +10,7 @@ import { listPlayEvents } from '../../services/scoring/storedGames';
 export const gameRoutes = [
     defineRoute({
         operationId: 'listGames',
-        summary: 'List the started games of a season, by default the current one',
+        summary: 'List the games with a play log in a season, by default the current one',
         method: 'get',
         path: '/teams/{teamId}/games',
         access: 'member',

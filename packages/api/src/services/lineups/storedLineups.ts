@@ -27,6 +27,12 @@ interface LineupFilter {
     limit: number;
 }
 
+/** A game that was started again after an undo has several start events, and only the last one stands. */
+const START_EVENT = sql<{ event: StartEntry }>`(
+    SELECT event FROM games JOIN play_events USING (game_id)
+    WHERE game_id = events.id AND games.status <> 'notStarted' AND kind = 'start'
+    ORDER BY seq DESC LIMIT 1)`.as('startEvent');
+
 const HAS_BATTING_ORDER = sql<SqlBool>`
     jsonb_array_length(coalesce(lineup -> 'battingOrder', event -> 'teams' -> (event ->> 'ourSide') -> 'battingOrder')) > 0`;
 
@@ -36,7 +42,7 @@ export function listStoredLineups(database: Database, teamId: string, filter: Li
         .selectFrom('events')
         .leftJoin('lineups', 'lineups.eventId', 'events.id')
         .leftJoin('users', 'users.id', 'lineups.editorId')
-        .leftJoin('playEvents', (join) => join.onRef('playEvents.gameId', '=', 'events.id').on('seq', '=', 1))
+        .leftJoinLateral(START_EVENT, (join) => join.onTrue())
         .select(['events.id as eventId', 'start', 'end', 'status', 'version', 'draftId', 'displayName as editorName'])
         .select([sql<Lineup | null>`lineup`.as('lineup'), sql<StartEntry | null>`event`.as('startEntry')])
         .where('events.teamId', '=', teamId)

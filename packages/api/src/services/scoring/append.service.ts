@@ -1,4 +1,3 @@
-import { isGameType } from '@homestand/shared/format/eventTitle';
 import type { PlayBatch } from '@homestand/shared/schemas/game';
 import { appendPlayEvents } from '@homestand/shared/scoring/gameLog';
 import { getLogCursor } from '@homestand/shared/sync/logComparison';
@@ -9,7 +8,7 @@ import type { MemberActor } from '../actors';
 import { enqueueClipSync } from '../streaming/clipQueue';
 import { broadcastLogWrite } from './broadcastLog';
 import { broadcastScorerLock, getScorerLock } from './scorerLock.service';
-import { changeStoredGame, logsByRevision, type StoredGame } from './storedGames';
+import { assertGameType, changeStoredGame, logsByRevision, type StoredGame } from './storedGames';
 import { appendToLiveLog, extendLog, writeLog, type LogWrite } from './writeLog';
 
 /** The revision that this process wrote last. It is only a guess at the current one, which the database then checks. */
@@ -28,7 +27,7 @@ function assertAppendable(game: StoredGame, { deviceId, previousId, events }: Pl
     const createConflict = (code: string, reason: string, details = {}): ApiError =>
         new ApiError(409, code, `${reason} for gameId=${game.gameId}; lastSeq=${lastSeq}`, { lastSeq, ...details });
 
-    if (lastSeq === 0 && !isGameType(game.eventType)) throw createConflict('NOT_A_GAME', `type=${game.eventType} has no log`);
+    assertGameType(game);
     if (lock && lock.deviceId !== deviceId && lock.remainingMs > 0) {
         throw createConflict('SCORER_LOCKED', 'another device holds the scorer lock', { lock });
     }

@@ -43,7 +43,12 @@ export async function takeOverScorerLock(
 ): Promise<void> {
     const game = await changeStoredGame(dependencies.database, teamId, gameId, async (transaction) => {
         const lockColumns = createLockColumns({ userId, deviceId }, dependencies.clock.now());
-        await transaction.updateTable('games').set(lockColumns).where('gameId', '=', gameId).execute();
+        await transaction
+            .updateTable('games')
+            .set(lockColumns)
+            .where('gameId', '=', gameId)
+            .where('status', '!=', 'notStarted')
+            .execute();
         return getStoredGame(transaction, teamId, gameId);
     });
     broadcastScorerLock(dependencies, game);

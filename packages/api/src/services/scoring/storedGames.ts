@@ -1,10 +1,11 @@
+import { isGameType } from '@homestand/shared/format/eventTitle';
 import type { ScorerLock } from '@homestand/shared/realtime/gameEvents';
 import type { TeamEvent } from '@homestand/shared/schemas/event';
 import type { PlayEvent } from '@homestand/shared/schemas/playEvent';
 import { EMPTY_GAME_LOG, loadGameLog, type GameLog } from '@homestand/shared/scoring/gameLog';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../database/connection';
-import { createNotFoundError } from '../../errors';
+import { ApiError, createNotFoundError } from '../../errors';
 
 /** About 100 whole games. */
 const MAXIMUM_CACHED_EVENT_COUNT = 40_000;
@@ -45,6 +46,13 @@ export async function getStoredGame(database: Database, teamId: string, gameId: 
     const { eventType, revision, lockDeviceId: deviceId, lockExpiresAt: expiresAt, scorerName } = row;
     const log = revision ? await logsByRevision.forceFetch(revision, { context: { database, gameId } }) : EMPTY_GAME_LOG;
     return { teamId, gameId, eventType, revision, log, lock: deviceId && expiresAt ? { deviceId, scorerName, expiresAt } : null };
+}
+
+/** An event can become a practice while its game has not started. */
+export function assertGameType({ gameId, eventType, log }: StoredGame): void {
+    if (log.state.status !== 'notStarted' || isGameType(eventType)) return;
+    const lastSeq = log.events.length;
+    throw new ApiError(409, 'NOT_A_GAME', `gameId=${gameId} has type=${eventType}; lastSeq=${lastSeq}`, { lastSeq });
 }
 
 /** Runs `change` in a transaction that excludes every other writer of the game. */

@@ -11,12 +11,12 @@ import type { MemberActor } from '../actors';
 import { enqueueClipSync } from '../streaming/clipQueue';
 import { broadcastLogWrite } from './broadcastLog';
 import { broadcastScorerLock } from './scorerLock.service';
-import { changeStoredGame, getStoredGame, type StoredGame } from './storedGames';
+import { assertGameType, changeStoredGame, getStoredGame, type StoredGame } from './storedGames';
 import { extendLog, writeLog } from './writeLog';
 
 const MAXIMUM_LISTED_VERSION_COUNT = 20;
 
-function assertStarted({ gameId, revision }: StoredGame): void {
+function assertHasLog({ gameId, revision }: StoredGame): void {
     if (!revision) throw new ApiError(409, 'GAME_NOT_STARTED', `gameId=${gameId} has no log; lastSeq=0`, { lastSeq: 0 });
 }
 
@@ -51,7 +51,7 @@ export async function storeVersion(
     events: readonly PlayEvent[]
 ): Promise<void> {
     const game = await getStoredGame(database, teamId, gameId);
-    assertStarted(game);
+    assertHasLog(game);
     await insertVersion(database, gameId, { otherLog: extendLog(EMPTY_GAME_LOG, events), chosenLog: game.log }, clock.now());
 }
 
@@ -65,7 +65,8 @@ export async function replaceLog(
     const nextLog = extendLog(EMPTY_GAME_LOG, events);
     const cursor = getLogCursor(events);
     const change = await changeStoredGame(dependencies.database, teamId, gameId, async (transaction, game) => {
-        assertStarted(game);
+        assertHasLog(game);
+        assertGameType(game);
         await transaction
             .deleteFrom('gameVersions')
             .where('gameId', '=', gameId)

@@ -8,6 +8,7 @@ import type { Pool } from 'pg';
 import type { Database } from '../../database/connection';
 import type { Games } from '../../database/schema.generated';
 import { ApiError } from '../../errors';
+import { UNCANCELLED_STATUS } from '../schedule/playedGames';
 import { HAS_VIDEO_CONDITION } from '../streaming/clipQueue';
 import { createLockColumns, type Scorer } from './scorerLock.service';
 import { replaceStatLines } from './statLines';
@@ -31,10 +32,9 @@ export function extendLog(log: GameLog, events: readonly PlayEvent[]): GameLog {
     throw new ApiError(422, 'PLAY_REFUSED', `seq ${seq} was refused with refusalCode=${refusalCode}`, { seq, refusalCode });
 }
 
-/** The end of a game releases the lock, so that any coach can make corrections at once. */
+/** Only a live game keeps the lock, so that any coach can correct, resume or start any other at once. */
 function createGameColumns({ game, nextLog, scorer, now }: LogWrite): GameColumns {
     const { status, rules } = nextLog.state;
-    if (status === 'notStarted') throw new Error(`nextLog of gameId=${game.gameId} has no start`);
     const { lastSeq, updatedAt, ourScore, theirScore, result, summary } = summarizeGame(game.gameId, nextLog, now.toISOString());
     return {
         revision: randomUUID(),
@@ -110,7 +110,7 @@ export async function writeLog(transaction: Database, write: LogWrite): Promise<
     await replaceStatLines(transaction, teamId, gameId, nextLog.state);
     await transaction
         .updateTable('events')
-        .set({ status: columns.status === 'final' ? 'final' : 'live' })
+        .set({ status: UNCANCELLED_STATUS })
         .where('id', '=', gameId)
         .where('status', '!=', 'cancelled')
         .execute();

@@ -26,6 +26,6 @@ export function GameScreen(): ReactNode {
 
     if (!event || status !== 'ready' || hasErrorCode(error, 'NOT_FOUND'))
         return <GameLogFallback gameId={id} title="Game" skeleton={<GameSkeleton />} />;
-    if (log.state.status === 'notStarted') return <PregameView event={event} />;
+    if (log.state.status === 'notStarted') return <PregameView event={event} hasLog={log.events.length > 0} />;
     return <MemoizedGameView event={event} log={log} viewerCount={viewerCount} />;
 }

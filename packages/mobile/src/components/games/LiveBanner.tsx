@@ -17,7 +17,7 @@ import { Scoreboard } from '../live/Scoreboard';
 export function LiveBanner({ event, game }: ScheduledGame): ReactNode {
     const isStaff = useIsStaff();
     const { log, viewerCount } = useGameLog(event.id);
-    const summary = log.events.length > 0 ? getScoreboardSummary(log.state) : game?.summary;
+    const summary = log.plays.length > 0 ? getScoreboardSummary(log.state) : game?.summary;
     if (!summary) return null;
     const hasOtherViewers = viewerCount > 1;
     const isSuspended = summary.status === 'suspended';

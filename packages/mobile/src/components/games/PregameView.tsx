@@ -18,6 +18,7 @@ import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
 import { GameVideo } from '../streaming/GameVideo';
+import { StoredVersions } from '../sync/StoredVersions';
 
 function describeMissingScore(event: Schemas['TeamEvent'], isStaff: boolean, nowMs: number): { title: string; message: string } {
     if (event.status === 'cancelled') return { title: 'Cancelled', message: 'This game is off.' };
@@ -47,8 +48,8 @@ function StatusCard({ event }: { event: Schemas['TeamEvent'] }): ReactNode {
     );
 }
 
-/** A game that nobody has scored yet. It can already be on video. */
-export function PregameView({ event }: { event: Schemas['TeamEvent'] }): ReactNode {
+/** A game that has not started. It can already be on video. `hasLog` is true if an earlier start was undone. */
+export function PregameView({ event, hasLog }: { event: Schemas['TeamEvent']; hasLog: boolean }): ReactNode {
     const team = useTeam();
     const isStaff = useIsStaff();
     const shareWatchLink = useShareWatchLink(event.id);
@@ -82,6 +83,7 @@ export function PregameView({ event }: { event: Schemas['TeamEvent'] }): ReactNo
                         onPress={() => router.push(`/event/${event.id}`)}
                     />
                 </RowCard>
+                {hasLog && <StoredVersions gameId={event.id} />}
             </ScrollContent>
         </Screen>
     );

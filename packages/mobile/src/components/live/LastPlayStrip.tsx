@@ -1,5 +1,5 @@
 import { describeLastPlay } from '@homestand/shared/scoring/describePlay';
-import { getUndoTarget, type GameLog } from '@homestand/shared/scoring/gameLog';
+import type { GameLog } from '@homestand/shared/scoring/gameLog';
 import { radius, spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +21,6 @@ export function LastPlayStrip({ log, onAdjust, onUndo }: LastPlayStripProps): Re
     const { colors } = useAppTheme();
     const roster = usePlayers().data;
     const { lastPlay } = log.state;
-    const undoTarget = getUndoTarget(log);
     return (
         <View style={[styles.strip, { backgroundColor: colors.card, borderColor: colors.border }]}>
             <Text
@@ -41,11 +40,7 @@ export function LastPlayStrip({ log, onAdjust, onUndo }: LastPlayStripProps): Re
                     </Text>
                 </Touchable>
             )}
-            <Touchable
-                disabled={!undoTarget}
-                style={[styles.action, { backgroundColor: colors.neutralBackground }]}
-                onPress={onUndo}
-            >
+            <Touchable style={[styles.action, { backgroundColor: colors.neutralBackground }]} onPress={onUndo}>
                 <Icon name="undo" size={18} color={colors.neutralText} />
                 <Text variant="label" color={colors.neutralText} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
                     Undo

@@ -4,6 +4,7 @@ import type { GameState } from '@homestand/shared/scoring/gameState';
 import { REFUSAL_MESSAGES } from '@homestand/shared/scoring/refusals';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useCallback } from 'react';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useToast } from '../../hooks/useToast';
 import { useScorer } from '../../state/game/useScorer';
 
@@ -20,6 +21,7 @@ export interface Scoring {
 export function useScoring(gameId: string): Scoring {
     const { log, record } = useScorer(gameId);
     const showToast = useToast();
+    const confirm = useConfirm();
 
     const recordEntry = useCallback(
         async (source: EntrySource) => {
@@ -34,14 +36,33 @@ export function useScoring(gameId: string): Scoring {
         [record, showToast]
     );
 
+    const undoStart = useCallback(
+        async (targetId: string) => {
+            const isConfirmed = await confirm({
+                title: 'Undo the start of this game?',
+                message:
+                    'It stops showing as live and goes back on the schedule. Nobody is notified, and you can start it again later.',
+                confirmLabel: 'Undo start',
+                cancelLabel: 'Keep scoring',
+            });
+            if (isConfirmed) await recordEntry({ kind: 'undo', targetId });
+        },
+        [confirm, recordEntry]
+    );
+
     const undoLastEntry = useCallback(
         () =>
             recordEntry((_state, latestLog) => {
+                const target = getUndoTarget(latestLog);
+                if (target?.kind === 'start') {
+                    void undoStart(target.id);
+                    return null;
+                }
                 // Undoing a correction leaves the last play in place, so nothing else would show it.
-                if (getUndoTarget(latestLog)?.kind === 'correction') showToast('Your last change was undone.');
+                if (target?.kind === 'correction') showToast('Your last change was undone.');
                 return createUndoEntry(latestLog);
             }),
-        [recordEntry, showToast]
+        [recordEntry, showToast, undoStart]
     );
 
     return { log, recordEntry, undoLastEntry };

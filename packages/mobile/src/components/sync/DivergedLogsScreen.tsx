@@ -27,7 +27,7 @@ export function DivergedLogsScreen({ gameId }: { gameId: string }): ReactNode {
     const choice = useMutation({
         mutationFn: (source: Source) =>
             source === 'device' ? getPlayQueue().keepDeviceLog(key) : getPlayQueue().keepServerLog(key),
-        onSuccess: () => showToast('Done. You can switch versions under the box score.'),
+        onSuccess: () => showToast('Done. You can switch versions on the game’s screen.'),
         onError: useErrorToast(),
     });
     if (!game?.divergedLog) return null;
@@ -56,8 +56,9 @@ export function DivergedLogsScreen({ gameId }: { gameId: string }): ReactNode {
                         summary={getScoreboardSummary(log.state)}
                         playCount={countPlays(log)}
                         detail={
-                            log.state.lastPlay &&
-                            `Last play, ${formatTime(log.state.lastPlay.ts, timeZone)}: ${describeLastPlay(log.state)}`
+                            log.state.lastPlay
+                                ? `Last play, ${formatTime(log.state.lastPlay.ts, timeZone)}: ${describeLastPlay(log.state)}`
+                                : 'The game was started, and then the start was undone.'
                         }
                     >
                         <Button

@@ -26,8 +26,9 @@ function isQueueStalled(game: LocalGame): boolean {
 function GameNotice({ game }: { game: LocalGame }): ReactNode {
     const confirm = useConfirm();
     const isSelectedTeam = useTeam().id === game.teamId;
-    const { teamNames } = getScoreboardSummary(game.log.state);
-    const plays = `${formatCount(countUnsentEvents(game), 'play')} from ${teamNames.away} at ${teamNames.home}`;
+    const { status, teamNames } = getScoreboardSummary(game.log.state);
+    const gameName = status === 'notStarted' ? 'a game whose start you undid' : `${teamNames.away} at ${teamNames.home}`;
+    const plays = `${formatCount(countUnsentEvents(game), 'play')} from ${gameName}`;
     const refusalReason = REFUSAL_REASONS[game.failureCode ?? ''];
 
     async function discardQueue(): Promise<void> {

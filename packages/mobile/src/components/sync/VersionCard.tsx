@@ -15,6 +15,11 @@ interface VersionCardProps extends PropsWithChildren {
     detail?: string | null;
 }
 
+function describeProgress(summary: ScoreboardSummary, playCount: number): string {
+    if (summary.status === 'notStarted') return 'Not started';
+    return `${summary.status === 'final' ? 'Final' : formatHalfInning(summary)} · ${formatCount(playCount, 'play')}`;
+}
+
 /** One version of a game's log. The children are its buttons. */
 export function VersionCard({ title, summary, playCount, detail, children }: VersionCardProps): ReactNode {
     return (
@@ -24,12 +29,14 @@ export function VersionCard({ title, summary, playCount, detail, children }: Ver
                     {title}
                 </Text>
                 <Text variant="caption" isMuted>
-                    {summary.status === 'final' ? 'Final' : formatHalfInning(summary)} · {formatCount(playCount, 'play')}
+                    {describeProgress(summary, playCount)}
                 </Text>
             </View>
-            <View style={styles.scoreboard}>
-                <Scoreboard summary={summary} />
-            </View>
+            {summary.status !== 'notStarted' && (
+                <View style={styles.scoreboard}>
+                    <Scoreboard summary={summary} />
+                </View>
+            )}
             {detail ? (
                 <Text variant="caption" isMuted>
                     {detail}

@@ -30,9 +30,9 @@ function selectNewestGame(
 /** Returns the newest known row of each started game. Unsent plays always show. */
 export function mergeGames({ eventIds, fetchedGames, scoreUpdates, localGames }: GameSources): Game[] {
     const fetchedGamesById = new Map(fetchedGames.map((game) => [game.gameId, game]));
-    return [...new Set([...eventIds, ...fetchedGamesById.keys()])].flatMap(
-        (gameId) => selectNewestGame(fetchedGamesById.get(gameId), scoreUpdates[gameId], localGames[gameId]) ?? []
-    );
+    return [...new Set([...eventIds, ...fetchedGamesById.keys()])]
+        .flatMap((gameId) => selectNewestGame(fetchedGamesById.get(gameId), scoreUpdates[gameId], localGames[gameId]) ?? [])
+        .filter(({ summary }) => summary.status !== 'notStarted');
 }
 
 /** Changes with every play except a plain pitch, and when the server acknowledges that play. */

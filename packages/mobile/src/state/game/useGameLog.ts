@@ -9,7 +9,7 @@ import { subscribeToGame } from './subscribeToGame';
 import { useGameKey } from './useGameKey';
 
 export interface GameLogResult {
-    /** Includes this device's unsent events. Empty if the game has not started. */
+    /** Includes this device's unsent events. It has no plays if the game has not started. */
     log: GameLog;
     /** `error`: the game may have plays, but the device has none and cannot fetch them. */
     status: 'loading' | 'ready' | 'error';

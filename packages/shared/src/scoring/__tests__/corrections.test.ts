@@ -3,7 +3,8 @@ import type { CorrectionChange, ResultEntry } from '../../schemas/playEvent';
 import { createDropChanges, createFixChanges, previewCorrection, type CorrectionConflict } from '../corrections';
 import { createResultEntry } from '../createEntries';
 import { changeResult, getRunnerChoices, setAdvance } from '../editEntries';
-import { appendPlayEvents, getStateBefore, getUndoTarget } from '../gameLog';
+import { appendPlayEvents, getStateBefore, getUndoTarget, loadGameLog } from '../gameLog';
+import { INITIAL_GAME_STATE } from '../gameState';
 import type { ResultType } from '../playTypes';
 import { createSafeAdvance, START_TIME, TestGame } from './testGame';
 
@@ -29,8 +30,25 @@ describe('undo', () => {
         expect(new TestGame().recordPitches('ball', 'ball', 'ball').undoLastEntry().undoLastEntry().state.balls).toBe(1);
     });
 
-    test('has no target once only the start remains', () => {
-        expect(getUndoTarget(new TestGame().recordPitches('ball').undoLastEntry().log)).toBeNull();
+    test('of the start returns to the initial state and keeps every event', () => {
+        const { log } = new TestGame().recordPitches('ball').undoLastEntry().undoLastEntry();
+        expect(log.state).toEqual(INITIAL_GAME_STATE);
+        expect(log.events.map(({ kind }) => kind)).toEqual(['start', 'pitch', 'undo', 'undo']);
+    });
+
+    test('of the start is refused while a play stands', () => {
+        const game = new TestGame().recordPitches('ball');
+        expect(game.getRefusalCode({ kind: 'undo', targetId: game.log.events[0]!.id })).toBe('invalidUndoTarget');
+    });
+
+    test('of the start allows another start with other rules', () => {
+        const nextGame = new TestGame({ innings: 4 });
+        const { events } = new TestGame().undoLastEntry().append(nextGame.log.plays[0]!.entry).recordPitches('ball').log;
+        expect(loadGameLog(events).state).toMatchObject({ status: 'live', rules: { innings: 4 }, balls: 1 });
+    });
+
+    test('has no target once the start is undone', () => {
+        expect(getUndoTarget(new TestGame().undoLastEntry().log)).toBeNull();
     });
 
     test('is refused for any entry but the latest', () => {

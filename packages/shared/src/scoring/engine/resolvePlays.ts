@@ -45,13 +45,12 @@ function applyChanges(list: PlayList, changes: readonly CorrectionChange[]): Pla
     return null;
 }
 
-/** Returns the events that are neither an undo nor undone. Undo works as a stack and never removes the first event. */
+/** Returns the events that are neither an undo nor undone. Undo works as a stack. */
 export function removeUndoneEvents(playEvents: readonly PlayEvent[]): { ok: true; events: PlayEvent[] } | PlayRefusal {
     const events: PlayEvent[] = [];
     for (const playEvent of playEvents) {
         if (playEvent.kind !== 'undo') events.push(playEvent);
-        else if (events.length < 2 || events.pop()?.id !== playEvent.targetId)
-            return { ok: false, code: 'invalidUndoTarget', playId: playEvent.id };
+        else if (events.pop()?.id !== playEvent.targetId) return { ok: false, code: 'invalidUndoTarget', playId: playEvent.id };
     }
     return { ok: true, events };
 }

@@ -31,6 +31,23 @@ test.each([
     expect(mergeGames({ ...NO_SOURCES, ...sources })).toMatchObject([{ lastSeq: expectedLastSeq }]);
 });
 
+describe('a game whose start was undone', () => {
+    const undoneLog = loadGameLog([events[0], { kind: 'undo', targetId: events[0].id, id: 'undo', seq: 2, ts: events[40].ts }]);
+    const undoneRow = summarizeGame('game', undoneLog, events[40].ts);
+    const localGames = { game: createLocalGame({ teamId: 'team', gameId: 'game' }, undoneLog, 1) };
+
+    test.each([
+        ['the undo is unsent', { localGames, fetchedGames: [buildRow(1)] }],
+        ['a score update reports it', { scoreUpdates: { game: undoneRow }, fetchedGames: [buildRow(1)] }],
+        [
+            'the device missed that update',
+            { scoreUpdates: { game: buildRow(1) }, localGames: buildLocalGames(1, 1), fetchedGames: [undoneRow] },
+        ],
+    ])('is omitted if %s', (_description, sources) => {
+        expect(mergeGames({ ...NO_SOURCES, ...sources })).toEqual([]);
+    });
+});
+
 test('omits a local game of another season', () => {
     expect(mergeGames({ ...NO_SOURCES, eventIds: [], localGames: buildLocalGames(20, 0) })).toEqual([]);
 });
