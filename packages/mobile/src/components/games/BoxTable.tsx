@@ -65,8 +65,7 @@ export function BoxTable<Line>({ label, heading, columns, rows, note }: BoxTable
                             role="rowheader"
                             variant="label"
                             isMuted={isTotal}
-                            numberOfLines={1}
-                            ellipsizeMode="middle"
+                            numberOfLines={2}
                             maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
                             style={styles.name}
                         >
@@ -100,6 +99,6 @@ const styles = StyleSheet.create({
     note: { paddingBottom: spacing.sm },
     row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
     divided: { borderTopWidth: 1 },
-    name: { flex: 1 },
+    name: { flex: 1, minWidth: 0 },
     cell: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -15,6 +15,8 @@ import { getPlayerName } from './playerLabels';
 const MAXIMUM_SCALE = 1.65;
 /** Below this scale, name tags and touch targets would overlap, so the outfield is cropped first. */
 const COMFORTABLE_SCALE = 0.7;
+/** Below this scale, the name tag under first base would cover the batter. */
+const MINIMUM_TAG_BELOW_SCALE = 0.8;
 /** The diagram's height from its bottom edge to just above the runner on second. */
 const INFIELD_HEIGHT = 196;
 const FADE_HEIGHT = 16;
@@ -62,7 +64,7 @@ const RunnerMarker = memo(function RunnerMarker({ base, name, jersey, scale, onP
         >
             <PlayerDisc jersey={jersey} />
             {scale >= COMFORTABLE_SCALE && (
-                <View style={styles.nameTagFrame}>
+                <View style={[styles.nameTagFrame, base === 1 && scale < MINIMUM_TAG_BELOW_SCALE && styles.nameTagBeside]}>
                     <Text variant="badge" color={palette.navy} numberOfLines={1} maxFontSizeMultiplier={1} style={styles.nameTag}>
                         {name}
                     </Text>
@@ -140,5 +142,6 @@ const styles = StyleSheet.create({
     },
     batterDisc: { borderColor: palette.navy, backgroundColor: palette.chalk },
     nameTagFrame: { position: 'absolute', top: 36, width: NAME_TAG_WIDTH, alignItems: 'center' },
+    nameTagBeside: { top: 14, left: MINIMUM_TOUCH_SIZE - 2, alignItems: 'flex-start' },
     nameTag: { paddingHorizontal: 6, borderRadius: 6, overflow: 'hidden', backgroundColor: palette.white },
 });
