@@ -49,6 +49,23 @@ test('edits to different slots by two coaches are both kept, and the second is t
     expect((await fetchLineup(coach, event)).defense[0]).toEqual({ P: maya.id, C: owen.id });
 });
 
+test('a conflict in the open lineup raises no toast', async ({ page }) => {
+    const { coach, event } = await createCoachWithGame();
+    await createPitcherConflict(page, coach, event);
+    expect(await getText(page, /also changed the lineup/).count()).toBe(0);
+});
+
+test('a conflict in a lineup that was closed raises a toast', async ({ page, context }) => {
+    const { coach, event } = await createCoachWithGame();
+    await openLineup(page, coach, event, 'Defense');
+    await context.setOffline(true);
+    await assignSlot(page, 'Pitcher', 'Maya R.');
+    await getButton(page, 'Back').click();
+    await saveLineup(coach, event, { defense: [{ P: coach.players[2].id }] });
+    await context.setOffline(false);
+    await expect(getText(page, 'Dana Reyes also changed the lineup. Open it to choose what to keep.')).toBeVisible();
+});
+
 for (const [buttonLabel, playerIndex] of [
     ['Keep mine', 0],
     ['Use theirs', 2],

@@ -1,5 +1,6 @@
+import { formatDate } from '../packages/shared/src/format/dateTime';
 import { callApi, createCoach, createEvent, createParent } from './support/accounts';
-import { chooseOption, expect, getButton, getText, openApp, test } from './support/app';
+import { chooseOption, expect, getButton, getField, getText, openApp, test } from './support/app';
 import { createScoredGame } from './support/games';
 import { getScoreboard } from './support/scoring';
 import { createStreamableGame, openCamera, requireVideoPrograms } from './support/streaming';
@@ -32,6 +33,15 @@ test('a team link made in the app shows the next game', async ({ page, createPag
     const spectator = await createPage();
     await spectator.goto(await copyLink(page));
     await expect(getText(spectator, 'vs Comets')).toBeVisible();
+});
+
+test('a team link is listed with its chosen last day', async ({ page }) => {
+    const lastDay = new Date(Date.now() + 10 * DAY_MS).toISOString().slice(0, 10);
+    await openApp(page, await createCoach(), '/watch-links');
+    await getButton(page, 'Create a link').click();
+    await getField(page, 'Last day').fill(lastDay);
+    await getButton(page, 'Create link').click();
+    await expect(getText(page, `Works through ${formatDate(lastDay, 'UTC')}`)).toBeVisible();
 });
 
 test('a game link made in the app shows the chosen game', async ({ page, createPage }) => {

@@ -12,6 +12,8 @@ import { displayText, overlineText, truncatedText } from '../styles/theme';
 import { MutedText } from './controls';
 import { Icon } from './Icon';
 
+/** A longer team name is set smaller, on up to two lines, unless the panel is wide. */
+const MAXIMUM_SINGLE_LINE_LENGTH = 10;
 const BASE_PATHS = ['M37 16l10 10-10 10-10-10z', 'M24 2l10 10-10 10-10-10z', 'M11 16l10 10-10 10-10-10z'];
 
 function CountLights({ label, count, length, color }: { label: string; count: number; length: number; color: string }): ReactNode {
@@ -69,7 +71,10 @@ export function Scoreboard({ summary }: { summary: ScoreboardSummary }): ReactNo
                 <Teams>
                     {SIDES.map((side) => (
                         <Team key={side}>
-                            <TeamName style={{ color: side === summary.ourSide ? palette.chalk : palette.mutedOnNavy }}>
+                            <TeamName
+                                data-long={summary.teamNames[side].length > MAXIMUM_SINGLE_LINE_LENGTH}
+                                style={{ color: side === summary.ourSide ? palette.chalk : palette.mutedOnNavy }}
+                            >
                                 {summary.teamNames[side]}
                             </TeamName>
                             {!isFinal && side === getBattingSide(summary) && <BattingDot />}
@@ -108,7 +113,21 @@ const ScorePanel = styled.div({
 const Board = styled.div({ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md, [WIDE_PANEL]: { gap: 32 } });
 const Teams = styled.div({ flex: '1 1 6rem', minWidth: 0, [WIDE_PANEL]: { maxWidth: 'fit-content', marginRight: 'auto' } });
 const Team = styled.div({ display: 'flex', alignItems: 'center', gap: 6, [WIDE_PANEL]: { minWidth: 200 } });
-const TeamName = styled.span({ ...displayText, ...truncatedText, fontSize: '1.5rem', textTransform: 'uppercase' });
+const TeamName = styled.span({
+    ...displayText,
+    ...truncatedText,
+    fontSize: '1.5rem',
+    textTransform: 'uppercase',
+    '&[data-long=true]': {
+        display: '-webkit-box',
+        WebkitBoxOrient: 'vertical',
+        WebkitLineClamp: 2,
+        whiteSpace: 'normal',
+        fontSize: '0.9375rem',
+        lineHeight: 1,
+        [WIDE_PANEL]: { fontSize: '1.5rem' },
+    },
+});
 const BattingDot = styled.span({ flexShrink: 0, width: 7, height: 7, borderRadius: '50%', background: palette.amber });
 const Runs = styled.span({
     ...displayText,

@@ -25,7 +25,7 @@ function EmptyRoster(): ReactNode {
     if (!useIsStaff()) return <EmptyState title="No players yet" message="The roster shows up here once a coach adds it." />;
     return (
         <EmptyState title="Add your first player" message="Enter players one by one, or bring in the list from your league.">
-            <Button variant="accent" label="Add player" icon="plus" onPress={openNewPlayer} />
+            <Button label="Add player" icon="plus" onPress={openNewPlayer} />
             <Button label="Import from a spreadsheet" variant="outline" onPress={openImport} />
         </EmptyState>
     );

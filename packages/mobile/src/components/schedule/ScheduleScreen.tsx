@@ -23,7 +23,7 @@ function EmptySchedule({ isCurrentSeason }: { isCurrentSeason: boolean }): React
         return <EmptyState title="Nothing scheduled yet" message="Games and practices show up here once a coach adds them." />;
     return (
         <EmptyState title="Plan your first event" message="Add a game or a weekly practice, or bring in your league’s schedule.">
-            <Button variant="accent" label="New event" icon="plus" onPress={() => router.push('/event/new')} />
+            <Button label="New event" icon="plus" onPress={() => router.push('/event/new')} />
             <Button label="Import a schedule" variant="outline" onPress={openImport} />
         </EmptyState>
     );

@@ -61,7 +61,7 @@ export function BroadcastScreen(): ReactNode {
         const message = 'Homestand needs your camera and microphone. Nothing is sent until you tap Go live.';
         return (
             <EmptyState icon="video-outline" title="Stream the game" message={message}>
-                <Button variant="accent" label="Continue" onPress={requestPermission} />
+                <Button label="Continue" onPress={requestPermission} />
             </EmptyState>
         );
     }

@@ -19,7 +19,7 @@ function TeamActions({ hasTeams = false }: { hasTeams?: boolean }): ReactNode {
         <>
             <Button
                 label="Create team"
-                variant={hasTeams ? 'outline' : 'accent'}
+                variant={hasTeams ? 'outline' : 'primary'}
                 icon="plus"
                 onPress={() => router.push('/teams/new')}
             />

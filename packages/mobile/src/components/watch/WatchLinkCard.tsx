@@ -1,5 +1,5 @@
 import type { Schemas } from '@homestand/shared/api/types';
-import { formatDateTime } from '@homestand/shared/format/dateTime';
+import { formatDate, formatDateTime } from '@homestand/shared/format/dateTime';
 import { spacing } from '@homestand/shared/theme/tokens';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
@@ -15,6 +15,12 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Skeleton } from '../common/LoadingState';
+
+/** A team link lasts for whole days. `expiresAt` is exclusive, so at midnight the last day is the one before. */
+function describeExpiry({ gameId, expiresAt }: Schemas['WatchLink'], timeZone: string): string {
+    if (gameId) return `Works until ${formatDateTime(expiresAt, timeZone)}`;
+    return `Works through ${formatDate(new Date(Date.parse(expiresAt) - 1).toISOString(), timeZone)}`;
+}
 
 export function SkeletonWatchLinkCard(): ReactNode {
     return (
@@ -50,7 +56,7 @@ export function WatchLinkCard({ link }: { link: Schemas['WatchLink'] }): ReactNo
     const showToast = useToast();
     const showError = useErrorToast();
     const title = link.gameTitle ?? 'Every game';
-    const expiryText = `Works until ${formatDateTime(link.expiresAt, timeZone)}`;
+    const expiryText = describeExpiry(link, timeZone);
     const isSharedByOther = link.creatorId !== user.id;
 
     async function confirmRevocation(): Promise<void> {

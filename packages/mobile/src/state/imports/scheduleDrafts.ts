@@ -65,6 +65,6 @@ export function mergeEventInput(values: EventValues, input: ImportedEvent, timeZ
 }
 
 export function findEventError(values: EventValues): string | undefined {
-    if (!values.start) return values.hasDate ? 'Needs a start time.' : 'Needs a date.';
+    if (!values.start) return values.hasDate ? 'Pick a start time.' : 'Pick a date.';
     return importedEventSchema.safeParse(convertDraftValues(values)).error?.issues[0]?.message;
 }

@@ -9,6 +9,8 @@ interface DraftSender {
     api: ApiClient;
     queryClient: QueryClient;
     showMessage: (message: string) => void;
+    /** An open lineup shows its conflicts itself. */
+    isLineupOpen: (eventId: string) => boolean;
 }
 
 const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
@@ -27,12 +29,13 @@ function findCurrentDraft(sentDraft: LineupDraft): LineupDraft | undefined {
     return Object.values(getLineupDraftState().drafts).find(({ id }) => id === sentDraft.id);
 }
 
-function handleSendError({ showMessage }: DraftSender, draft: LineupDraft, error: unknown): void {
+function handleSendError({ showMessage, isLineupOpen }: DraftSender, draft: LineupDraft, error: unknown): void {
     const { eventId } = draft.base;
     if (hasErrorCode(error, 'LINEUP_CONFLICT')) {
         const remote = error.details.lineup as Schemas['GameLineup'];
         const { lineup, conflicts } = mergeLineups(draft.base, draft.lineup, remote);
         setLineupDraft(eventId, { ...draft, base: remote, lineup, conflicts });
+        if (conflicts.length > 0 && isLineupOpen(eventId)) return;
         const outcome = conflicts.length > 0 ? 'Open it to choose what to keep.' : 'Both of your changes are kept.';
         showMessage(`${remote.editorName ?? 'Another coach'} also changed the lineup. ${outcome}`);
     } else if (hasErrorCode(error, 'NOT_FOUND')) {

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useToast } from '../../hooks/useToast';
 import { useIsServerReachable } from '../../services/reachability';
 import { useApi, useSession } from '../session/SessionProvider';
@@ -19,6 +20,8 @@ export function useLineupSync(): void {
     const isServerReachable = useIsServerReachable();
     const { drafts } = useLineupDraftState();
     const isSending = useRef(false);
+    const pathname = usePathname();
+    const getPathname = useEffectEvent(() => pathname);
 
     useEffect(() => loadLineupDrafts(userId), [userId]);
 
@@ -26,10 +29,13 @@ export function useLineupSync(): void {
         const sendableDrafts = Object.values(drafts).filter(isSendable);
         if (sendableDrafts.length === 0) return;
 
+        const isLineupOpen = (eventId: string): boolean => getPathname() === `/game/${eventId}/lineup`;
+        const sender = { api, queryClient, showMessage, isLineupOpen };
+
         async function sendDrafts(): Promise<void> {
             if (isSending.current) return;
             isSending.current = true;
-            await Promise.all(sendableDrafts.map((draft) => sendLineupDraft({ api, queryClient, showMessage }, draft)));
+            await Promise.all(sendableDrafts.map((draft) => sendLineupDraft(sender, draft)));
             isSending.current = false;
         }
 

@@ -35,6 +35,9 @@ test('back-to-back events do not overlap', () => {
 test.each([
     ['2027-04-17T17:30', '2027-04-17T19:00', '5:30–7:00 PM'],
     ['2027-04-17T11:00', '2027-04-17T13:00', '11:00 AM–1:00 PM'],
+    ['2027-04-17T22:00', '2027-04-18T00:30', '10:00 PM–12:30 AM'],
+    ['2027-04-17T19:00', '2027-04-18T13:00', '7:00 PM–1:00 PM'],
+    ['2027-04-17T09:00', '2027-04-18T09:00', '9:00 AM to Sun, Apr 18 at 9:00 AM'],
     ['2027-04-17T09:00', '2027-04-18T17:00', '9:00 AM to Sun, Apr 18 at 5:00 PM'],
 ])('formats %s to %s', (start, end, expectedText) => {
     expect(formatTimeRange(buildRange(start, end), TIME_ZONE)).toBe(expectedText);
