@@ -13,8 +13,9 @@ interface ScorerRouteProps {
 export function ScorerRoute({ Content, skeleton }: ScorerRouteProps): ReactNode {
     const { id: gameId } = useLocalSearchParams<{ id: string }>();
     if (!useIsStaff()) return <Redirect href={`/game/${gameId}`} />;
+    // `useOpenScoring` can give an open screen another game's id. The key discards the previous game's sheets and offers.
     return (
-        <ScorerGate gameId={gameId} skeleton={skeleton}>
+        <ScorerGate key={gameId} gameId={gameId} skeleton={skeleton}>
             <Content gameId={gameId} />
         </ScorerGate>
     );
