@@ -85,6 +85,14 @@ describeWithPrograms(['ffmpeg'], 'clips', () => {
         expect(await processClips()).toHaveLength(1);
     });
 
+    test("the scorer's clock offset also applies to a log that replaces the server's", async () => {
+        await startGame('away');
+        const ts = new Date(context.clock.now().getTime() - 10 * 60_000).toISOString();
+        const events = [...log.events, createPlayEvent(log, createResultEntry(log.state, 'single'), { id: randomUUID(), ts })];
+        await game.team.coach.put(`${game.gamePath}/plays`, { deviceId: DEVICE_ID, events, sentAt: ts }).expect(204);
+        expect(await processClips()).toHaveLength(1);
+    });
+
     test('a play from a time without video has no clip', async () => {
         await startGame('away');
         context.clock.advanceTime(120_000);

@@ -4,6 +4,8 @@ import { playEventSchema } from './playEvent';
 import { scoreboardSummarySchema } from './scoreboardSummary';
 
 const deviceId = z.uuid().lowercase();
+/** The device's clock at sending. It lets the server align `ts` with its own recordings. */
+const sentAt = z.iso.datetime().optional();
 /** PostgreSQL has no year 0. */
 const newEvents = z
     .array(playEventSchema)
@@ -29,8 +31,7 @@ export const playBatchSchema = z
         /** The id of the event before the batch, or null for a batch that opens the log. */
         previousId: z.uuid().nullable(),
         events: newEvents.max(MAXIMUM_BATCH_EVENT_COUNT),
-        /** The device's clock at sending. It lets the server align `ts` with its own recordings. */
-        sentAt: z.iso.datetime().optional(),
+        sentAt,
     })
     .meta({ id: 'PlayBatch' });
 
@@ -41,7 +42,7 @@ export const deviceInputSchema = z.object({ deviceId }).meta({ id: 'ScorerDevice
 
 export const versionInputSchema = z.object({ events: newEvents.max(MAXIMUM_VERSION_EVENT_COUNT) }).meta({ id: 'GameVersionInput' });
 
-export const logReplacementSchema = versionInputSchema.extend({ deviceId }).meta({ id: 'LogReplacement' });
+export const logReplacementSchema = versionInputSchema.extend({ deviceId, sentAt }).meta({ id: 'LogReplacement' });
 
 export const gameVersionSchema = z
     .object({ id: z.uuid(), summary: scoreboardSummarySchema, playCount: z.int(), createdAt: z.string() })

@@ -25,7 +25,8 @@ export function createPlayTransport(api: ApiClient, deviceId: string): PlayTrans
             api.POST(PLAYS_PATH, { params: { path }, body: { deviceId, previousId, events, sentAt: new Date().toISOString() } }),
         listEvents: (path, { afterSeq, previousId }) =>
             readData(api.GET(PLAYS_PATH, { params: { path, query: { afterSeq, previousId: previousId ?? undefined } } })),
-        replaceEvents: (path, events) => api.PUT(PLAYS_PATH, { params: { path }, body: { deviceId, events } }),
+        replaceEvents: (path, events) =>
+            api.PUT(PLAYS_PATH, { params: { path }, body: { deviceId, events, sentAt: new Date().toISOString() } }),
         storeVersion: (path, events) => api.POST('/teams/{teamId}/games/{gameId}/versions', { params: { path }, body: { events } }),
         restoreVersion: (game, versionId) =>
             api.POST('/teams/{teamId}/games/{gameId}/versions/{versionId}/restoration', {

@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import type { MemberActor } from '../actors';
-import { enqueueClipSync } from '../streaming/clipQueue';
+import { computeClockOffset, enqueueClipSync } from '../streaming/clipQueue';
 import { broadcastLogWrite } from './broadcastLog';
 import { broadcastScorerLock, getScorerLock } from './scorerLock.service';
 import { assertGameType, changeStoredGame, logsByRevision, type StoredGame } from './storedGames';
@@ -88,7 +88,7 @@ export async function appendPlays(
     broadcastLogWrite(dependencies, write);
 
     if (mayHaveVideo) {
-        const clockOffsetMs = batch.sentAt ? write.now.getTime() - Date.parse(batch.sentAt) : 0;
+        const clockOffsetMs = computeClockOffset(write.now, batch.sentAt);
         enqueueClipSync(dependencies.database, { gameId, playEvents: batch.events, clockOffsetMs }).catch((error) =>
             dependencies.logger.warn({ err: error, gameId }, 'clip sync was not enqueued')
         );

@@ -8,7 +8,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../errors';
 import type { MemberActor } from '../actors';
-import { enqueueClipSync } from '../streaming/clipQueue';
+import { computeClockOffset, enqueueClipSync } from '../streaming/clipQueue';
 import { broadcastLogWrite } from './broadcastLog';
 import { broadcastScorerLock } from './scorerLock.service';
 import { assertGameType, changeStoredGame, getStoredGame, type StoredGame } from './storedGames';
@@ -60,7 +60,7 @@ export async function replaceLog(
     dependencies: Dependencies,
     { teamId, userId }: MemberActor,
     gameId: string,
-    { deviceId, events }: LogReplacement
+    { deviceId, events, sentAt }: LogReplacement
 ): Promise<void> {
     const nextLog = extendLog(EMPTY_GAME_LOG, events);
     const cursor = getLogCursor(events);
@@ -76,7 +76,8 @@ export async function replaceLog(
 
         const write = { game, nextLog, scorer: { userId, deviceId }, now: dependencies.clock.now() };
         await insertVersion(transaction, gameId, { otherLog: game.log, chosenLog: nextLog }, write.now);
-        await enqueueClipSync(transaction, { gameId, playEvents: [...game.log.events, ...events], clockOffsetMs: 0 });
+        const clockOffsetMs = computeClockOffset(write.now, sentAt);
+        await enqueueClipSync(transaction, { gameId, playEvents: [...game.log.events, ...events], clockOffsetMs });
         return { write, savedGame: await writeLog(transaction, write) };
     });
     if (!change) return;

@@ -17,6 +17,11 @@ const CLIP_CHANGING_KINDS: readonly PlayEvent['kind'][] = ['result', 'undo', 'co
 export const HAS_VIDEO_CONDITION =
     'EXISTS (SELECT FROM streams WHERE game_id = $1) OR EXISTS (SELECT FROM clips WHERE game_id = $1)';
 
+/** Without `sentAt`, the scorer's clock counts as correct. */
+export function computeClockOffset(receivedAt: Date, sentAt: string | undefined): number {
+    return sentAt ? receivedAt.getTime() - Date.parse(sentAt) : 0;
+}
+
 /** Call after `playEvents` are stored. A batch of pitches costs no query, and a game without a stream enqueues no job. */
 export async function enqueueClipSync(
     database: Database,
