@@ -49,7 +49,8 @@ async function visitLoadingAndErrorStates(page, screen, fixtures, inspectState) 
     await inspectState({ name: `${screen.name}-error`, isDerived: true });
 
     await stopIntercepting();
-    await retryButton.first().dispatchEvent('click');
+    // A refetch after the socket connects can remove the button first, so this does not wait for one.
+    await retryButton.evaluateAll(([button]) => button?.click());
     await expect(retryButton).toHaveCount(0);
 }
 

@@ -22,7 +22,7 @@ type ReferenceEntry =
     | { kind: 'foulFlyError'; errors: number[] }
     | ReferenceSubstitution;
 
-export interface ReferenceBoxScore {
+interface ReferenceBoxScore {
     lineScore: Record<Side, number[]>;
     errors: Record<Side, number>;
     batting: Record<string, Record<string, number>>;

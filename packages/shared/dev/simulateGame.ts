@@ -15,7 +15,7 @@ const OPPONENT_BATTER_COUNT = 10;
 const RELIEF_PITCH_COUNT = 55;
 const MEAN_EVENT_INTERVAL_MS = 20_000;
 
-export interface SimulationOptions {
+interface SimulationOptions {
     seed: number | string;
     /** Defaults to `createSampleSetup()`. */
     setup?: GameSetup;

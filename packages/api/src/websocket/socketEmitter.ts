@@ -5,7 +5,7 @@ const RELAY_DELAY_MS = 20;
 
 type RoomCommand = { type: 'emit'; room: Room | Room[]; name: string; payload: unknown } | { type: 'disconnect'; room: Room };
 
-export interface SocketEmitter extends RealtimeEmitter {
+interface SocketEmitter extends RealtimeEmitter {
     /** Relays the pending commands now. Call it before the socket server closes. */
     flush(): void;
 }

@@ -27,7 +27,7 @@ export const DISABLED_OPACITY = 0.4;
 export const MAXIMUM_CONTENT_WIDTH = 720;
 export const MAXIMUM_FONT_SCALE = 2;
 
-export interface AppTheme {
+interface AppTheme {
     colors: ThemeColors;
     isDark: boolean;
 }

@@ -6,7 +6,7 @@ const NOTIFICATION_CATEGORIES = ['reminders', 'changes', 'media', 'team'] as con
 export const REMINDER_LEAD_MS = 2 * 3_600_000;
 export const MAXIMUM_ANNOUNCEMENT_LENGTH = 300;
 
-export const notificationPayloadSchema = z.object({
+const notificationPayloadSchema = z.object({
     /** A user receives one notification for each `id`. The default is a random one. */
     id: z.string().optional(),
     teamId: z.uuid(),
@@ -19,7 +19,7 @@ export const notificationPayloadSchema = z.object({
 export type NotificationPayload = z.output<typeof notificationPayloadSchema>;
 
 /** `time` is when the notification was sent, or when a reminder is due. */
-export const notificationSchema = notificationPayloadSchema
+const notificationSchema = notificationPayloadSchema
     .extend({ id: z.string(), teamName: z.string(), time: z.string(), isRead: z.boolean() })
     .meta({ id: 'Notification' });
 export type Notification = z.output<typeof notificationSchema>;

@@ -53,7 +53,7 @@ export const pitchRulesSchema = z
 export type PitchRules = z.output<typeof pitchRulesSchema>;
 
 /** The team's rules resolved for one player's age, so that a client needs no birth year. */
-export const pitchLimitsSchema = z
+const pitchLimitsSchema = z
     .object({ ...teamLimitsShape, ...ageLimitsShape, mayReturnToPitch: z.boolean() })
     .meta({ id: 'PitchLimits' });
 export type PitchLimits = z.output<typeof pitchLimitsSchema>;
@@ -71,7 +71,7 @@ export type OutsideOutingInput = z.output<typeof outsideOutingInputSchema>;
 export const leagueAgeInputSchema = z.object({ leagueAge: createRangeSchema(4, 19).nullable() }).meta({ id: 'LeagueAgeInput' });
 
 /** One player's pitching and catching in one game on one calendar day of the team. */
-export const outingSchema = z
+const outingSchema = z
     .object({
         /** The event's id, or the id of a record for another team. */
         sourceId: z.uuid(),

@@ -63,7 +63,7 @@ const defense = z
 /** Index 0 is the first inning. An empty or missing inning keeps the previous defense. */
 const defensePlan = z.array(defense).max(MAXIMUM_PLANNED_INNING_COUNT);
 
-export const teamSnapshotSchema = z
+const teamSnapshotSchema = z
     .object({
         name: createRequiredTextSchema(120, 'Enter a team name.'),
         /** Everyone present. Those not in `battingOrder` are the bench. */
@@ -75,7 +75,7 @@ export const teamSnapshotSchema = z
     })
     .meta({ id: 'TeamSnapshot' });
 
-export const advanceSchema = z
+const advanceSchema = z
     .object({
         /** 0 is the batter. */
         from: z.int().min(0).max(3),
@@ -97,7 +97,7 @@ export const advanceSchema = z
 const advances = z.array(advanceSchema).min(1).max(4);
 
 /** Home plate is (0, 0), positive x is toward right field, and the fence is at distance 1. */
-export const hitLocationSchema = z
+const hitLocationSchema = z
     .object({ x: z.number().min(-1.2).max(1.2), y: z.number().min(-0.3).max(1.2) })
     .meta({ id: 'HitLocation' });
 
@@ -178,7 +178,7 @@ export const playEntrySchema = z
     ])
     .meta({ id: 'PlayEntry' });
 
-export const correctionChangeSchema = z
+const correctionChangeSchema = z
     .discriminatedUnion('type', [
         z.object({ type: z.literal('replace'), targetId: z.uuid(), entry: playEntrySchema }),
         z.object({ type: z.literal('delete'), targetId: z.uuid() }),

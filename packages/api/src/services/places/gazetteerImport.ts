@@ -28,7 +28,7 @@ const columnsSchema = z.object({
     countryCode: createTextSchema(2),
 });
 
-export interface ImportCounts {
+interface ImportCounts {
     lineCount: number;
     placeCount: number;
     malformedLineCount: number;

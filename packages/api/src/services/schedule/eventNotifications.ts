@@ -11,7 +11,7 @@ import { describeDetailChanges, describeLogisticsChanges, type EventEdit } from 
 const URGENT_WINDOW_MS = 48 * 3_600_000;
 
 /** Who saved the change, and the time zone in which the notification names times. */
-export interface NotificationContext {
+interface NotificationContext {
     teamId: string;
     userId: string;
     timeZone: string;

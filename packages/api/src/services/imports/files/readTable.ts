@@ -15,7 +15,7 @@ const MAXIMUM_COLUMN_COUNT = 300;
 /** The apostrophe that an export puts before a cell that could run as a formula. */
 const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@])/;
 
-export interface TableLayout<Field extends string> {
+interface TableLayout<Field extends string> {
     name: string;
     /** Each field's headers as `normalizeKey` returns them. An earlier header has priority. */
     headers: Record<Field, readonly string[]>;
