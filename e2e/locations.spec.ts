@@ -133,3 +133,10 @@ test('another event’s location is offered without saving it first', async ({ p
     await getButton(page, /^Zilker Park/).click();
     await expect(getField(page, 'Address')).toHaveValue(PINNED_LOCATION.address);
 });
+
+test('an imported address without coordinates shows the map of its town', async ({ page }) => {
+    const coach = await createCoach();
+    const event = await createEvent(coach, { location: { name: 'Old Settlers Park', address: TYPED_ADDRESS } });
+    await openApp(page, coach, `/event/${event.id}`);
+    await expect(page.getByTestId(/^map:30\.\d+,-97\./)).toBeVisible(FIRST_SEARCH_OPTIONS);
+});
