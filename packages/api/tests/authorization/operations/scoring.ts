@@ -20,7 +20,10 @@ export const scoringOperations = {
     takeOverScorerLock: { permits: STAFF, body: buildDevice },
     releaseScorerLock: { permits: STAFF },
 
-    replacePlays: { permits: STAFF, body: (fixture) => ({ ...buildDevice(fixture), events: fixture.divergedEvents }) },
+    replacePlays: {
+        permits: STAFF,
+        body: (fixture) => ({ ...buildDevice(fixture), events: fixture.divergedEvents, sentAt: nextEvent.ts }),
+    },
     listGameVersions: { permits: STAFF },
     storeGameVersion: { permits: STAFF, body: ({ divergedEvents }) => ({ events: divergedEvents }) },
     restoreGameVersion: { permits: STAFF, body: buildDevice },
