@@ -22,7 +22,7 @@ export const scoringOperations = {
 
     replacePlays: {
         permits: STAFF,
-        body: (fixture) => ({ ...buildDevice(fixture), events: fixture.divergedEvents, sentAt: nextEvent.ts }),
+        body: (fixture) => ({ ...buildDevice(fixture), events: fixture.divergedEvents, sentAt: fixture.nextEvent.ts }),
     },
     listGameVersions: { permits: STAFF },
     storeGameVersion: { permits: STAFF, body: ({ divergedEvents }) => ({ events: divergedEvents }) },
