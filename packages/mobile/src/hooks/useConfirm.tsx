@@ -4,6 +4,7 @@ import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
 import { Text } from '../components/common/Text';
+import { MAXIMUM_TITLE_FONT_SCALE } from '../styles/theme';
 import { useRequiredContext } from './useRequiredContext';
 
 interface ConfirmOptions {
@@ -41,7 +42,7 @@ function ConfirmDialog({
         >
             <ScrollView style={styles.backdrop} contentContainerStyle={styles.content} alwaysBounceVertical={false}>
                 <Card style={styles.dialog}>
-                    <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+                    <Text variant="title" role="heading" maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}>
                         {title}
                     </Text>
                     <Text isMuted>{message}</Text>

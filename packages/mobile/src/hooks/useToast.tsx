@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { getErrorMessage, type ErrorMessages } from '../services/errorMessages';
-import { MAXIMUM_CONTENT_WIDTH, useAppTheme } from '../styles/theme';
+import { MAXIMUM_CONTENT_WIDTH, MAXIMUM_PINNED_FONT_SCALE, useAppTheme } from '../styles/theme';
 import { useRequiredContext } from './useRequiredContext';
 
 const TOAST_DURATION_MS = 5_000;
@@ -37,7 +37,12 @@ function ToastView({ message, action, onDismiss }: Toast & { onDismiss: () => vo
     return (
         <View style={[styles.container, { marginTop: insets.top + spacing.sm, marginBottom: insets.bottom + BOTTOM_OFFSET }]}>
             <View role="status" style={[styles.toast, { backgroundColor: colors.primary }, !action && styles.passive]}>
-                <Text variant="caption" color={colors.onPrimary} maxFontSizeMultiplier={1.5} style={styles.message}>
+                <Text
+                    variant="caption"
+                    color={colors.onPrimary}
+                    maxFontSizeMultiplier={MAXIMUM_PINNED_FONT_SCALE}
+                    style={styles.message}
+                >
                     {message}
                 </Text>
                 {action && (
@@ -48,7 +53,7 @@ function ToastView({ message, action, onDismiss }: Toast & { onDismiss: () => vo
                             action.onPress();
                         }}
                     >
-                        <Text variant="bodyStrong" color={colors.onPrimary} maxFontSizeMultiplier={1.5}>
+                        <Text variant="bodyStrong" color={colors.onPrimary} maxFontSizeMultiplier={MAXIMUM_PINNED_FONT_SCALE}>
                             {action.label}
                         </Text>
                     </Touchable>

@@ -26,6 +26,10 @@ export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.4;
 export const MAXIMUM_CONTENT_WIDTH = 720;
 export const MAXIMUM_FONT_SCALE = 2;
+/** For buttons, notices and toasts, where larger text would cover content or break within a word. */
+export const MAXIMUM_PINNED_FONT_SCALE = 1.5;
+/** For the titles of sheets, dialogs and empty states, which are large already. */
+export const MAXIMUM_TITLE_FONT_SCALE = 1.4;
 
 interface AppTheme {
     colors: ThemeColors;

@@ -2,13 +2,10 @@ import { palette, radius, spacing, type ThemeColors } from '@homestand/shared/th
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { useAppTheme } from '../../styles/theme';
+import { MAXIMUM_PINNED_FONT_SCALE, useAppTheme } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-
-/** Buttons are pinned or paired, so a larger label would cover content or break within a word. */
-const LABEL_FONT_SCALE = 1.5;
 
 /** `accent` is amber and marks the one main action of a screen. */
 type ButtonVariant = 'accent' | 'primary' | 'outline' | 'danger' | 'text';
@@ -44,7 +41,7 @@ export function Button({ label, icon, variant = 'primary', isLoading, disabled, 
             ) : (
                 icon && <Icon name={icon} size={20} color={color} />
             )}
-            <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={LABEL_FONT_SCALE} style={styles.label}>
+            <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={MAXIMUM_PINNED_FONT_SCALE} style={styles.label}>
                 {label}
             </Text>
         </Touchable>

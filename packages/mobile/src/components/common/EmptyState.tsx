@@ -2,7 +2,7 @@ import { radius, spacing } from '@homestand/shared/theme/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useAppTheme } from '../../styles/theme';
+import { MAXIMUM_TITLE_FONT_SCALE, useAppTheme } from '../../styles/theme';
 import { FieldDiagram } from './FieldDiagram';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -30,7 +30,12 @@ export function EmptyState({ title, message, icon, children }: EmptyStateProps):
     return (
         <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
             {!isLargeText && <Illustration icon={icon} />}
-            <Text variant="title" role="heading" maxFontSizeMultiplier={1.4} style={[styles.centered, styles.title]}>
+            <Text
+                variant="title"
+                role="heading"
+                maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}
+                style={[styles.centered, styles.title]}
+            >
                 {title}
             </Text>
             <Text isMuted style={styles.centered}>

@@ -2,13 +2,11 @@ import { radius, spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { getToneColors, useAppTheme, type Tone } from '../../styles/theme';
+import { getToneColors, MAXIMUM_PINNED_FONT_SCALE, useAppTheme, type Tone } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A notice is often pinned above a button, where larger text would cover the form. */
-const NOTICE_FONT_SCALE = 1.5;
 /** About two lines on a small phone. An action beside the message shortens both of them. */
 const MAXIMUM_INLINE_LENGTH = 72;
 const DEFAULT_ICONS: Record<Tone, IconName> = {
@@ -35,12 +33,12 @@ export function Notice({ message, tone = 'warning', icon = DEFAULT_ICONS[tone], 
             style={[styles.notice, isActionBelow && styles.wrapped, { backgroundColor }]}
         >
             <Icon name={icon} size={18} color={color} />
-            <Text variant="caption" color={color} maxFontSizeMultiplier={NOTICE_FONT_SCALE} style={styles.message}>
+            <Text variant="caption" color={color} maxFontSizeMultiplier={MAXIMUM_PINNED_FONT_SCALE} style={styles.message}>
                 {message}
             </Text>
             {action && (
                 <Touchable style={[styles.action, isActionBelow && styles.stackedAction]} onPress={action.onPress}>
-                    <Text variant="label" color={color} maxFontSizeMultiplier={NOTICE_FONT_SCALE}>
+                    <Text variant="label" color={color} maxFontSizeMultiplier={MAXIMUM_PINNED_FONT_SCALE}>
                         {action.label}
                     </Text>
                 </Touchable>

@@ -5,7 +5,7 @@ import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 're
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastAtTop } from '../../hooks/useToast';
-import { MAXIMUM_CONTENT_WIDTH, useAppTheme } from '../../styles/theme';
+import { MAXIMUM_CONTENT_WIDTH, MAXIMUM_TITLE_FONT_SCALE, useAppTheme } from '../../styles/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -58,7 +58,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
                     <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                         <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
                             <View style={styles.titleRow}>
-                                <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+                                <Text
+                                    variant="heading"
+                                    role="heading"
+                                    maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}
+                                    style={styles.title}
+                                >
                                     {title}
                                 </Text>
                                 <IconButton icon="close" label="Close" onPress={onClose} />
