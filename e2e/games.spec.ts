@@ -1,4 +1,4 @@
-import { callApi, createCoach, createEvent } from './support/accounts';
+import { callApi, cancelEvent, createCoach, createEvent } from './support/accounts';
 import { API_URL } from './support/addresses';
 import { expect, getButton, getField, getText, openApp, test } from './support/app';
 import { createScoredGame } from './support/games';
@@ -12,10 +12,6 @@ function getRow(page, tableName, playerName) {
 
 function getAverageCell(page, playerName) {
     return getRow(page, 'Hawks batting', playerName).getByRole('cell').last();
-}
-
-function cancelEvent(coach, { id }) {
-    return callApi(coach, 'PUT', `${coach.teamPath}/events/${id}/cancellation`, { isCancelled: true });
 }
 
 test('the tables have a box score’s columns, and the opponent’s average is labelled as the game’s', async ({ page }) => {

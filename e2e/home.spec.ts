@@ -1,4 +1,4 @@
-import { callApi, createCoach, createEvent, createParent } from './support/accounts';
+import { callApi, cancelEvent, createCoach, createEvent, createParent } from './support/accounts';
 import { expect, getButton, getText, openApp, test } from './support/app';
 
 test.describe.configure({ mode: 'parallel' });
@@ -22,7 +22,7 @@ test('a coach starts scoring an imminent game from Home', async ({ page }) => {
 test('a parent sees that an upcoming game is cancelled', async ({ page }) => {
     const coach = await createCoach();
     const event = await createEvent(coach);
-    await callApi(coach, 'PUT', `${coach.teamPath}/events/${event.id}/cancellation`, { isCancelled: true, reason: 'Rain' });
+    await cancelEvent(coach, event, 'Rain');
     await openApp(page, await createParent(coach));
     await expect(getButton(page, /vs Otters.*Cancelled.*Rain/)).toBeVisible();
 });

@@ -1,8 +1,15 @@
 import { callApi, createAccount, createCoach, createParent } from './support/accounts';
 import { chooseOption, expect, getButton, getField, getText, openApp, openTab, test } from './support/app';
 import { joinTeam } from './support/onboarding';
+import { createAssistant } from './support/sync';
 
 test.describe.configure({ mode: 'parallel' });
+
+async function deleteAccount(page) {
+    await getButton(page, 'Delete my account').click();
+    await getButton(page, 'Delete for good').click();
+    await expect(getButton(page, 'Sign in')).toBeVisible();
+}
 
 test('a parent joins with the shared code, and the coach is told', async ({ page, createPage }) => {
     await openApp(page, await createCoach(), '/more');
@@ -59,9 +66,8 @@ test('a change of role reaches an open app', async ({ page, createPage }) => {
 
 test('an assistant is offered neither a change of role nor the team’s deletion', async ({ page }) => {
     const coach = await createCoach();
-    const assistant = await createParent(coach, 'Marcus Bell');
+    const assistant = await createAssistant(coach);
     const parent = await createParent(coach);
-    await callApi(coach, 'PUT', `${coach.teamPath}/members/${assistant.user.id}/role`, { role: 'assistant' });
     await openApp(page, assistant, `/members/${parent.user.id}`);
     await page.getByRole('switch', { name: 'Can go live' }).waitFor();
     await expect(page.getByRole('radiogroup', { name: 'Role' })).toHaveCount(0);
@@ -99,12 +105,6 @@ test('a parent leaves the team', async ({ page }) => {
     await getButton(page, 'Leave').click();
     await expect(getText(page, 'Get on the field')).toBeVisible();
 });
-
-async function deleteAccount(page) {
-    await getButton(page, 'Delete my account').click();
-    await getButton(page, 'Delete for good').click();
-    await expect(getButton(page, 'Sign in')).toBeVisible();
-}
 
 test('an owner transfers the team before deleting their account', async ({ page }) => {
     const coach = await createCoach();

@@ -4,11 +4,11 @@ import { listNotifications, recordNotifications, tapNotification } from './suppo
 
 test.describe.configure({ mode: 'parallel' });
 
-function announce(coach, message) {
+function postAnnouncement(coach, message) {
     return callApi(coach, 'POST', `${coach.teamPath}/announcements`, { message });
 }
 
-async function listBodies(page) {
+async function listNotificationBodies(page) {
     return (await listNotifications(page)).map(({ body }) => body);
 }
 
@@ -21,7 +21,7 @@ test('a coach’s message reaches a parent’s phone and inbox', async ({ page, 
     await openApp(page, coach, '/announcement');
     await getButton(page, 'Running 15 minutes late').click();
     await getButton(page, 'Send message').click();
-    await expect.poll(() => listBodies(parentPage)).toEqual(['Running 15 minutes late']);
+    await expect.poll(() => listNotificationBodies(parentPage)).toEqual(['Running 15 minutes late']);
     await getButton(parentPage, 'Inbox, 1 unread').click();
     await getButton(parentPage, 'Mark all as read').click();
     await expect(getText(parentPage, 'Nothing unread')).toBeVisible();
@@ -30,14 +30,14 @@ test('a coach’s message reaches a parent’s phone and inbox', async ({ page, 
 test('a missed notification is shown at the next start, and only once', async ({ page }) => {
     const coach = await createCoach();
     const parent = await createParent(coach);
-    await announce(coach, 'Bring water');
+    await postAnnouncement(coach, 'Bring water');
     await recordNotifications(page);
     await openApp(page, parent, '/more');
-    await expect.poll(() => listBodies(page)).toEqual(['Bring water']);
+    await expect.poll(() => listNotificationBodies(page)).toEqual(['Bring water']);
 
     await page.reload();
-    await announce(coach, 'Wear navy');
-    await expect.poll(() => listBodies(page)).toEqual(['Wear navy']);
+    await postAnnouncement(coach, 'Wear navy');
+    await expect.poll(() => listNotificationBodies(page)).toEqual(['Wear navy']);
 });
 
 test('a tap opens the subject in its own team', async ({ page }) => {
@@ -63,7 +63,7 @@ test('a tap on another team’s notification leaves an unsaved form in its own t
     await openApp(page, coach, '/schedule');
     await getButton(page, 'New event').click();
     await getField(page, 'Opponent').fill('Bears');
-    await announce(otherCoach, 'Bring water');
+    await postAnnouncement(otherCoach, 'Bring water');
     await expect.poll(() => listNotifications(page)).toHaveLength(1);
 
     await tapNotification(page, 0);
@@ -80,6 +80,6 @@ test('a switched-off category raises no alert', async ({ page }) => {
     await Promise.all([page.waitForResponse(isSaved), page.getByRole('switch', { name: 'Schedule changes' }).click()]);
 
     await createEvent(coach);
-    await announce(coach, 'Bring water');
-    await expect.poll(() => listBodies(page)).toEqual(['Bring water']);
+    await postAnnouncement(coach, 'Bring water');
+    await expect.poll(() => listNotificationBodies(page)).toEqual(['Bring water']);
 });

@@ -1,4 +1,4 @@
-import { callApi, createCoach, createEvent, createParent } from './support/accounts';
+import { callApi, cancelEvent, createCoach, createEvent, createParent } from './support/accounts';
 import { chooseOption, expect, getButton, getField, getText, openApp, test } from './support/app';
 import { listNotifications, recordNotifications, tapNotification } from './support/notifications';
 import { saveEvent } from './support/schedule';
@@ -119,7 +119,7 @@ test('a weekly practice is moved from its second date onward', async ({ page }) 
 test('a cancelled event is deleted', async ({ page }) => {
     const coach = await createCoach();
     const event = await createEvent(coach);
-    await callApi(coach, 'PUT', `${coach.teamPath}/events/${event.id}/cancellation`, { isCancelled: true });
+    await cancelEvent(coach, event);
     await openApp(page, coach, '/schedule');
     await getButton(page, /vs Otters/).click();
     await getButton(page, 'Delete event').click();
@@ -130,7 +130,7 @@ test('a cancelled event is deleted', async ({ page }) => {
 test('an event that is deleted while it is open offers no edit', async ({ page }) => {
     const coach = await createCoach();
     const event = await createEvent(coach);
-    await callApi(coach, 'PUT', `${coach.teamPath}/events/${event.id}/cancellation`, { isCancelled: true });
+    await cancelEvent(coach, event);
     await openApp(page, coach, `/event/${event.id}`);
     await getButton(page, 'Edit event').waitFor();
 
@@ -173,7 +173,7 @@ test('offline, an event that was opened before shows the change that the agenda 
     await openApp(page, await createParent(coach), '/schedule');
     await getButton(page, /vs Otters/).click();
     await getButton(page, 'Back').click();
-    await callApi(coach, 'PUT', `${coach.teamPath}/events/${event.id}/cancellation`, { isCancelled: true, reason: 'Rain' });
+    await cancelEvent(coach, event, 'Rain');
     await getButton(page, /Cancelled/).waitFor();
 
     await page.context().setOffline(true);

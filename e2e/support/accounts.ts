@@ -77,6 +77,10 @@ export function createEvent(coach, overrides = {}) {
     });
 }
 
+export function cancelEvent(coach, event, reason) {
+    return callApi(coach, 'PUT', `${coach.teamPath}/events/${event.id}/cancellation`, { isCancelled: true, reason });
+}
+
 const demoAccounts = new Map();
 
 /** The demo team's `coach`, `assistant` or `parent`. Tests share this team, so they only read it. */

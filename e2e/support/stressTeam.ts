@@ -1,4 +1,4 @@
-import { callApi, createEvent, createParent } from './accounts';
+import { callApi, cancelEvent, createEvent, createParent } from './accounts';
 import { openApp } from './app';
 import { createLargeTeamCoach, LONG_OPPONENT_NAME } from './largeTeam';
 
@@ -24,8 +24,7 @@ async function createStressTeam() {
     const eventFields = { opponent: LONG_OPPONENT_NAME, location: LOCATION, arrivalMinutes: 45 };
     const cancelledEvent = await createEvent(coach, eventFields);
     const event = await createEvent(coach, { ...eventFields, start: new Date(Date.now() + 2 * HOUR_MS).toISOString() });
-    const cancellation = { isCancelled: true, reason: 'The infield is under water and the league closed every diamond' };
-    await callApi(coach, 'PUT', `${coach.teamPath}/events/${cancelledEvent.id}/cancellation`, cancellation);
+    await cancelEvent(coach, cancelledEvent, 'The infield is under water and the league closed every diamond');
     await createEvent(coach, {
         type: 'other',
         title: 'End-of-season picnic and parents-versus-players game',
