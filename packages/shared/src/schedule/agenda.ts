@@ -19,7 +19,7 @@ function getSectionTitle(start: DateTime, today: DateTime): string {
     return start.toFormat(start.hasSame(today, 'year') ? 'MMMM' : 'MMMM yyyy');
 }
 
-/** Groups events that are sorted by start: in two runs of seven days from today, and by month elsewhere. */
+/** Groups events that are sorted by start: in two 7-day periods from today, and by month elsewhere. */
 export function groupAgenda<Event extends TimeRange>(events: Event[], nowMs: number, timeZone: string): AgendaSection<Event>[] {
     const options = { zone: timeZone, locale: 'en-US' };
     const today = DateTime.fromMillis(nowMs, options).startOf('day');

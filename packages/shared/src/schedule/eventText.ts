@@ -1,14 +1,14 @@
 import { formatDate, formatDateTime, formatTime } from '../format/dateTime';
+import { countDaysBetween } from '../pitching/calendarDates';
 import type { TimeRange } from './recurrence';
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 /** Returns "5:30–7:00 PM" or "11:00 AM–1:00 PM". The end of an event of 24 hours or more carries its date. */
 export function formatTimeRange({ start, end }: TimeRange, timeZone: string): string {
     const startTime = formatTime(start, timeZone);
     const endTime = formatTime(end, timeZone);
-    if (Date.parse(end) - Date.parse(start) >= DAY_MS) return `${startTime} to ${formatDateTime(end, timeZone)}`;
+    if (countDaysBetween(start, end) >= 1) return `${startTime} to ${formatDateTime(end, timeZone)}`;
     const isSameDayPeriod = formatDate(start, timeZone) === formatDate(end, timeZone) && startTime.slice(-2) === endTime.slice(-2);
     return `${isSameDayPeriod ? startTime.slice(0, -3) : startTime}–${endTime}`;
 }

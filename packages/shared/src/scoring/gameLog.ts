@@ -45,22 +45,23 @@ export function loadGameLog(playEvents: readonly PlayEvent[]): GameLog {
     return unwrapLog(replayEvents(playEvents));
 }
 
-function listIds(event: PlayEvent): string[] {
+/** Returns the id of `event` and, for a correction, the ids of the plays that it inserts. */
+function listUsedIds(event: PlayEvent): string[] {
     const changes = event.kind === 'correction' ? event.changes : [];
     return [event.id, ...changes.flatMap((change) => (change.type === 'insertBefore' ? [change.id] : []))];
 }
 
-/** The ids that a log uses. An append moves the set on to the longer log, so that a pitch does not scan the game. */
+/** Caches the used ids by `log.events`. An append rekeys the set to the new array, so the duplicate check is O(1). */
 const usedIdsByEvents = new WeakMap<readonly PlayEvent[], Set<string>>();
 
 function appendPlayEvent(log: GameLog, playEvent: PlayEvent): LogResult {
     const playId = playEvent.id;
     if (playEvent.seq !== log.events.length + 1) return { ok: false, code: 'seqMismatch', playId };
-    const usedIds = usedIdsByEvents.get(log.events) ?? new Set(log.events.flatMap(listIds));
+    const usedIds = usedIdsByEvents.get(log.events) ?? new Set(log.events.flatMap(listUsedIds));
     if (usedIds.has(playId)) return { ok: false, code: 'duplicateId', playId };
 
     const events = [...log.events, playEvent];
-    listIds(playEvent).forEach((id) => usedIds.add(id));
+    listUsedIds(playEvent).forEach((id) => usedIds.add(id));
     usedIdsByEvents.delete(log.events);
     usedIdsByEvents.set(events, usedIds);
     // Replays from seq 1 because an undo or a correction can change any later state.

@@ -18,7 +18,7 @@ const PITCHING_KEYS = ['ip', 'h', 'r', 'er', 'bb', 'so', 'pitchCount'] as const;
 
 const BATTING_COUNT_COLUMNS = BATTING_KEYS.map((key) => BATTING_COLUMNS[key]);
 
-/** For opponents and spectators, who have no season totals. The label tells this game's average from the season's. */
+/** For opponents and spectators, who have no season totals. The label distinguishes this game's average from the season's. */
 export const BOX_BATTING_COLUMNS: BoxColumn<BattingLine>[] = [
     ...BATTING_COUNT_COLUMNS,
     { ...BATTING_COLUMNS.avg, label: 'Game AVG', name: 'Batting average in this game' },
