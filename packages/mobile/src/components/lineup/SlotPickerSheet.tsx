@@ -24,15 +24,15 @@ interface SlotPickerSheetProps {
 export function SlotPickerSheet({ editor, inningIndex, position, onPick, onClose }: SlotPickerSheetProps): ReactNode {
     const { lineup, playersById, declinedIds, availabilities } = editor;
     const defense = lineup.defense[inningIndex] ?? {};
-    const holderId = defense[position];
+    const assignedPlayerId = defense[position];
     const candidates = [...lineup.battingOrder, ...lineup.bench]
-        .filter((playerId) => playerId !== holderId)
+        .filter((playerId) => playerId !== assignedPlayerId)
         .flatMap((playerId) => playersById.get(playerId) ?? [])
         .sort((first, second) => Number(playsPosition(second, position)) - Number(playsPosition(first, position)));
     const sections = [
         { title: 'On the bench', players: candidates.filter(({ id }) => !findPosition(defense, id)) },
         {
-            title: holderId ? `Swap ${editor.getName(holderId)} with` : 'Move from',
+            title: assignedPlayerId ? `Swap ${editor.getName(assignedPlayerId)} with` : 'Move from',
             players: candidates.filter(({ id }) => findPosition(defense, id)),
         },
     ].filter(({ players }) => players.length > 0);
@@ -51,8 +51,12 @@ export function SlotPickerSheet({ editor, inningIndex, position, onPick, onClose
 
     return (
         <Sheet title={`${POSITION_NAMES[position]}, inning ${inningIndex + 1}`} onClose={onClose}>
-            {holderId && (
-                <Button variant="outline" label={`Take ${editor.getName(holderId)} out`} onPress={() => onPick(undefined)} />
+            {assignedPlayerId && (
+                <Button
+                    variant="outline"
+                    label={`Take ${editor.getName(assignedPlayerId)} out`}
+                    onPress={() => onPick(undefined)}
+                />
             )}
             {sections.map(({ title, players }) => (
                 <Fragment key={title}>

@@ -1,18 +1,18 @@
 import type { Schemas } from '@homestand/shared/api/types';
 import { formatDate } from '@homestand/shared/format/dateTime';
-import { formatPlayerName } from '@homestand/shared/format/playerName';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlayers } from '../../state/roster/usePlayers';
 import { useTeam } from '../../state/teams/TeamContext';
 import { Text } from '../common/Text';
+import { formatPlayerLabel } from '../live/playerLabels';
 
 /** The caption shares the screen with the picture. */
 const CAPTION_FONT_SCALE = 1.5;
 
 /** Non-breaking spaces keep each tag on one line. */
 function formatTag(player: Schemas['Player']): string {
-    return `#${player.jersey} ${formatPlayerName(player)}`.replaceAll(' ', '\u00a0');
+    return formatPlayerLabel(player).replaceAll(' ', '\u00a0');
 }
 
 export function MediaCaption({ media, isTruncated }: { media: Schemas['Media']; isTruncated?: boolean }): ReactNode {

@@ -1,4 +1,3 @@
-import { formatPlayerName } from '@homestand/shared/format/playerName';
 import { MAXIMUM_CAPTION_LENGTH } from '@homestand/shared/schemas/media';
 import { spacing } from '@homestand/shared/theme/tokens';
 import { useField } from 'formik';
@@ -10,6 +9,7 @@ import { Chip } from '../common/Chip';
 import { FieldFrame } from '../forms/FieldFrame';
 import { FormSwitchField } from '../forms/FormSwitchField';
 import { FormTextField } from '../forms/FormTextField';
+import { formatPlayerLabel } from '../live/playerLabels';
 import { AlbumField } from './AlbumField';
 
 function PlayerTagsField(): ReactNode {
@@ -25,7 +25,7 @@ function PlayerTagsField(): ReactNode {
                         <Chip
                             key={player.id}
                             role="checkbox"
-                            label={`#${player.jersey} ${formatPlayerName(player)}`}
+                            label={formatPlayerLabel(player)}
                             isSelected={isSelected}
                             onPress={() =>
                                 setValue(isSelected ? playerIds.filter((id) => id !== player.id) : [...playerIds, player.id])

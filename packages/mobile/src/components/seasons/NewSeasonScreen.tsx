@@ -1,5 +1,4 @@
 import type { Schemas } from '@homestand/shared/api/types';
-import { formatPlayerName } from '@homestand/shared/format/playerName';
 import { newSeasonInputSchema } from '@homestand/shared/schemas/season';
 import { useField } from 'formik';
 import { DateTime } from 'luxon';
@@ -20,6 +19,7 @@ import { SwitchRow } from '../common/SwitchRow';
 import { Text } from '../common/Text';
 import { Form } from '../forms/Form';
 import { FormScreen } from '../forms/FormScreen';
+import { formatPlayerLabel } from '../live/playerLabels';
 import { SeasonFields } from './SeasonFields';
 
 const DEFAULT_LENGTH_MONTHS = 4;
@@ -48,7 +48,7 @@ function ReturningPlayers({ title, hint, players }: { title: string; hint: strin
                 {players.slice(0, visibleCount).map((player) => (
                     <SwitchRow
                         key={player.id}
-                        title={`#${player.jersey} ${formatPlayerName(player)}`}
+                        title={formatPlayerLabel(player)}
                         value={isReturning(player, overrides)}
                         onChange={(value) => setValue({ ...overrides, [player.id]: value })}
                     />

@@ -21,14 +21,14 @@ function formatMargin(margin: number): string {
 function MarginBars({ margins, width }: { margins: number[]; width: number }): ReactNode {
     const { colors, isDark } = useAppTheme();
     const [winColor, lossColor] = isDark ? [palette.ballLight, palette.strikeLight] : [palette.ball, palette.strike];
-    const lowest = Math.min(0, ...margins);
-    const highest = Math.max(1, ...margins);
-    const scale = Math.min(MAXIMUM_RUN_HEIGHT, MAXIMUM_PLOT_HEIGHT / (highest - lowest));
-    const baseline = LABEL_HEIGHT + highest * scale;
+    const axisMinimum = Math.min(0, ...margins);
+    const axisMaximum = Math.max(1, ...margins);
+    const scale = Math.min(MAXIMUM_RUN_HEIGHT, MAXIMUM_PLOT_HEIGHT / (axisMaximum - axisMinimum));
+    const baseline = LABEL_HEIGHT + axisMaximum * scale;
     const slotWidth = Math.min(MAXIMUM_SLOT_WIDTH, width / margins.length);
     const barWidth = slotWidth * BAR_WIDTH_SHARE;
     return (
-        <Svg width={width} height={(highest - lowest) * scale + 2 * LABEL_HEIGHT}>
+        <Svg width={width} height={(axisMaximum - axisMinimum) * scale + 2 * LABEL_HEIGHT}>
             <Line x1={0} x2={width} y1={baseline} y2={baseline} stroke={colors.border} />
             {margins.map((margin, index) => {
                 const center = (index + 0.5) * slotWidth;
