@@ -60,7 +60,7 @@ export function ScoredGameView({ event, log: latestLog, viewerCount }: ScoredGam
     const isLive = log.state.status === 'live' && !isCancelled;
     const caption = isLive && viewerCount > 1 ? `${statusLabel} · ${viewerCount} watching` : subtitle;
     const isOver = isFinal || isCancelled;
-    // During a game the line score gives way to the video and the plays.
+    // During a game only the box score view has the line score, which leaves height for the video and the plays.
     const hasLineScore = isFinal ? boxScore.hasPlays : viewName === 'boxScore';
     const controls = (
         <View style={styles.controls}>

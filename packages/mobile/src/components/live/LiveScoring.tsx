@@ -94,7 +94,7 @@ export function LiveScoring(props: LiveScoringProps): ReactNode {
     const openPlay = (playId: string): void => router.push(`/game/${gameId}/plays/${playId}`);
     const openPitcher = (): void => openSheet(summary.pitcher ? PitcherSheet : DefenseSheet, { side: getFieldingSide(state) });
 
-    const isTablet = Math.min(width, height) >= TABLET_MINIMUM_WIDTH;
+    const hasDetailPanels = Math.min(width, height) >= TABLET_MINIMUM_WIDTH;
     const Layout = width >= TABLET_MINIMUM_WIDTH ? TabletLayout : PhoneLayout;
     return (
         <>
@@ -120,8 +120,8 @@ export function LiveScoring(props: LiveScoringProps): ReactNode {
                             </View>
                         </>
                     }
-                    lineScore={isTablet && <LineScore boxScore={computeBoxScore(state)} />}
-                    recentPlays={isTablet && <RecentPlays log={log} onPressPlay={openPlay} />}
+                    lineScore={hasDetailPanels && <LineScore boxScore={computeBoxScore(state)} />}
+                    recentPlays={hasDetailPanels && <RecentPlays log={log} onPressPlay={openPlay} />}
                     controls={
                         <>
                             <LastPlayStrip log={log} onAdjust={openPlay} onUndo={undoLastEntry} />

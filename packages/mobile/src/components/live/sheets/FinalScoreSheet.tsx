@@ -29,13 +29,11 @@ export function FinalScoreSheet({ teamNames, onSave, onClose }: FinalScoreSheetP
                         key={side}
                         name={side}
                         label={`${teamNames[side]} runs`}
-
                         inputMode="numeric"
                         maxLength={2}
                         isInSheet
                     />
                 ))}
-
                 <SubmitButton label="Save final score" />
             </Form>
         </Sheet>

@@ -45,13 +45,5 @@ export function MorePlaysSheet(props: SheetProps): ReactNode {
         },
         { title: 'The umpire’s count differs', choices: createResultChoices('walk', 'strikeout') },
     ];
-    return (
-        <ChoiceSheet
-            title="More plays"
-            groups={groups}
-            columnCount={3}
-
-            onClose={closeSheet}
-        />
-    );
+    return <ChoiceSheet title="More plays" groups={groups} columnCount={3} onClose={closeSheet} />;
 }
