@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createTestEvent, createTestPlayer, createTestRoster, createTestTeam } from '../support/factories';
+import { createTestEvent, createTestPlayer, createTestRoster, createTestTeam, startTestSeason } from '../support/factories';
 import { createScoredGame } from '../support/games';
 import { setUpTestApp } from '../support/testApp';
 
@@ -15,11 +15,6 @@ const getStart = (dayOffset) => new Date(Date.now() + dayOffset * DAY_MS).toISOS
 const getLineupPath = (event) => `${team.path}/events/${event.id}/lineup`;
 const fetchLineup = async (event) => (await team.parent.get(getLineupPath(event)).expect(200)).body;
 const setArchived = (playerId, archived) => team.coach.put(`${team.path}/players/${playerId}/archived`, { archived }).expect(200);
-
-function startSeason(returningPlayerIds) {
-    const season = { name: 'Fall', startDate: '2090-09-01', endDate: '2090-11-01', returningPlayerIds };
-    return team.coach.post(`${team.path}/seasons`, season).expect(201);
-}
 
 function saveLineup(overrides = {}, event = game, user = team.coach) {
     const lineup = { battingOrder: playerIds, bench: [], absent: [], defense: [{ P: playerIds[0] }] };
@@ -102,7 +97,7 @@ describe('saving', () => {
 describe('roster changes', () => {
     test.each([
         ['by a coach', () => setArchived(playerIds[0], true)],
-        ['by a new season', () => startSeason(playerIds.slice(1))],
+        ['by a new season', () => startTestSeason(team, playerIds.slice(1))],
     ])('a player archived %s leaves a future lineup and does not return once the game has passed', async (_, archivePlayer) => {
         await saveLineup().expect(200);
         await archivePlayer();

@@ -1,5 +1,5 @@
 import { computeBoxScore } from '@homestand/shared/stats/boxScore';
-import { createTestEvent, createTestRoster, createTestTeam } from '../support/factories';
+import { createTestEvent, createTestRoster, createTestTeam, startTestSeason } from '../support/factories';
 import { createScoredGame, getGamePath } from '../support/games';
 import { setUpTestApp } from '../support/testApp';
 
@@ -66,8 +66,7 @@ test('of two games with the same start, exactly one precedes the other', async (
 
 test('omits an earlier season', async () => {
     await createGameOnDay(1);
-    const input = { name: 'Fall', startDate: '2090-09-01', endDate: '2090-11-01', returningPlayerIds: [] };
-    const { body: season } = await team.coach.post(`${team.path}/seasons`, input).expect(201);
+    const season = await startTestSeason(team);
     expect(await countPriorAtBats(await createTestEvent(team, createEventFields(2, { seasonId: season.id })))).toBe(0);
 });
 

@@ -1,5 +1,5 @@
 import { computeBoxScore } from '@homestand/shared/stats/boxScore';
-import { createTestRoster, createTestTeam } from '../support/factories';
+import { createTestRoster, createTestTeam, startTestSeason } from '../support/factories';
 import { createScoredGame } from '../support/games';
 import { setUpTestApp } from '../support/testApp';
 
@@ -20,11 +20,6 @@ async function listGameIds(query) {
     return (await getStats(query)).games.map(({ gameId }) => gameId);
 }
 
-async function startSeason() {
-    const input = { name: 'Fall', startDate: '2090-09-01', endDate: '2090-11-01', returningPlayerIds: [] };
-    return (await team.coach.post(`${team.path}/seasons`, input).expect(201)).body;
-}
-
 function editEvent(event, changes) {
     return team.coach.put(`${team.path}/events/${event.id}`, { ...event, ...changes }).expect(200);
 }
@@ -43,13 +38,13 @@ test('does not count a cancelled game', async () => {
 
 test('keeps the stats of archived players in a past season', async () => {
     await createScoredGame(team, { players });
-    await startSeason();
+    await startTestSeason(team);
     expect((await getStats({ seasonId: team.seasonId })).players).toHaveLength(players.length);
 });
 
 test('follows a game that moves to another season', async () => {
     const { event } = await createScoredGame(team, { players });
-    const { id: seasonId } = await startSeason();
+    const { id: seasonId } = await startTestSeason(team);
     await editEvent(event, { seasonId });
     expect([await listGameIds({ seasonId: team.seasonId }), await listGameIds({ seasonId })]).toEqual([[], [event.id]]);
 });

@@ -2,6 +2,7 @@ import { listUnauthorizedPeers } from '../../src/services/streaming/peerAccess.s
 import { createTestMember, createTestUser } from '../support/factories';
 import { createLiveGame, postOffer, recordSegment, SDP_ANSWER, SDP_OFFER, setUpFakeMediaMtx } from '../support/streams';
 import { setUpTestApp } from '../support/testApp';
+import { revokeTestLink } from '../support/watchLinks';
 
 const DAY_MS = 86_400_000;
 
@@ -12,10 +13,6 @@ let game;
 beforeEach(async () => {
     game = await createLiveGame(context);
 });
-
-function revokeLink() {
-    return game.team.coach.delete(`${game.team.path}/watch-links/${game.link.id}`).expect(204);
-}
 
 function removeMember({ userId }) {
     return context.database.deleteFrom('memberships').where('userId', '=', userId).execute();
@@ -41,7 +38,7 @@ describe('offers', () => {
     });
 
     test('a revoked link cannot read', async () => {
-        await revokeLink();
+        await revokeTestLink(game.team, game.link);
         await postOffer(game.anonymous, `${game.watchPath}/stream/whep`).expect(410);
         expect(forwardedOffers).toEqual([]);
     });
@@ -129,7 +126,7 @@ describe('connected peers', () => {
 
     test.each([
         ['nothing changes', [], () => {}],
-        ['the link is revoked', ['spectator'], revokeLink],
+        ['the link is revoked', ['spectator'], () => revokeTestLink(game.team, game.link)],
         ['the link expires', ['spectator'], () => context.clock.advanceTime(3 * DAY_MS)],
         ['a member is removed', ['member'], () => removeMember(game.team.parent)],
         ['a member signs out', ['member'], () => game.team.parent.post('/auth/logout').expect(204)],

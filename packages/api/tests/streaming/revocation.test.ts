@@ -1,6 +1,8 @@
+import { insertClip } from '../../src/services/streaming/clip.service';
 import { createTestMedia } from '../support/media';
 import { createLiveGame, postOffer, recordSegment, setUpFakeMediaMtx } from '../support/streams';
 import { setUpTestApp } from '../support/testApp';
+import { revokeTestLink } from '../support/watchLinks';
 
 const context = setUpTestApp();
 setUpFakeMediaMtx(context);
@@ -15,16 +17,12 @@ beforeEach(async () => {
     const { id: mediaId } = await createTestMedia(context, game.team);
     const now = context.clock.now().toISOString();
     const clip = { teamId: game.team.id, gameId: game.gameId, mediaId, caption: 'Hit', startedAt: now, endedAt: now };
-    await context.database.insertInto('clips').values(clip).execute();
+    await insertClip(context.database, clip);
     clipPath = `clips/${mediaId}`;
 });
 
 function requestPath(path) {
     return game.anonymous.get(`${game.watchPath}/${path}`);
-}
-
-function revokeLink() {
-    return game.team.coach.delete(`${game.team.path}/watch-links/${game.link.id}`).expect(204);
 }
 
 // Neither the clock nor the stream monitor runs between the revocation and the request.
@@ -38,7 +36,7 @@ test.each([
     ['a clip thumbnail', 200, () => requestPath(`${clipPath}?variant=thumbnail`)],
 ])('the first request for %s after revocation is refused', async (_description, expectedStatus, sendRequest) => {
     await sendRequest().expect(expectedStatus);
-    await revokeLink();
+    await revokeTestLink(game.team, game.link);
     expect(await sendRequest()).toMatchObject({ status: 410, body: { code: 'LINK_EXPIRED' } });
 });
 
@@ -47,6 +45,6 @@ test.each([
     ['clip', () => clipPath],
 ])('a cached %s must be revalidated, which a revoked link cannot do', async (_description, getPath) => {
     const { headers } = await requestPath(getPath()).expect('Cache-Control', 'private, no-cache');
-    await revokeLink();
+    await revokeTestLink(game.team, game.link);
     expect((await requestPath(getPath()).set('If-None-Match', headers.etag)).status).toBe(410);
 });

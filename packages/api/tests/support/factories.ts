@@ -41,6 +41,12 @@ export async function createTestTeam(context, overrides = {}) {
     return { ...team, path: `/teams/${team.id}`, coach, assistant, parent };
 }
 
+/** Starts a new season, which archives every player who is not in `returningPlayerIds`. */
+export async function startTestSeason(team, returningPlayerIds = []) {
+    const input = { name: 'Fall', startDate: '2090-09-01', endDate: '2090-11-01', returningPlayerIds };
+    return (await team.coach.post(`${team.path}/seasons`, input).expect(201)).body;
+}
+
 export function buildPlayerInput(overrides = {}) {
     return { firstName: 'Maya', lastInitial: 'R', jersey: 7, primaryPos: 'P', ...overrides };
 }

@@ -14,6 +14,10 @@ export async function shareTestGame(team, gameId, member) {
     return addToken((await member.put(`${team.path}/games/${gameId}/watch-link`).expect(200)).body);
 }
 
+export function revokeTestLink(team, link) {
+    return team.coach.delete(`${team.path}/watch-links/${link.id}`).expect(204);
+}
+
 export function getSpectatorView(context, link) {
     return createTestClient(context).get(`/watch/${link.token}/game`);
 }
