@@ -4,7 +4,7 @@ import { Piscina } from 'piscina';
 import { ApiError } from '../errors';
 
 const THREAD_COUNT = 2;
-/** Includes the wait for a thread. The app gives up on a request after 20 seconds. */
+/** Includes the wait for a thread. The app's request timeout is 20 seconds. */
 const PARSE_TIMEOUT_MS = 10_000;
 
 export interface RosterTask {

@@ -27,7 +27,7 @@ interface LineupFilter {
     limit: number;
 }
 
-/** A game that was started again after an undo has several start events, and only the last one stands. */
+/** A game that was started again after an undo has several start events, and only the last one applies. */
 const START_EVENT = sql<{ event: StartEntry }>`(
     SELECT event FROM games JOIN play_events USING (game_id)
     WHERE game_id = events.id AND games.status <> 'notStarted' AND kind = 'start'

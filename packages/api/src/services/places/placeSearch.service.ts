@@ -97,9 +97,10 @@ async function searchIndex(database: Database, text: string, position?: Position
     const typedTerms = words.map((word) => [word]);
     const correctedTerms = await Promise.all(words.map(async (word) => [word, ...(await listCorrections(database, word))]));
     const order = position ? createDistanceOrder(position) : sql`lower(name) <> lower(${text}), zip_count DESC, length(name)`;
-    const listQueries = (kinds: PlaceKind[]): PlaceQuery[] =>
-        [typedTerms, correctedTerms].map((terms) => ({ kinds, terms, order }));
-    // Its results lead the typed query's too, and for a common word such as "park" they spare ranking the whole country.
+    const hasCorrections = correctedTerms.some((term) => term.length > 1);
+    const termLists = hasCorrections ? [typedTerms, correctedTerms] : [typedTerms];
+    const listQueries = (kinds: PlaceKind[]): PlaceQuery[] => termLists.map((terms) => ({ kinds, terms, order }));
+    // Nearby matches also rank first in the typed query. If they fill the group, as for "park", that unbounded query is skipped.
     const nearbyQueries = position ? [{ kinds: VENUE_KINDS, terms: typedTerms, order, nearPosition: position }] : [];
     const groups = await Promise.all([
         fillGroup(database, [...nearbyQueries, ...listQueries(VENUE_KINDS)]),

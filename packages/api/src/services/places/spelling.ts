@@ -10,7 +10,7 @@ function listTranspositions(word: string): string[] {
     return [...word.slice(1)].map((letter, index) => word.slice(0, index) + letter + word[index] + word.slice(index + 2));
 }
 
-/** Lists what `word` may have been meant as: the closest other indexed words. A swap of two letters counts as one edit. */
+/** Lists the other indexed words at the minimum edit distance from `word`. A transposition counts as one edit. */
 export async function listCorrections(database: Database, word: string): Promise<string[]> {
     if (!CORRECTABLE_WORD_PATTERN.test(word)) return [];
     const isTransposition = sql`word = ANY(${listTranspositions(word)})`;

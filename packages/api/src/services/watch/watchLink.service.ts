@@ -70,7 +70,7 @@ function lockMembership(transaction: Database, teamId: string, userId: string): 
 
 /**
  * Revokes the member's links that they could no longer create. Call it in the transaction that changes their membership.
- * The spectator and stream monitors then cut off the viewers.
+ * The spectator and stream monitors then disconnect the viewers.
  */
 export async function revokeUnpermittedLinks(transaction: Database, teamId: string, userId: string): Promise<void> {
     const membership = await lockMembership(transaction, teamId, userId);
@@ -107,7 +107,7 @@ export async function createWatchLink(
     return link;
 }
 
-/** Each member has their own link for a game, so that ending one member's links cuts off nobody else's viewers. */
+/** Each member has their own link for a game, so that revoking one member's links disconnects no other link's viewers. */
 export async function getOrCreateGameLink(dependencies: Dependencies, actor: MemberActor, gameId: string): Promise<OwnWatchLink> {
     const links = await listActiveLinks(dependencies, actor.teamId);
     const link = links.find((candidate) => candidate.gameId === gameId && candidate.creatorId === actor.userId);

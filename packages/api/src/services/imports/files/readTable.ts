@@ -65,7 +65,8 @@ function parseDelimitedText<Field extends string>(text: string, layout: TableLay
         const header = findHeader(Papa.parse<string[]>(text, { delimiter, preview: MAXIMUM_HEADER_INDEX }).data, layout);
         return header?.cellCount ?? 0;
     };
-    const [delimiter] = [...DELIMITERS].sort((first, second) => computeDelimiterScore(second) - computeDelimiterScore(first));
+    const scores = DELIMITERS.map(computeDelimiterScore);
+    const delimiter = DELIMITERS[scores.indexOf(Math.max(...scores))];
     const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, preview: MAXIMUM_LINE_COUNT });
     if (meta.truncated) throw createTooManyRowsError();
     const quoteError = errors.find(({ code }) => code === 'MissingQuotes');
