@@ -17,6 +17,7 @@ import { Notice } from '../common/Notice';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Screen } from '../common/Screen';
 import { Avatar } from './Avatar';
+import { hasLinkRequest } from './hasLinkRequest';
 import { InviteCard } from './InviteCard';
 
 function MemberRow({ member, players }: { member: Schemas['Member']; players: Schemas['Player'][] }): ReactNode {
@@ -42,7 +43,7 @@ function MemberRow({ member, players }: { member: Schemas['Member']; players: Sc
 
 /** Staff, who answer link requests, see the members who have one first. */
 function groupMembers(members: Schemas['Member'][], isStaff: boolean): CardSection<Schemas['Member']>[] {
-    const requesters = isStaff ? members.filter(({ requestedPlayerIds }) => requestedPlayerIds.length > 0) : [];
+    const requesters = isStaff ? members.filter(hasLinkRequest) : [];
     const otherMembers = members.filter((member) => !requesters.includes(member));
     return [
         { title: 'Player link requests', data: requesters },

@@ -6,6 +6,7 @@ import { usePlayers } from '../../state/roster/usePlayers';
 import { useSession } from '../../state/session/SessionProvider';
 import { useIsStaff, useTeam } from '../../state/teams/TeamContext';
 import { Notice } from '../common/Notice';
+import { hasLinkRequest } from './hasLinkRequest';
 
 interface MembersProps {
     members: Schemas['Member'][];
@@ -13,7 +14,7 @@ interface MembersProps {
 
 /** Opens one request at a time, so that going back offers the next one. */
 function PendingRequestsNotice({ members }: MembersProps): ReactNode {
-    const [member, ...others] = members.filter(({ requestedPlayerIds }) => requestedPlayerIds.length > 0);
+    const [member, ...others] = members.filter(hasLinkRequest);
     if (!member) return null;
     const subject = others.length > 0 ? `${others.length + 1} parents` : member.displayName;
     return (
@@ -30,7 +31,7 @@ function UnlinkedParentNotice({ members }: MembersProps): ReactNode {
     const { linkedPlayerIds } = useTeam();
     const activePlayers = usePlayers().data?.filter(({ archived }) => !archived) ?? [];
     if (activePlayers.length === 0 || activePlayers.some(({ id }) => linkedPlayerIds.includes(id))) return null;
-    const hasRequest = members.some(({ id, requestedPlayerIds }) => id === user.id && requestedPlayerIds.length > 0);
+    const hasRequest = members.some((member) => member.id === user.id && hasLinkRequest(member));
     return (
         <Notice
             tone="neutral"

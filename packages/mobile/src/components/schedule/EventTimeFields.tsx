@@ -42,9 +42,9 @@ function OverlapNotice({ ranges, event }: { ranges: TimeRange[]; event?: Schemas
               countDaysBetween(getCalendarDate(event.start, timeZone), getCalendarDate(start, timeZone))
           )
         : [0];
-    const savedRanges = ranges.flatMap((range) => dayOffsets.map((dayOffset) => shiftByDays(range, dayOffset, timeZone)));
+    const plannedRanges = ranges.flatMap((range) => dayOffsets.map((dayOffset) => shiftByDays(range, dayOffset, timeZone)));
     const [first, ...others] = events.filter(
-        (other) => !editedEvents.some(({ id }) => id === other.id) && savedRanges.some((range) => hasOverlap(range, other))
+        (other) => !editedEvents.some(({ id }) => id === other.id) && plannedRanges.some((range) => hasOverlap(range, other))
     );
     if (!first) return null;
     const suffix = others.length > 0 ? `, and ${formatCount(others.length, 'more event')}` : '';

@@ -19,14 +19,14 @@ interface SessionControls {
 
 const SessionContext = createContext<SessionControls | null>(null);
 
-/** Both act on one token. `removeData` runs once, so that a late refusal of that token does not end the next session. */
+/** Binds `api` and `clearSession` to `token`. `clearDeviceData` runs at most once, so that a late 401 cannot end the next session. */
 function createTokenControls(
     baseUrl: string,
     token: string | undefined,
-    removeData: () => Promise<void>
+    clearDeviceData: () => Promise<void>
 ): Pick<SessionControls, 'api' | 'clearSession'> {
-    let removal: Promise<void> | undefined;
-    const clearSession = (): Promise<void> => (removal ??= removeData());
+    let clearPromise: Promise<void> | undefined;
+    const clearSession = (): Promise<void> => (clearPromise ??= clearDeviceData());
     const api = createApiClient({
         baseUrl,
         token,
@@ -54,7 +54,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
         [secureStorage]
     );
 
-    const removeData = useCallback(async () => {
+    const clearDeviceData = useCallback(async () => {
         setSessionState(null);
         await Promise.all([
             clearQueryCache(),
@@ -66,7 +66,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
     }, [secureStorage, notifier, clearCachedFiles]);
 
     const token = session?.token;
-    const tokenControls = useMemo(() => createTokenControls(apiUrl, token, removeData), [apiUrl, token, removeData]);
+    const tokenControls = useMemo(() => createTokenControls(apiUrl, token, clearDeviceData), [apiUrl, token, clearDeviceData]);
 
     const controls = useMemo(() => ({ session, setSession, ...tokenControls }), [session, setSession, tokenControls]);
     return <SessionContext value={controls}>{children}</SessionContext>;

@@ -10,10 +10,10 @@ test('lists each location once, latest first', () => {
     expect(listNames('')).toEqual(['Riverside Park', 'Lincoln School']);
 });
 
-test('matches the typed text in any case', () => {
+test('matches the search text case-insensitively', () => {
     expect(listNames('LINC')).toEqual(['Lincoln School']);
 });
 
-test('leaves out a saved field', () => {
+test('excludes a saved location', () => {
     expect(listNames('', [{ kind: 'saved', location: { name: 'Riverside Park' } }])).toEqual(['Lincoln School']);
 });

@@ -24,7 +24,7 @@ test('shows an alert once when two syncs overlap', async () => {
     expect(notifier.showNotification.mock.calls).toEqual([[alert]]);
 });
 
-test('holds an alert back until permission is granted', async () => {
+test('defers an alert until permission is granted', async () => {
     notifier.getPermission = jest.fn().mockResolvedValueOnce('denied').mockResolvedValue('granted');
     await syncWith({ alerts: [alert] });
     expect(notifier.showNotification).not.toHaveBeenCalled();
@@ -50,14 +50,14 @@ test('cancels a reminder that the server no longer lists', async () => {
     expect(notifier.cancelReminder.mock.calls).toEqual([[reminder.id]]);
 });
 
-test('does not show the server’s reminder after the phone showed its own', async () => {
+test('does not show the server’s reminder after the local reminder fired', async () => {
     await syncWith({ reminders: [reminder] });
     Date.now.mockReturnValue(NOW_MS + HOUR_MS);
     await syncWith({ alerts: [reminder] });
     expect(notifier.showNotification).not.toHaveBeenCalled();
 });
 
-test('shows the server’s reminder instead of its own when the phone’s clock is behind', async () => {
+test('shows the server’s reminder instead of the local one when the device clock is behind', async () => {
     await syncWith({ reminders: [reminder] });
     await syncWith({ alerts: [reminder] });
     expect(notifier.cancelReminder).toHaveBeenCalledWith(reminder.id);
@@ -71,7 +71,7 @@ test('keeps the reminders while the server is unreachable', async () => {
     expect(notifier.cancelReminder).not.toHaveBeenCalled();
 });
 
-test('clears the phone when the session was revoked', async () => {
+test('clears the device notifications when the session was revoked', async () => {
     const GET = jest.fn().mockRejectedValue(new RequestError(401, { code: 'UNAUTHENTICATED', message: 'revoked' }));
     await syncDeviceNotifications({ GET }, notifier);
     expect(notifier.clearNotifications).toHaveBeenCalled();
