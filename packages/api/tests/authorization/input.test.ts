@@ -3,12 +3,11 @@ import { createScoredGame } from '../support/games';
 import { setUpFakeMediaMtx } from '../support/streams';
 import { setUpTestApp } from '../support/testApp';
 import { createAccountFixture, createTeamFixture, prepareOperation } from './fixture';
-import { listUnusualValues, MARKUP, REFUSED_VALUES } from './invalidValues';
+import { listMalformedBodies, listRefusedValues, listUnusualValues, MARKUP } from './invalidValues';
 import { OPERATIONS } from './operationTable';
-import { buildInput, createRequest, isRateLimited, listFields, replaceField, sendInput } from './requests';
+import { buildInput, createRequest, isRateLimited, listAlteredInputs, replaceField, sendInput, takesInput } from './requests';
 import { saveSnapshot } from './snapshot';
 
-const OVERSIZED_BODY = JSON.stringify({ text: 'x'.repeat(2 * 1024 * 1024) });
 /** These format or compute with most of what the other operations store. */
 const READER_IDS = ['readCalendarFeed', 'getDeviceNotifications', 'getPitchingHistory', 'listWatchLinks'];
 const READERS = OPERATIONS.filter(({ operationId }) => READER_IDS.includes(operationId));
@@ -36,39 +35,19 @@ async function sendAsPermittedCaller(operation, input) {
     return { response, failedReaders: READERS.filter((_reader, index) => readings[index]?.serverError) };
 }
 
-/** Lists the valid input's fields: path and query parameters, the whole body, and everything nested in it. */
-function listInputFields(input) {
-    return listFields(input).filter(({ keys, value }) => value !== undefined && (keys.length > 1 || keys[0] === 'body'));
-}
-
 /** Tries each of `listValues(validValue)` in each field, and describes the attempts for which `isFailure` is true. */
 async function listFailures(operation, listValues, isFailure) {
-    const input = buildInput(operation, fixture);
     const failures = [];
-    for (const { keys, value: validValue } of listInputFields(input)) {
-        // A multipart body is a list of texts.
-        const isMultipart = operation.file && keys[0] === 'body';
-        if (isMultipart && keys.length === 1) continue;
-        for (const value of listValues(validValue, keys)) {
-            const result = await sendAsPermittedCaller(operation, replaceField(input, keys, isMultipart ? String(value) : value));
-            if (isFailure(result))
-                failures.push(`${keys.join('.')}=${JSON.stringify(value).slice(0, 60)}: ${result.response.status}`);
-        }
+    for (const { description, input } of listAlteredInputs(operation, fixture, listValues)) {
+        const result = await sendAsPermittedCaller(operation, input);
+        if (isFailure(result)) failures.push(`${description}: ${result.response.status}`);
     }
     return failures;
 }
 
-function takesInput({ path, query, body, file }) {
-    return path.includes('{') || query || body || file;
-}
-
 describe.each(OPERATIONS.filter(takesInput))('$operationId', (operation) => {
     test('refuses an object or an oversized text in any field', async () => {
-        // Only JSON can carry an object, and an object in place of another one is valid if all its fields are optional.
-        const listValues = (validValue, [part]) => {
-            const isJsonScalar = part === 'body' && !operation.file && Object(validValue) !== validValue;
-            return isJsonScalar ? REFUSED_VALUES : REFUSED_VALUES.filter((value) => typeof value === 'string');
-        };
+        const listValues = (validValue, keys) => listRefusedValues(operation, validValue, keys);
         expect(await listFailures(operation, listValues, ({ response }) => !response.clientError)).toEqual([]);
     });
 
@@ -80,17 +59,7 @@ describe.each(OPERATIONS.filter(takesInput))('$operationId', (operation) => {
 });
 
 describe.each(OPERATIONS.filter(({ body, file }) => body || file))('the body of $operationId', (operation) => {
-    test.each([
-        ['plain text', 'text/plain', 'text'],
-        ['truncated JSON', 'application/json', '{"name":'],
-        ['oversized', operation.contentType ?? 'application/json', OVERSIZED_BODY],
-        ['in an unknown charset', 'application/json; charset=unknown', '{}'],
-        [
-            'truncated multipart',
-            'multipart/form-data; boundary=x',
-            '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n',
-        ],
-    ])('is refused when %s', async (_description, contentType, body) => {
+    test.each(listMalformedBodies(operation))('is refused when %s', async (_description, contentType, body) => {
         const [caller] = operation.permits;
         const request = createRequest(fixture.clients[caller], operation, buildInput(operation, fixture));
         expect([400, 413, 415]).toContain((await request.set('Content-Type', contentType).send(body)).status);

@@ -42,3 +42,26 @@ export function replaceField(parent, [key, ...remainingKeys], value) {
     const copy = Array.isArray(parent) ? [...parent] : { ...parent };
     return Object.assign(copy, { [key]: remainingKeys.length === 0 ? value : replaceField(parent[key], remainingKeys, value) });
 }
+
+/** Lists the valid input's fields: path and query parameters, the whole body, and everything nested in it. */
+function listInputFields(input) {
+    return listFields(input).filter(({ keys, value }) => value !== undefined && (keys.length > 1 || keys[0] === 'body'));
+}
+
+export function takesInput({ path, query, body, file }) {
+    return path.includes('{') || query || body || file;
+}
+
+/** Returns the valid input with each of `listValues(validValue, keys)` in each field, as `{ description, input }`. */
+export function listAlteredInputs(operation, fixture, listValues) {
+    const input = buildInput(operation, fixture);
+    return listInputFields(input).flatMap(({ keys, value: validValue }) => {
+        // A multipart body is a list of texts.
+        const isMultipart = operation.file && keys[0] === 'body';
+        if (isMultipart && keys.length === 1) return [];
+        return listValues(validValue, keys).map((value) => ({
+            description: `${keys.join('.')}=${JSON.stringify(value).slice(0, 60)}`,
+            input: replaceField(input, keys, isMultipart ? String(value) : value),
+        }));
+    });
+}
