@@ -5,7 +5,8 @@ import { connectClient } from '../../src/database/connection';
 import { createTestClient } from '../support/factories';
 import { createTestDatabase, startServerProcess } from './faultSupport';
 
-// One dump for each released version, from `npm run capture:fixtures`. A dump is never edited: a later version must migrate it.
+// One dump for each released version, and one that exercises migrations 011 and later, from `npm run capture:fixtures`.
+// A dump is never edited: a later version must migrate it.
 const DUMP_DIRECTORY = path.join(__dirname, '../fixtures/upgrades');
 
 async function restoreDump(fileName) {
