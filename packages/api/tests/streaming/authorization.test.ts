@@ -94,6 +94,11 @@ describe('HLS', () => {
         expect(await getStatuses(playbackPath, fileNames)).toEqual([404, 404, 404]);
     });
 
+    test('a playback token with text after its signature gets 404', async () => {
+        await recordSegment(context, game.gameId, -1000);
+        expect(await getStatuses(`${await getPlaybackPath(game.team.parent)}.extra`, ['replay.m3u8'])).toEqual([404]);
+    });
+
     test('a playback token with another signature gets 404', async () => {
         await recordSegment(context, game.gameId, -1000);
         const playbackPath = (await getPlaybackPath(game.team.parent)).replace(/\.[\w-]+$/, `.${'A'.repeat(43)}`);

@@ -17,7 +17,8 @@ export async function assertPlaybackAccess(
     { config, database }: Dependencies,
     { gameId, playbackToken }: { gameId: string; playbackToken: string }
 ): Promise<void> {
-    const [sessionId = '', signature = ''] = playbackToken.split('.');
+    const [sessionId = ''] = playbackToken.split('.');
+    const signature = playbackToken.slice(sessionId.length + 1);
     const isSigned = isSignatureValid(config, formatSignedMessage(gameId, sessionId), signature);
     const membershipQuery = database
         .selectFrom('sessions')
