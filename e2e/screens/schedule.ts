@@ -1,4 +1,5 @@
-import { callApi, createCoach, getDemoAccount } from '../support/accounts';
+import { randomUUID } from 'node:crypto';
+import { callApi, createCoach, createEvent, getDemoAccount } from '../support/accounts';
 import { getButton, getField, getText, openApp } from '../support/app';
 import { openAsDemo, TEAM_DATA_URL } from '../support/screenStates';
 import { getStressTeam, openAsStressMember } from '../support/stressTeam';
@@ -19,6 +20,27 @@ export const screens = [
     { name: 'parent', open: openAsDemo('parent', '/schedule') },
     { name: 'long-names', open: openAsStressMember('parent', '/schedule') },
     { name: 'empty', open: async (page) => openApp(page, await createCoach(), '/schedule') },
+    {
+        name: 'deleted-event',
+        expectsFailedRequests: true,
+        async open(page) {
+            await openApp(page, await createCoach(), `/event/${randomUUID()}`);
+            await getText(page, 'No longer here').waitFor();
+        },
+    },
+    {
+        name: 'imported-address',
+        async open(page) {
+            const coach = await createCoach();
+            const location = { name: 'Old Settlers Park', address: '3300 Palm Valley Blvd, Round Rock, TX 78665' };
+            await openApp(
+                page,
+                coach,
+                `/event/${(await createEvent(coach, { type: 'practice', opponent: null, homeAway: null, location })).id}`
+            );
+            await getText(page, /^The pin marks the town/).waitFor({ timeout: 60_000 });
+        },
+    },
     {
         name: 'calendar-feed',
         async open(page) {
