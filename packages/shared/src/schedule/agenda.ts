@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import type { Schemas } from '../api/types';
 import type { TimeRange } from './recurrence';
 
 interface AgendaSection<Event> {
@@ -9,6 +10,11 @@ interface AgendaSection<Event> {
 /** Whether the event ended before today began in `timeZone`. */
 export function isBeforeToday({ end }: TimeRange, nowMs: number, timeZone: string): boolean {
     return Date.parse(end) <= DateTime.fromMillis(nowMs, { zone: timeZone }).startOf('day').toMillis();
+}
+
+/** Whether the event is scheduled and has not ended. */
+export function isUpcomingEvent({ status, end }: Pick<Schemas['TeamEvent'], 'status' | 'end'>, nowMs: number): boolean {
+    return status === 'scheduled' && Date.parse(end) > nowMs;
 }
 
 function getSectionTitle(start: DateTime, today: DateTime): string {

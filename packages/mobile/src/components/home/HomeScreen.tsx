@@ -1,5 +1,6 @@
 import type { Schemas } from '@homestand/shared/api/types';
 import { isGameType } from '@homestand/shared/format/eventTitle';
+import { isUpcomingEvent } from '@homestand/shared/schedule/agenda';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useNow } from '../../hooks/useNow';
@@ -58,9 +59,7 @@ function HomeContent({ events }: { events: Schemas['TeamEvent'][] }): ReactNode 
     const nowMs = useNow();
     const { live = [], past = [] } = useGameSchedule().data ?? {};
     const startedIds = new Set([...live, ...past].map(({ id }) => id));
-    const nextEvent = events.find(
-        ({ id, status, end }) => status === 'scheduled' && Date.parse(end) > nowMs && !startedIds.has(id)
-    );
+    const nextEvent = events.find((event) => isUpcomingEvent(event, nowMs) && !startedIds.has(event.id));
     const lastGame = past.find(({ game }) => game);
     return (
         <ScrollContent>

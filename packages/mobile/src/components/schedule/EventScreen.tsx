@@ -2,6 +2,7 @@ import { hasErrorCode } from '@homestand/shared/api/client';
 import type { Schemas } from '@homestand/shared/api/types';
 import { formatDate, formatInstant } from '@homestand/shared/format/dateTime';
 import { EVENT_TYPE_NAMES, formatEventTitle, isGameType } from '@homestand/shared/format/eventTitle';
+import { isUpcomingEvent } from '@homestand/shared/schedule/agenda';
 import { formatArrival, formatTimeRange } from '@homestand/shared/schedule/eventText';
 import { spacing } from '@homestand/shared/theme/tokens';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -50,7 +51,7 @@ function EventDetails({ event }: { event: TeamEvent }): ReactNode {
     const isStaff = useIsStaff();
     const game = useGames(event.seasonId).data?.find(({ gameId }) => gameId === event.id);
     const isCancelled = event.status === 'cancelled';
-    const isUpcoming = Date.parse(event.end) > useNow() && event.status === 'scheduled';
+    const isUpcoming = isUpcomingEvent(event, useNow());
     const kind = formatEventKind(event);
     return (
         <ScrollContent>

@@ -1,6 +1,7 @@
 import { formatDateTime } from '@homestand/shared/format/dateTime';
 import { formatEventTitle } from '@homestand/shared/format/eventTitle';
 import { ROLE_NAMES } from '@homestand/shared/roster/roles';
+import { isUpcomingEvent } from '@homestand/shared/schedule/agenda';
 import { spacing } from '@homestand/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -21,7 +22,7 @@ export function TeamCard({ isCurrent }: { isCurrent: boolean }): ReactNode {
     const team = useTeam();
     const openTeam = useOpenTeam();
     const nowMs = useNow();
-    const nextEvent = useEvents().data?.find(({ status, end }) => status === 'scheduled' && Date.parse(end) > nowMs);
+    const nextEvent = useEvents().data?.find((event) => isUpcomingEvent(event, nowMs));
     return (
         <RowCard>
             <ListRow
